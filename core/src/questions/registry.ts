@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import type { GradeResult } from './common';
+import { dragOrderAnswerSchema, dragOrderSchema, gradeDragOrder, type DragOrderAnswer } from './drag-order';
+import {
+  gradeMultipleChoice,
+  multipleChoiceAnswerSchema,
+  multipleChoiceSchema,
+  type MultipleChoiceAnswer,
+} from './multiple-choice';
+import {
+  gradeNumericInput,
+  numericInputAnswerSchema,
+  numericInputSchema,
+  type NumericInputAnswer,
+} from './numeric-input';
+import { gradeTapMatch, tapMatchAnswerSchema, tapMatchSchema, type TapMatchAnswer } from './tap-match';
+
+export const questionSchema = z.discriminatedUnion('type', [
+  multipleChoiceSchema,
+  dragOrderSchema,
+  numericInputSchema,
+  tapMatchSchema,
+]);
+export type Question = z.infer<typeof questionSchema>;
+export type QuestionType = Question['type'];
+export type QuestionOf<Type extends QuestionType> = Extract<Question, { type: Type }>;
+
+export interface AnswerByType {
+  multipleChoice: MultipleChoiceAnswer;
+  dragOrder: DragOrderAnswer;
+  numericInput: NumericInputAnswer;
+  tapMatch: TapMatchAnswer;
+}
+export type Answer = AnswerByType[QuestionType];
+
+interface QuestionRules<Type extends QuestionType> {
+  answerSchema: z.ZodType<AnswerByType[Type]>;
+  gradeAnswer(question: QuestionOf<Type>, answer: AnswerByType[Type]): GradeResult;
+  getExpectedAnswer(question: QuestionOf<Type>): AnswerByType[Type];
+}
+
+const QUESTION_RULES: { [Type in QuestionType]: QuestionRules<Type> } = {
+  multipleChoice: {
+    answerSchema: multipleChoiceAnswerSchema,
+    gradeAnswer: gradeMultipleChoice,
+    getExpectedAnswer: ({ correctOptionId }) => ({ optionId: correctOptionId }),
+  },
+  dragOrder: {
+    answerSchema: dragOrderAnswerSchema,
+    gradeAnswer: gradeDragOrder,
+    getExpectedAnswer: ({ correctOrder }) => ({ order: correctOrder }),
+  },
+  numericInput: {
+    answerSchema: numericInputAnswerSchema,
+    gradeAnswer: gradeNumericInput,
+    getExpectedAnswer: ({ correctValue }) => ({ value: correctValue }),
+  },
+  tapMatch: {
+    answerSchema: tapMatchAnswerSchema,
+    gradeAnswer: gradeTapMatch,
+    getExpectedAnswer: ({ correctPairs }) => ({ pairs: correctPairs }),
+  },
+};
+
+function getRules<Type extends QuestionType>(type: Type): QuestionRules<Type> {
+  return QUESTION_RULES[type];
+}
+
+/** Returns `input` without unknown keys, or undefined if it is not an answer to this type of question. */
+export function parseAnswer(question: Question, input: unknown): Answer | undefined {
+  return getRules(question.type).answerSchema.safeParse(input).data;
+}
+
+export function gradeAnswer(question: Question, input: unknown): GradeResult {
+  const answer = parseAnswer(question, input);
+  return answer
+    ? getRules(question.type).gradeAnswer(question, answer)
+    : { status: 'invalid', reason: 'malformed' };
+}
+
+export function getExpectedAnswer(question: Question): Answer {
+  return getRules(question.type).getExpectedAnswer(question);
+}
