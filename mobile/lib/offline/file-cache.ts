@@ -1,0 +1,18 @@
+export interface TransferOptions {
+  signal: AbortSignal;
+  /** Receives the number of bytes transferred so far. */
+  onProgress(byteCount: number): void;
+}
+
+/** Persistent files addressed by any string key. A file is either complete or absent. */
+export interface FileCache {
+  /** False where the platform offers no file storage; reads then find nothing and writes reject. */
+  isAvailable: boolean;
+  readText(key: string): Promise<string | undefined>;
+  writeText(key: string, text: string): Promise<void>;
+  /** Resolves with the stored file's size in bytes. */
+  downloadFile(key: string, url: string, options: TransferOptions): Promise<number>;
+  /** Returns a local URI that image, audio and video components can load and seek in. */
+  getFileUri(key: string): Promise<string | undefined>;
+  deleteFilesExcept(keys: readonly string[]): Promise<void>;
+}

@@ -1,0 +1,92 @@
+import { createStore } from 'zustand/vanilla';
+import { createSerialExecutor } from '../services/scheduling';
+import { logFailure } from '../services/storage';
+import type { FileCache } from './file-cache';
+
+const INDEX_KEY = 'index.json';
+/** The limits for lessons that were only opened. Downloads do not count towards them. */
+export const MAX_OPENED_LESSON_COUNT = 40;
+export const MAX_OPENED_BYTE_COUNT = 100_000_000;
+
+export interface LessonEntry {
+  lessonId: string;
+  /** The size in bytes of each stored media file, by its URL as the lesson gives it. */
+  fileSizes: Record<string, number>;
+  /** True once the lesson's media files are all stored. */
+  isComplete: boolean;
+  /** True if the user asked for the lesson, which exempts it from eviction. */
+  isPinned: boolean;
+}
+
+export function getBundleKey(lessonId: string): string {
+  return `lessons/${lessonId}.json`;
+}
+
+/** Drops the least recently used unpinned entries beyond the limits. The most recent one always stays. */
+export function evictEntries(entries: readonly LessonEntry[]): LessonEntry[] {
+  let lessonCount = 0;
+  let byteCount = 0;
+  return entries.filter(({ isPinned, fileSizes }) => {
+    if (isPinned) return true;
+    lessonCount++;
+    byteCount += Object.values(fileSizes).reduce((sum, size) => sum + size, 0);
+    return (
+      lessonCount === 1 || (lessonCount <= MAX_OPENED_LESSON_COUNT && byteCount <= MAX_OPENED_BYTE_COUNT)
+    );
+  });
+}
+
+/** The lessons in `fileCache`, most recently used first. Lessons may share media files. */
+export function createLessonIndex(fileCache: FileCache) {
+  const store = createStore<{ entries: LessonEntry[] }>(() => ({ entries: [] }));
+  const runSerially = createSerialExecutor();
+
+  function findEntry(lessonId: string): LessonEntry | undefined {
+    return store.getState().entries.find((entry) => entry.lessonId === lessonId);
+  }
+
+  function updateEntries(update: (entries: LessonEntry[]) => LessonEntry[]): void {
+    store.setState(({ entries }) => ({ entries: update(entries) }));
+  }
+
+  return {
+    store,
+    findEntry,
+    updateEntries,
+
+    /** Creates the lesson's entry if it is missing and makes it the most recently used. */
+    touchEntry(lessonId: string): void {
+      const entry = findEntry(lessonId) ?? { lessonId, fileSizes: {}, isComplete: false, isPinned: false };
+      updateEntries((entries) => [entry, ...entries.filter((other) => other !== entry)]);
+    },
+
+    updateEntry(lessonId: string, changes: Partial<LessonEntry>): void {
+      updateEntries((entries) =>
+        entries.map((entry) => (entry.lessonId === lessonId ? { ...entry, ...changes } : entry)),
+      );
+    },
+
+    findFileSize(url: string): number | undefined {
+      return store.getState().entries.find(({ fileSizes }) => url in fileSizes)?.fileSizes[url];
+    },
+
+    async restoreEntries(): Promise<void> {
+      await fileCache
+        .readText(INDEX_KEY)
+        .then((text) => updateEntries(() => (text ? (JSON.parse(text) as LessonEntry[]) : [])))
+        .catch(logFailure(`read ${INDEX_KEY}`));
+    },
+
+    saveEntries: () =>
+      runSerially(() => fileCache.writeText(INDEX_KEY, JSON.stringify(store.getState().entries))),
+
+    deleteUnreferencedFiles(): Promise<void> {
+      const keys = store
+        .getState()
+        .entries.flatMap(({ lessonId, fileSizes }) => [getBundleKey(lessonId), ...Object.keys(fileSizes)]);
+      return fileCache.deleteFilesExcept([INDEX_KEY, ...keys]);
+    },
+  };
+}
+
+export type LessonIndex = ReturnType<typeof createLessonIndex>;

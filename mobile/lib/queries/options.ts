@@ -1,0 +1,23 @@
+import type { Child, Lesson, Subject } from '@sunbula/core';
+import { queryOptions } from '@tanstack/react-query';
+import type { ApiClient } from '../api';
+
+export const LESSON_LISTS_KEY = ['lessons'] as const;
+
+export function getChildrenOptions(api: ApiClient) {
+  return queryOptions({ queryKey: ['children'], queryFn: () => api.get<Child[]>('/children') });
+}
+
+export function getSubjectsOptions(api: ApiClient, grade: number) {
+  return queryOptions({
+    queryKey: ['subjects', grade],
+    queryFn: () => api.get<Subject[]>('/subjects', { grade }),
+  });
+}
+
+export function getLessonsOptions(api: ApiClient, subjectId: string, grade: number) {
+  return queryOptions({
+    queryKey: [...LESSON_LISTS_KEY, subjectId, grade],
+    queryFn: () => api.get<Lesson[]>('/lessons', { subject: subjectId, grade }),
+  });
+}

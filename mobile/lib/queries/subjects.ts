@@ -1,0 +1,7 @@
+import { useQuery } from '@tanstack/react-query';
+import { useServices } from '../services/context';
+import { getSubjectsOptions } from './options';
+
+export function useSubjects(grade: number) {
+  return useQuery(getSubjectsOptions(useServices().api, grade));
+}

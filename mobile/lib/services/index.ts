@@ -1,0 +1,3 @@
+export { useServices } from './context';
+export { createServices, type Services } from './create-services';
+export { ServicesProvider } from './ServicesProvider';

@@ -1,0 +1,125 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { createStore } from 'zustand/vanilla';
+import {
+  CACHE_KEY_PREFIX,
+  readJsonEntries,
+  removeKeys,
+  writeJson,
+  type KeyValueStorage,
+} from '../services/storage';
+import type { Queue, QueueEvent, QueueItem } from './queue';
+
+/** `state` includes the effect of every queue item numbered up to `sequence`. */
+interface Checkpoint<State> {
+  state: State;
+  sequence: number;
+}
+
+interface ProjectionOptions<State> {
+  name: string;
+  storage: KeyValueStorage;
+  queue: Queue;
+  fetchState(childId: string): Promise<State>;
+  /** Returns `state` itself for an event that does not concern it. */
+  reduceState(state: State, event: QueueEvent): State;
+}
+
+/** One kind of server data per child, with the child's later results applied. */
+export function createProjection<State>({
+  name,
+  storage,
+  queue,
+  fetchState,
+  reduceState,
+}: ProjectionOptions<State>) {
+  const keyPrefix = `${CACHE_KEY_PREFIX}${name}/`;
+  const store = createStore<Record<string, Checkpoint<State> | undefined>>(() => ({}));
+  const writtenCheckpoints = new WeakSet<Checkpoint<State>>();
+  const openRequests = new Set<{ childId: string; overlapsQueue: boolean }>();
+  /** The children whose state is fetched again as soon as their queue is empty. */
+  const staleChildIds = new Set<string>();
+
+  function applyItem({ childId, event, sequence }: QueueItem): void {
+    for (const request of openRequests) if (request.childId === childId) request.overlapsQueue = true;
+    const checkpoint = store.getState()[childId];
+    if (!checkpoint || sequence <= checkpoint.sequence) return;
+    const state = reduceState(checkpoint.state, event);
+    if (state !== checkpoint.state) store.setState({ [childId]: { state, sequence } });
+  }
+
+  async function saveCheckpoint(childId: string): Promise<void> {
+    const checkpoint = store.getState()[childId];
+    if (!checkpoint || writtenCheckpoints.has(checkpoint)) return;
+    if (await writeJson(storage, keyPrefix + childId, checkpoint)) writtenCheckpoints.add(checkpoint);
+  }
+
+  /**
+   * The response replaces the local state only if the child's queue was empty from request to
+   * response. Otherwise it is unknown which of the queued results the response includes.
+   */
+  async function refreshState(childId: string): Promise<void> {
+    const request = { childId, overlapsQueue: queue.listChildItems(childId).length > 0 };
+    openRequests.add(request);
+    try {
+      const fetchedState = await fetchState(childId);
+      if (!openRequests.has(request)) return;
+      for (const earlierRequest of openRequests) {
+        if (earlierRequest === request) break;
+        if (earlierRequest.childId === childId) openRequests.delete(earlierRequest);
+      }
+      const localState = store.getState()[childId]?.state;
+      // Without a local state, the response with the queue applied is the best estimate until then.
+      if (!request.overlapsQueue || localState === undefined) {
+        const events = queue.listChildItems(childId).map(({ event }) => event);
+        const state = replaceEqualDeep(localState, events.reduce<State>(reduceState, fetchedState));
+        store.setState({ [childId]: { state, sequence: queue.getLastSequence() } });
+        await saveCheckpoint(childId);
+      }
+    } finally {
+      if (openRequests.delete(request) && request.overlapsQueue) {
+        staleChildIds.add(childId);
+        refreshIfStale(childId);
+      }
+    }
+  }
+
+  function refreshIfStale(childId: string): void {
+    if (!staleChildIds.has(childId) || queue.listChildItems(childId).length > 0) return;
+    staleChildIds.delete(childId);
+    refreshState(childId).catch(() => {
+      if (store.getState()[childId]) staleChildIds.add(childId);
+    });
+  }
+
+  return {
+    name,
+    store,
+    applyItem,
+    saveCheckpoint,
+    refreshState,
+    markStale: (childId: string) => void staleChildIds.add(childId),
+    refreshStaleStates: () => [...staleChildIds].forEach(refreshIfStale),
+
+    /** Resolves with the highest sequence number that a stored checkpoint includes. */
+    async restoreCheckpoints(): Promise<number> {
+      const entries = await readJsonEntries<Checkpoint<State>>(storage, keyPrefix);
+      for (const [key, checkpoint] of entries) store.setState({ [key.slice(keyPrefix.length)]: checkpoint });
+      return Math.max(0, ...entries.map(([, { sequence }]) => sequence));
+    },
+
+    removeChild(childId: string): Promise<void> {
+      for (const request of openRequests) if (request.childId === childId) openRequests.delete(request);
+      staleChildIds.delete(childId);
+      store.setState({ [childId]: undefined });
+      return removeKeys(storage, [keyPrefix + childId]);
+    },
+
+    clearStates(): void {
+      openRequests.clear();
+      staleChildIds.clear();
+      store.setState({}, true);
+    },
+  };
+}
+
+export type Projection<State> = ReturnType<typeof createProjection<State>>;
