@@ -1,0 +1,34 @@
+import type { TextbookRegion } from '@sunbula/core';
+import type { Clip, SpeechRequest } from '../audio/clip-manifest';
+import type { LessonFile } from '../lesson-file/lesson-schema';
+import type { SourceStepOf } from '../lesson-file/step-schema';
+import { getImageFileName, type ImageRequest } from '../pictures/image-request';
+
+export interface SamplePage {
+  url: string;
+  width: number;
+  height: number;
+  placeholder: string;
+  regions: { rule: TextbookRegion; example: TextbookRegion; exercises: TextbookRegion[] };
+}
+
+export interface FieldPosition {
+  stepNumber: number;
+  field: string;
+}
+
+/** Maps a lesson's sources to media files. `find…` returns undefined for a file that is not generated. */
+export interface MediaResolver {
+  getImageUrl(request: ImageRequest): string;
+  findClip(request: SpeechRequest, position: FieldPosition): Clip | undefined;
+  findVideoUrl(lesson: LessonFile, step: SourceStepOf<'video'>, clips: Clip[]): string | undefined;
+  findSamplePage(lesson: LessonFile): SamplePage | undefined;
+}
+
+/** Resolves media as if no clip, video or page were generated. */
+export const EMPTY_MEDIA_RESOLVER: MediaResolver = {
+  getImageUrl: (request) => `/media/images/${getImageFileName(request)}`,
+  findClip: () => undefined,
+  findVideoUrl: () => undefined,
+  findSamplePage: () => undefined,
+};

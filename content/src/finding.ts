@@ -1,0 +1,18 @@
+/** A defect in a lesson file or a database row. */
+export interface Finding {
+  /** A file path, or a table and row id. */
+  location: string;
+  /** Counts from 1. */
+  stepNumber?: number;
+  field?: string;
+  message: string;
+}
+
+export type FieldFinding = Pick<Finding, 'field' | 'message'>;
+
+export function formatFinding({ location, stepNumber, field, message }: Finding): string {
+  return [location, stepNumber && `step ${stepNumber}`, field, message].filter(Boolean).join(': ');
+}
+
+/** An error that the user can fix; commands print its message without a stack trace. */
+export class ContentError extends Error {}

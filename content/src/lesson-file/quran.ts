@@ -1,0 +1,60 @@
+import { splitWords, toArabicIndicDigits, toWesternDigits } from '@sunbula/core';
+import { ContentError } from '../finding';
+import { loadPackageJson } from '../package-files';
+
+interface Surah {
+  name: string;
+  verses: { id: number; text: string }[];
+}
+
+const REFERENCE_PATTERN = /^(\d+):(\d+)(?:-(\d+)|\s+words\s+(\d+)(?:-(\d+))?)?$/;
+const MIN_CITED_WORD_COUNT = 4;
+
+/**
+ * quran-json follows the King Fahd Complex font, which draws four code points as other marks. A
+ * standard font needs Unicode's own code points for the three open tanwins and the silent-letter zero.
+ */
+const STANDARD_MARKS: Record<string, string> = {
+  '\u0657': '\u08F0',
+  '\u065E': '\u08F1',
+  '\u0656': '\u08F2',
+  '\u0652': '\u06DF',
+};
+
+function toStandardEncoding(text: string): string {
+  return [...text].map((character) => STANDARD_MARKS[character] ?? character).join('');
+}
+
+function sliceRange<Item>(items: Item[], first: number, last: number, description: string): Item[] {
+  if (first < 1 || last < first || last > items.length) {
+    throw new ContentError(`${description} must be an ascending range within 1-${items.length}`);
+  }
+  return items.slice(first - 1, last);
+}
+
+/** Formats a reference such as `112:1-4` or `2:255 words 8-12` as a quotation. */
+export function formatQuranQuotation(reference: string, { hasCitation }: { hasCitation: boolean }): string {
+  const match = REFERENCE_PATTERN.exec(toWesternDigits(reference).trim());
+  if (!match) throw new ContentError(`quran "${reference}" must look like 112:1, 112:1-4 or 112:2 words 1-2`);
+  const [, surahNumber, firstVerse, lastVerse = firstVerse, firstWord, lastWord = firstWord] = match;
+  const surah = loadPackageJson<Surah[]>('quran-json/dist/quran.json')[Number(surahNumber) - 1];
+  if (!surah) throw new ContentError(`quran "${reference}": the surah number must be within 1-114`);
+
+  const verses = sliceRange(
+    surah.verses,
+    Number(firstVerse),
+    Number(lastVerse),
+    `quran "${reference}": verses`,
+  );
+  const verseText = verses
+    .map(({ id, text }) => (verses.length > 1 ? `${text} (${toArabicIndicDigits(String(id))})` : text))
+    .join(' ');
+  const allWords = splitWords(toStandardEncoding(verseText));
+  const words = firstWord
+    ? sliceRange(allWords, Number(firstWord), Number(lastWord), `quran "${reference}": words`)
+    : allWords;
+  const quotation = `﴿${words.join(' ')}﴾`;
+  if (!hasCitation || (firstWord && words.length < MIN_CITED_WORD_COUNT)) return quotation;
+  const verseRange = verses.length > 1 ? `${firstVerse}–${lastVerse}` : `${firstVerse}`;
+  return `${quotation} [${surah.name}:\u00A0${toArabicIndicDigits(verseRange)}]`;
+}

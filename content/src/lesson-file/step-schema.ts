@@ -1,0 +1,128 @@
+import { z } from 'zod';
+import {
+  createPairSchema,
+  displayTextSchema,
+  itemSchema,
+  normalizeNumberText,
+  parseItem,
+  pictureSchema,
+  positiveIntegerSchema,
+  richTextSchema,
+  scalarSchema,
+  splitPair,
+} from './fields';
+import { parseRichText } from './rich-text';
+
+const illustrationShape = { image: pictureSchema.optional(), caption: displayTextSchema.optional() };
+
+const questionShape = {
+  ...illustrationShape,
+  text: richTextSchema,
+  hint: richTextSchema,
+  solution: richTextSchema,
+  skill: scalarSchema.optional(),
+  sentence: positiveIntegerSchema.optional(),
+  exercise: positiveIntegerSchema.default(1),
+};
+
+const sentenceSchema = z.preprocess(
+  (value) => {
+    if (typeof value !== 'string') return value;
+    const [text, translation] = splitPair(value);
+    return { text, translation };
+  },
+  z.strictObject({
+    speaker: scalarSchema.optional(),
+    text: richTextSchema,
+    translation: displayTextSchema.optional(),
+  }),
+);
+
+/** Converts the numerals of a simulation's `config`; core's payload schema validates the result. */
+function convertNumerals(value: unknown): unknown {
+  if (typeof value === 'string') {
+    const digits = normalizeNumberText(value);
+    return /^-?\d+(\.\d+)?$/.test(digits) ? Number(digits) : value.normalize('NFC');
+  }
+  if (Array.isArray(value)) return value.map(convertNumerals);
+  if (typeof value !== 'object' || value === null) return value;
+  return Object.fromEntries(
+    Object.entries(value).map(([key, child]) => [key, key === 'label' ? child : convertNumerals(child)]),
+  );
+}
+
+function createStepSchema<Kind extends string, Shape extends z.ZodRawShape>(kind: Kind, shape: Shape) {
+  return z.strictObject({ kind: z.literal(kind), ...shape });
+}
+
+const stepSchemas = [
+  createStepSchema('explain', { text: richTextSchema, ...illustrationShape }),
+  createStepSchema('example', { text: richTextSchema, ...illustrationShape }),
+  createStepSchema('video', {
+    slides: z
+      .array(z.strictObject({ explain: richTextSchema, ...illustrationShape }))
+      .min(3)
+      .max(5),
+  }),
+  createStepSchema('listen', {
+    text: richTextSchema,
+    image: pictureSchema.optional(),
+    listenFirst: z.stringbool().optional(),
+    sentences: z.array(sentenceSchema).min(1),
+    glossary: z.array(createPairSchema(parseRichText, parseItem)).optional(),
+  }),
+  createStepSchema('choose', {
+    ...questionShape,
+    correct: itemSchema,
+    incorrect: z.array(createPairSchema(parseItem, parseRichText)).min(1),
+  }),
+  createStepSchema('order', { ...questionShape, items: z.array(itemSchema).min(2) }),
+  createStepSchema('match', {
+    ...questionShape,
+    pairs: z.array(createPairSchema(parseItem, parseItem)).min(2),
+  }),
+  createStepSchema('number', {
+    ...questionShape,
+    answer: scalarSchema.transform(normalizeNumberText),
+    format: z.enum(['integer', 'decimal', 'reducedFraction']).optional(),
+    errors: z.array(createPairSchema(normalizeNumberText, parseRichText)).optional(),
+  }),
+  createStepSchema('simulation', {
+    text: richTextSchema,
+    type: scalarSchema,
+    config: z.unknown().transform(convertNumerals),
+  }),
+  createStepSchema('homeTask', { text: richTextSchema, image: pictureSchema.optional() }),
+] as const;
+
+const taggedStepSchema = z.discriminatedUnion('kind', stepSchemas);
+const STEP_KINDS: string[] = stepSchemas.map(({ shape }) => shape.kind.value);
+
+export type SourceStep = z.infer<typeof taggedStepSchema>;
+export type SourceStepOf<Kind extends SourceStep['kind']> = Extract<SourceStep, { kind: Kind }>;
+export type SourceQuestion = SourceStepOf<'choose' | 'order' | 'match' | 'number'>;
+
+export function isQuestion(step: SourceStep): step is SourceQuestion {
+  return 'hint' in step;
+}
+
+/** In a file, one key names the step's kind and holds its text or slides; this adds the `kind` tag. */
+export const sourceStepSchema = z.record(z.string(), z.unknown()).transform((fields, context) => {
+  const kind = Object.keys(fields).find((key) => STEP_KINDS.includes(key));
+  if (!kind) {
+    context.addIssue({ code: 'custom', message: `must have one of the keys ${STEP_KINDS.join(', ')}` });
+    return z.NEVER;
+  }
+  const { [kind]: value, ...otherFields } = fields;
+  const valueKey = kind === 'video' ? 'slides' : 'text';
+  const result = taggedStepSchema.safeParse({ ...otherFields, kind, [valueKey]: value });
+  if (result.success) return result.data;
+  for (const { path, message } of result.error.issues) {
+    context.addIssue({
+      code: 'custom',
+      message,
+      path: path[0] === valueKey ? [kind, ...path.slice(1)] : path,
+    });
+  }
+  return z.NEVER;
+});
