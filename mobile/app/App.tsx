@@ -1,0 +1,63 @@
+import '../global.css';
+import { Cairo_400Regular } from '@expo-google-fonts/cairo/400Regular';
+import { Cairo_700Bold } from '@expo-google-fonts/cairo/700Bold';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useLayoutEffect } from 'react';
+import { useColorScheme, View } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { DirectionView } from '@/components/layout/DirectionView';
+import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
+import { ThemeScope } from '@/components/layout/ThemeScope';
+import { getLanguageDirection } from '@/lib/hooks/use-direction';
+import { PlatformContext, usePlatform, type PlatformAdapters } from '@/lib/platform/adapters';
+import { ServicesProvider, type Services } from '@/lib/services';
+import { loadPreferences, useArePreferencesLoaded, useLanguage } from '@/lib/store/preferences';
+import { THEMES } from '@/lib/theme';
+import { RootNavigator } from './navigation/RootNavigator';
+
+function AppShell() {
+  const { applyLocale } = usePlatform();
+  const colors = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const language = useLanguage();
+  const direction = getLanguageDirection(language);
+  const [areFontsLoaded, fontError] = useFonts({ Cairo_400Regular, Cairo_700Bold });
+  const isReady = useArePreferencesLoaded() && (areFontsLoaded || fontError !== null);
+
+  useLayoutEffect(() => applyLocale?.(language, direction), [applyLocale, language, direction]);
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <ThemeScope colors={colors}>
+      <StatusBar style="auto" />
+      <View role="main" className="flex-1 bg-background">
+        <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1 }}>
+          <DirectionView direction={direction} className="flex-1">
+            <ErrorBoundary>
+              <RootNavigator />
+            </ErrorBoundary>
+          </DirectionView>
+        </SafeAreaView>
+      </View>
+    </ThemeScope>
+  );
+}
+
+export function createRootComponent(services: Services, platform: PlatformAdapters) {
+  void loadPreferences();
+  return function App() {
+    return (
+      <PlatformContext value={platform}>
+        <SafeAreaProvider>
+          <ServicesProvider services={services} fallback={null}>
+            <AppShell />
+          </ServicesProvider>
+        </SafeAreaProvider>
+      </PlatformContext>
+    );
+  };
+}

@@ -1,0 +1,95 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { signInRequestSchema } from '@sunbula/core';
+import IconLanguage from '@tabler/icons-react-native/IconLanguage';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FormError } from '@/components/forms/FormError';
+import { TextField } from '@/components/forms/TextField';
+import { Column } from '@/components/layout/Column';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { Gradient } from '@/components/ui/Gradient';
+import { Illustration } from '@/components/ui/Illustration';
+import { Text } from '@/components/ui/Text';
+import { useSignIn } from '@/lib/queries/account';
+import { setLanguage, useLanguage } from '@/lib/store/preferences';
+import { BRAND_GRADIENT } from '@/lib/theme';
+import type { AuthScreenProps } from '../navigation/routes';
+
+function WelcomeHeader() {
+  const { t } = useTranslation();
+  const otherLanguage = useLanguage() === 'ar' ? 'en' : 'ar';
+  return (
+    <View className="overflow-hidden rounded-b-2xl">
+      <Gradient colors={BRAND_GRADIENT} />
+      <Column className="items-center pb-6 pt-3">
+        <Button
+          testID="language-switch"
+          variant="header"
+          isPill
+          icon={IconLanguage}
+          label={t('auth.otherLanguage')}
+          onPress={() => setLanguage(otherLanguage)}
+          className="-mb-6 self-end"
+        />
+        <Illustration name="logo" size={112} />
+        <Text role="heading" variant="display" color="white" isCentered className="mt-2">
+          {t('common.appName')}
+        </Text>
+        <Text color="white" isCentered>
+          {t('auth.tagline')}
+        </Text>
+      </Column>
+    </View>
+  );
+}
+
+export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
+  const { t } = useTranslation();
+  const signIn = useSignIn();
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(signInRequestSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const submitForm = handleSubmit((credentials) => signIn.mutate(credentials));
+
+  return (
+    <Screen header={<WelcomeHeader />}>
+      <TextField
+        testID="sign-in-email"
+        control={control}
+        name="email"
+        kind="email"
+        label={t('auth.email')}
+        invalidMessage={t('auth.emailError')}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <TextField
+        testID="sign-in-password"
+        control={control}
+        name="password"
+        kind="password"
+        label={t('auth.password')}
+        invalidMessage={t('auth.passwordError')}
+        enterKeyHint="done"
+        onSubmitEditing={submitForm}
+      />
+      <FormError error={signIn.error} />
+      <Button
+        testID="sign-in-submit"
+        label={t('auth.signIn')}
+        isLoading={signIn.isPending}
+        onPress={submitForm}
+        className="mt-2"
+      />
+      <Button
+        testID="sign-up-link"
+        variant="gold"
+        label={t('auth.signUp')}
+        onPress={() => navigation.navigate('SignUp')}
+      />
+    </Screen>
+  );
+}

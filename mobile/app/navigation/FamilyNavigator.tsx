@@ -1,0 +1,40 @@
+import { NotoNaskhArabic_500Medium } from '@expo-google-fonts/noto-naskh-arabic/500Medium';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useFonts } from 'expo-font';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ActiveChildProvider } from '@/components/domain/children/ActiveChildProvider';
+import { SyncBanner } from '@/components/layout/SyncBanner';
+import { useAudioSession } from '@/lib/audio/hooks';
+import { pauseAudio } from '@/lib/audio/audio-focus';
+import { AddChildScreen } from '../parent/AddChildScreen';
+import { LessonScreen } from '../pupil/LessonScreen';
+import { ProfilePickerScreen } from '../pupil/ProfilePickerScreen';
+import { SubjectScreen } from '../pupil/SubjectScreen';
+import { PupilTabs } from './PupilTabs';
+import type { FamilyRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<FamilyRoutes>();
+
+export default function FamilyNavigator({ isNewFamily }: { isNewFamily: boolean }) {
+  useFonts({ NotoNaskhArabic_500Medium });
+  useAudioSession();
+  return (
+    <GestureHandlerRootView>
+      <SyncBanner />
+      <Stack.Navigator
+        initialRouteName={isNewFamily ? 'AddChild' : 'ProfilePicker'}
+        screenOptions={{ headerShown: false }}
+        screenListeners={{ beforeRemove: pauseAudio }}
+      >
+        <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />
+        <Stack.Screen name="AddChild" component={AddChildScreen} />
+        <Stack.Group screenLayout={({ children }) => <ActiveChildProvider>{children}</ActiveChildProvider>}>
+          <Stack.Screen name="Pupil" component={PupilTabs} />
+          <Stack.Screen name="Subject" component={SubjectScreen} />
+          {/* The edge swipe of iOS would compete with the swipe between steps. */}
+          <Stack.Screen name="Lesson" component={LessonScreen} options={{ gestureEnabled: false }} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </GestureHandlerRootView>
+  );
+}

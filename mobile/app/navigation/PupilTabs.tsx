@@ -1,0 +1,58 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import IconHome from '@tabler/icons-react-native/IconHome';
+import clsx from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon, type TablerIcon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { HomeScreen } from '../pupil/HomeScreen';
+import type { PupilTabRoutes } from './routes';
+
+const Tabs = createBottomTabNavigator<PupilTabRoutes>();
+
+const TAB_ICONS: Record<keyof PupilTabRoutes, TablerIcon> = {
+  Home: IconHome,
+};
+
+/** Unlike the library's bar, this one grows with its labels. */
+function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+  return (
+    <View className="bg-card" style={{ paddingBottom: insets.bottom }}>
+      <View role="tablist" className="w-full max-w-content flex-row self-center">
+        {state.routes.map(({ key, name }, index) => {
+          const isSelected = index === state.index;
+          const color = isSelected ? 'primary-text' : 'muted';
+          return (
+            <Touchable
+              key={key}
+              testID={`tab-${name}`}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              className="flex-1 items-center pb-1 pt-2"
+            >
+              <View
+                className={clsx('rounded-full px-5 py-0.5', isSelected ? 'bg-success-background' : 'bg-card')}
+              >
+                <Icon icon={TAB_ICONS[name as keyof PupilTabRoutes]} color={color} />
+              </View>
+              <Text variant="label" color={color} isCentered numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                {descriptors[key]?.options.title}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+export function PupilTabs() {
+  const { t } = useTranslation();
+  return (
+    <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Home" component={HomeScreen} options={{ title: t('home.tab') }} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,66 @@
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { lazy, Suspense, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column } from '@/components/layout/Column';
+import { Skeleton } from '@/components/ui/QueryState';
+import { useBackHandler } from '@/lib/hooks/use-back-handler';
+import { useDirection } from '@/lib/hooks/use-direction';
+import { useThemeColors } from '@/lib/hooks/use-theme-colors';
+import { useSession } from '@/lib/store/session';
+import { SignUpScreen } from '../auth/SignUpScreen';
+import { WelcomeScreen } from '../auth/WelcomeScreen';
+import type { AuthRoutes } from './routes';
+
+// A separate chunk in the browser: Welcome does not wait for the player's libraries.
+const FamilyNavigator = lazy(() => import('./FamilyNavigator'));
+const AuthStack = createNativeStackNavigator<AuthRoutes>();
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const direction = useDirection();
+  const colors = useThemeColors();
+  const familyId = useSession((session) => session.family?.id);
+  const navigationRef = useNavigationContainerRef();
+  const [lastAuthRoute, setLastAuthRoute] = useState<string>();
+  const theme = useMemo(() => {
+    const { background, card, border, foreground: text, 'primary-text': primary } = colors;
+    return { ...DefaultTheme, colors: { ...DefaultTheme.colors, background, card, border, text, primary } };
+  }, [colors]);
+
+  useBackHandler(() => {
+    const canGoBack = navigationRef.isReady() && navigationRef.canGoBack();
+    if (canGoBack) navigationRef.goBack();
+    return canGoBack;
+  });
+
+  return (
+    <NavigationContainer
+      key={familyId}
+      ref={navigationRef}
+      theme={theme}
+      direction={direction}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
+      {familyId ? (
+        <Suspense
+          fallback={
+            <Column className="py-4">
+              <Skeleton />
+            </Column>
+          }
+        >
+          <FamilyNavigator isNewFamily={lastAuthRoute === 'SignUp'} />
+        </Suspense>
+      ) : (
+        <AuthStack.Navigator
+          screenOptions={{ headerShown: false }}
+          screenListeners={({ route }) => ({ focus: () => setLastAuthRoute(route.name) })}
+        >
+          <AuthStack.Screen name="Welcome" component={WelcomeScreen} />
+          <AuthStack.Screen name="SignUp" component={SignUpScreen} />
+        </AuthStack.Navigator>
+      )}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import { useDirection } from '@/lib/hooks/use-direction';
+import { useLessonSession, useSessionState } from '@/lib/lesson/hooks';
+import { selectLastReachableIndex } from '@/lib/lesson/lesson-session';
+import { usePlatform } from '@/lib/platform/adapters';
+import { useFeedbackEffects } from './feedback/use-feedback-effects';
+import { PlayerFooter } from './PlayerFooter';
+import { PlayerHeader } from './PlayerHeader';
+import { StepPage } from './StepPage';
+
+const renderStepPage = (stepIndex: number) => <StepPage stepIndex={stepIndex} />;
+
+function StepPager() {
+  const { Pager } = usePlatform();
+  const session = useLessonSession();
+  return (
+    <Pager
+      index={useSessionState(({ stepIndex }) => stepIndex)}
+      lastReachableIndex={useSessionState(selectLastReachableIndex)}
+      pageCount={session.steps.length}
+      direction={useDirection()}
+      onIndexChange={session.goToStep}
+      renderPage={renderStepPage}
+    />
+  );
+}
+
+export function LessonPlayer({ onClose }: { onClose(): void }) {
+  useFeedbackEffects();
+  return (
+    <View className="flex-1 bg-background">
+      <PlayerHeader onClose={onClose} />
+      <StepPager />
+      <PlayerFooter />
+    </View>
+  );
+}

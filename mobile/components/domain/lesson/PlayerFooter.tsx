@@ -1,0 +1,84 @@
+import { getStepOutcome } from '@sunbula/core';
+import IconArrowLeft from '@tabler/icons-react-native/IconArrowLeft';
+import IconArrowRight from '@tabler/icons-react-native/IconArrowRight';
+import IconCheck from '@tabler/icons-react-native/IconCheck';
+import clsx from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column } from '@/components/layout/Column';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { useStableCallback } from '@/lib/hooks/use-stable-callback';
+import { useLessonSession, useSessionState, useStepState } from '@/lib/lesson/hooks';
+import { QuestionFeedback } from './feedback/QuestionFeedback';
+import { createInitialDraft, getQuestionView } from './questions/registry';
+
+const OUTCOME_CLASSES = {
+  unanswered: 'bg-card',
+  correct: 'bg-success-background',
+  incorrect: 'bg-danger-background',
+};
+
+export function PlayerFooter() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const session = useLessonSession();
+  const stepIndex = useSessionState((state) => state.stepIndex);
+  const { isCompleted, tries, draft } = useStepState(stepIndex);
+  const step = session.steps[stepIndex];
+  const questionStep = step?.kind === 'question' ? step : undefined;
+  const outcome = questionStep ? getStepOutcome(tries, questionStep.id) : 'unanswered';
+  const hasCheckButton =
+    questionStep !== undefined && getQuestionView(questionStep.payload.type).hasCheckButton;
+
+  const goToPreviousStep = useStableCallback(() => session.goToStep(stepIndex - 1));
+  const submitDraft = useStableCallback(() => {
+    if (questionStep)
+      session.submitAnswer(
+        stepIndex,
+        draft ?? createInitialDraft(questionStep.payload, session.getShuffleSeed(questionStep)),
+      );
+  });
+
+  return (
+    <View
+      className={clsx('rounded-t-2xl', OUTCOME_CLASSES[outcome])}
+      style={{ paddingBottom: insets.bottom }}
+    >
+      <Column className="gap-2 py-3">
+        {questionStep && <QuestionFeedback key={questionStep.id} step={questionStep} stepIndex={stepIndex} />}
+        <View className="flex-row flex-wrap gap-2">
+          <IconButton
+            testID="player-previous"
+            icon={IconArrowLeft}
+            isDirectional
+            label={t('player.previous')}
+            disabled={stepIndex === 0}
+            onPress={goToPreviousStep}
+          />
+          {hasCheckButton && (
+            <Button
+              testID="answer-submit"
+              variant="accent"
+              icon={IconCheck}
+              label={t('player.check')}
+              disabled={isCompleted}
+              onPress={submitDraft}
+              className="grow"
+            />
+          )}
+          <Button
+            testID="step-next"
+            icon={IconArrowRight}
+            isDirectional
+            label={t(stepIndex === session.steps.length - 1 ? 'player.finish' : 'player.next')}
+            disabled={!isCompleted}
+            onPress={session.goToNextStep}
+            className="grow"
+          />
+        </View>
+      </Column>
+    </View>
+  );
+}

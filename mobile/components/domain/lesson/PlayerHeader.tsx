@@ -1,0 +1,51 @@
+import IconX from '@tabler/icons-react-native/IconX';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column } from '@/components/layout/Column';
+import { IconButton } from '@/components/ui/IconButton';
+import { useLessonSession, useSessionState } from '@/lib/lesson/hooks';
+
+/** A longer lesson gets a continuous bar, because its segments would be too narrow to see. */
+const MAX_SEGMENT_COUNT = 16;
+
+const SegmentDividers = memo(function SegmentDividers({ segmentCount }: { segmentCount: number }) {
+  return (
+    <View className="absolute inset-0 flex-row justify-evenly">
+      {Array.from({ length: segmentCount - 1 }, (_, index) => (
+        <View key={index} className="-mx-0.5 w-1 bg-background" />
+      ))}
+    </View>
+  );
+});
+
+function StepProgress() {
+  const { t } = useTranslation();
+  const total = useLessonSession().steps.length;
+  const current = useSessionState(({ stepIndex }) => stepIndex + 1);
+  return (
+    <View
+      testID="player-progress"
+      accessible
+      role="progressbar"
+      aria-label={t('player.progress', { current, total })}
+      aria-valuemin={0}
+      aria-valuemax={total}
+      aria-valuenow={current}
+      className="h-3 flex-1 overflow-hidden rounded-full bg-border"
+    >
+      <View className="h-3 bg-accent-text" style={{ width: `${(current / total) * 100}%` }} />
+      {total <= MAX_SEGMENT_COUNT && <SegmentDividers segmentCount={total} />}
+    </View>
+  );
+}
+
+export function PlayerHeader({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation();
+  return (
+    <Column className="flex-row items-center gap-3 py-2">
+      <IconButton testID="player-close" icon={IconX} label={t('player.leave')} onPress={onClose} />
+      <StepProgress />
+    </Column>
+  );
+}

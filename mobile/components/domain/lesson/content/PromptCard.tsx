@@ -1,0 +1,47 @@
+import { memo, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { usePlayback } from '@/lib/audio/hooks';
+import { useLessonSession } from '@/lib/lesson/hooks';
+import { useStepActivation } from '@/lib/lesson/use-step-activation';
+import { ContentPicture } from './ContentPicture';
+import { ContentText } from './ContentText';
+import { SpeakerButton } from './SpeakerButton';
+
+interface PromptCardProps extends PropsWithChildren {
+  stepIndex: number;
+  text: string;
+  audio: string | null;
+  image?: string;
+  caption?: string;
+}
+
+/** A prompt or instruction, spoken on entering an uncompleted step. */
+export const PromptCard = memo(function PromptCard({
+  stepIndex,
+  text,
+  audio,
+  image,
+  caption,
+  children,
+}: PromptCardProps) {
+  const { store } = useLessonSession();
+  const playback = usePlayback(audio);
+  useStepActivation(
+    stepIndex,
+    () => audio && !store.getState().stepStates[stepIndex]?.isCompleted && playback.play({ fromMs: 0 }),
+  );
+  return (
+    <Card className="gap-2">
+      <View className="flex-row items-center gap-3">
+        {audio ? <SpeakerButton testID="prompt-audio" playback={playback} className="self-start" /> : null}
+        <ContentText testID="prompt-text" text={text} className="flex-1" />
+      </View>
+      {image ? <ContentPicture url={image} maxHeightRatio={0.24} /> : null}
+      {caption ? (
+        <ContentText text={caption} isLarge={caption.length <= 40} isCentered color="accent-text" />
+      ) : null}
+      {children}
+    </Card>
+  );
+});

@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+import { effectsClips } from '@/assets/audio/effects';
+import { usePlayClips } from '@/lib/audio/hooks';
+import { playHaptic } from '@/lib/haptics';
+import { describeCorrection } from '@/lib/lesson/feedback';
+import { useLessonSession } from '@/lib/lesson/hooks';
+import { runAfterPaint } from '@/lib/run-after-paint';
+
+/** Plays the haptic, the sound and the spoken correction of each new try, once it is painted. */
+export function useFeedbackEffects(): void {
+  const { store, steps } = useLessonSession();
+  const playClips = usePlayClips();
+
+  useEffect(() => {
+    let cancelEffects: (() => void) | undefined;
+    const unsubscribe = store.subscribe(({ stepIndex, stepStates }, previous) => {
+      if (stepIndex !== previous.stepIndex) return cancelEffects?.();
+      const step = steps[stepIndex];
+      const tries = stepStates[stepIndex]?.tries;
+      if (step?.kind !== 'question' || !tries || tries === previous.stepStates[stepIndex]?.tries) return;
+
+      cancelEffects = runAfterPaint(() => {
+        const correction = describeCorrection(step.payload, tries);
+        playHaptic(correction ? 'incorrect' : 'correct');
+        if (correction)
+          return playClips(effectsClips.incorrect, correction.feedbackAudio, correction.guidanceAudio);
+        return playClips(effectsClips.correct);
+      });
+    });
+    return () => {
+      unsubscribe();
+      cancelEffects?.();
+    };
+  }, [store, steps, playClips]);
+}

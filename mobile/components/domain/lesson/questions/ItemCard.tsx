@@ -1,0 +1,133 @@
+import type { QuestionItem } from '@sunbula/core';
+import IconCheck from '@tabler/icons-react-native/IconCheck';
+import IconX from '@tabler/icons-react-native/IconX';
+import clsx from 'clsx';
+import type { TFunction } from 'i18next';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { MediaImage } from '@/components/ui/MediaImage';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { usePlayback } from '@/lib/audio/hooks';
+import { ContentText } from '../content/ContentText';
+import { SpeakerButton } from '../content/SpeakerButton';
+import type { Verdict } from './question-view';
+
+export const CARD_STATUS_CLASSES = {
+  idle: 'border-border bg-card',
+  selected: 'border-gold-border bg-gold-background',
+  linked: 'border-accent-text bg-card',
+  correct: 'border-success-border bg-success-background web:motion-safe:animate-pop',
+  incorrect: 'border-danger-border bg-danger-background web:motion-safe:animate-shake',
+};
+export type CardStatus = keyof typeof CARD_STATUS_CLASSES;
+
+export function getItemLabel(item: QuestionItem, position: number, t: TFunction): string {
+  return item.text ?? item.label ?? t('player.item', { position });
+}
+
+/** Correct and incorrect differ by shape as well as by colour. */
+export function VerdictBadge({ verdict }: { verdict: Verdict }) {
+  const isCorrect = verdict === 'correct';
+  return (
+    <View
+      testID={`mark-${verdict}`}
+      className={clsx(
+        'pointer-events-none absolute end-1 top-1 rounded-full p-0.5',
+        isCorrect ? 'bg-primary' : 'bg-danger',
+      )}
+    >
+      <Icon icon={isCorrect ? IconCheck : IconX} color="white" size={18} />
+    </View>
+  );
+}
+
+function ItemSpeaker({ audio, position }: { audio: string; position: number }) {
+  const { t } = useTranslation();
+  return (
+    <SpeakerButton
+      playback={usePlayback(audio)}
+      variant="gold"
+      label={t('player.listenToItem', { position })}
+      className="m-1"
+    />
+  );
+}
+
+export interface ItemCardProps {
+  item: QuestionItem;
+  /** Counts from 1; it names and marks an item that has only audio. */
+  position: number;
+  status?: CardStatus;
+  isLarge?: boolean;
+  /** Puts the speaker button under the item, leaving the card's width to its text. */
+  isNarrow?: boolean;
+  label?: string;
+  className?: string;
+  /** Without it the card only displays the item. */
+  onPress?(itemId: string): void;
+}
+
+export const ItemCard = memo(function ItemCard({
+  item,
+  position,
+  status = 'idle',
+  isLarge,
+  isNarrow,
+  label: ownLabel,
+  className,
+  onPress,
+}: ItemCardProps) {
+  const { t } = useTranslation();
+  const label = ownLabel ?? getItemLabel(item, position, t);
+  const verdict = status === 'correct' || status === 'incorrect' ? status : undefined;
+  const bodyClassName =
+    'min-h-touch min-w-touch shrink grow justify-center self-stretch rounded-lg px-2 py-1';
+  const body = (
+    <>
+      {item.image ? (
+        <View className="my-1 min-w-14 rounded-md bg-white">
+          <MediaImage
+            url={item.image}
+            label={onPress ? undefined : item.label}
+            style={{ height: item.text ? 56 : 76 }}
+          />
+        </View>
+      ) : null}
+      {item.text ? <ContentText text={item.text} isLarge={isLarge} isCentered /> : null}
+      {!item.image && !item.text && (
+        <Text variant="title" color="muted" isCentered>
+          {t('common.number', { value: position })}
+        </Text>
+      )}
+      {verdict && <VerdictBadge verdict={verdict} />}
+    </>
+  );
+  return (
+    <View
+      className={clsx(
+        'max-w-full items-center rounded-lg border-2 border-b-4',
+        isNarrow ? 'flex-col-reverse' : 'flex-row',
+        CARD_STATUS_CLASSES[status],
+        className,
+      )}
+    >
+      {item.audio ? <ItemSpeaker audio={item.audio} position={position} /> : null}
+      {onPress ? (
+        <Touchable
+          testID={`option-${item.id}`}
+          aria-label={verdict ? t(`player.itemStatus.${verdict}`, { label }) : label}
+          aria-pressed={status === 'selected' || undefined}
+          onPress={() => onPress(item.id)}
+          className={bodyClassName}
+        >
+          {body}
+        </Touchable>
+      ) : (
+        <View className={bodyClassName}>{body}</View>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,137 @@
+import { createInitialOrder } from '@sunbula/core';
+import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
+import IconArrowRight from '@tabler/icons-react-native/IconArrowRight';
+import clsx from 'clsx';
+import { useRef, useState, type KeyboardEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { DirectionView } from '@/components/layout/DirectionView';
+import { Icon } from '@/components/ui/Icon';
+import { playHaptic } from '@/lib/haptics';
+import { InputHelp } from '../InputHelp';
+import { getMaxTextLength, useItemsDirection, useShuffledItems } from '../item-layout';
+import { getItemLabel, ItemCard, type CardStatus } from '../ItemCard';
+import { selectItems, type QuestionInputProps, type QuestionView } from '../question-view';
+import { Draggable } from './Draggable';
+import { findDropIndex, moveItem, swapItems } from './reorder';
+
+const MAX_ROW_TEXT_LENGTH = 10;
+
+/** Cards move by dragging, by tapping two of them, or with the arrow keys. */
+function DragOrderInput({
+  question,
+  seed,
+  draft,
+  lastAnswer,
+  incorrectItemIds,
+  isReadOnly,
+  onChange,
+}: QuestionInputProps<'dragOrder'>) {
+  const { t } = useTranslation();
+  const direction = useItemsDirection(question.items);
+  const numberedItems = useShuffledItems(question.items, seed);
+  const slotsRef = useRef(new Map<string, View | null>());
+  const wasDraggedRef = useRef(false);
+  const [selectedId, setSelectedId] = useState<string>();
+  const [draggedId, setDraggedId] = useState<string>();
+  const { order } = draft;
+  const isRow =
+    getMaxTextLength(question.items) <= MAX_ROW_TEXT_LENGTH && !question.items.some(({ audio }) => audio);
+
+  function changeOrder(newOrder: string[]) {
+    setSelectedId(undefined);
+    playHaptic('selection');
+    onChange({ order: newOrder });
+  }
+
+  function handlePress(itemId: string) {
+    if (isReadOnly || wasDraggedRef.current) return;
+    if (selectedId === undefined) setSelectedId(itemId);
+    else changeOrder(swapItems(order, selectedId, itemId));
+  }
+
+  function handleKeyDown(event: KeyboardEvent, index: number) {
+    const forward = direction === 'rtl' ? -1 : 1;
+    const offset = { ArrowRight: forward, ArrowLeft: -forward, ArrowDown: 1, ArrowUp: -1 }[event.key];
+    if (!offset || isReadOnly) return;
+    event.preventDefault();
+    changeOrder(moveItem(order, index, Math.max(0, index + offset)));
+  }
+
+  function measureDropIndex(index: number, translation: { x: number; y: number }) {
+    return findDropIndex(
+      order.flatMap((id) => slotsRef.current.get(id)?.getBoundingClientRect() ?? []),
+      index,
+      translation,
+    );
+  }
+
+  function handleDrag(index: number, translation: { x: number; y: number }) {
+    wasDraggedRef.current = true;
+    setDraggedId(order[index]);
+    setSelectedId(order[measureDropIndex(index, translation)]);
+  }
+
+  function handleDrop(index: number, translation: { x: number; y: number }) {
+    setDraggedId(undefined);
+    changeOrder(moveItem(order, index, measureDropIndex(index, translation)));
+    // A browser sends a click when a mouse drag ends.
+    setTimeout(() => (wasDraggedRef.current = false));
+  }
+
+  /** A card keeps its mark until it leaves the position in which it was graded. */
+  function getStatus(itemId: string, index: number): CardStatus {
+    if (itemId === selectedId) return 'selected';
+    if (lastAnswer?.order[index] !== itemId) return 'idle';
+    return incorrectItemIds.includes(itemId) ? 'incorrect' : 'correct';
+  }
+
+  return (
+    <>
+      <DirectionView direction={direction} className={clsx('gap-1', !isRow && 'flex-row')}>
+        <Icon icon={isRow ? IconArrowRight : IconArrowDown} color="accent-text" size={30} isDirectional />
+        <View className={clsx('gap-2', isRow ? 'flex-row flex-wrap' : 'flex-1')}>
+          {selectItems(question.items, order).map((item, index) => {
+            const position = numberedItems.indexOf(item) + 1;
+            return (
+              <View
+                key={item.id}
+                ref={(slot) => void slotsRef.current.set(item.id, slot)}
+                collapsable={false}
+                className={clsx('max-w-full', item.image && 'grow', item.id === draggedId ? 'z-10' : 'z-0')}
+                {...{ onKeyDown: (event: KeyboardEvent) => handleKeyDown(event, index) }}
+              >
+                <Draggable
+                  isEnabled={!isReadOnly}
+                  onDrag={(translation) => handleDrag(index, translation)}
+                  onDrop={(translation) => handleDrop(index, translation)}
+                >
+                  <ItemCard
+                    item={item}
+                    position={position}
+                    label={t('player.orderItem', {
+                      label: getItemLabel(item, position, t),
+                      position: index + 1,
+                    })}
+                    status={getStatus(item.id, index)}
+                    isLarge={getMaxTextLength(question.items) <= 3}
+                    onPress={handlePress}
+                    className={isRow ? 'min-h-22 grow' : undefined}
+                  />
+                </Draggable>
+              </View>
+            );
+          })}
+        </View>
+      </DirectionView>
+      {!lastAnswer && <InputHelp text={t('player.orderHelp')} />}
+    </>
+  );
+}
+
+export const dragOrderView: QuestionView<'dragOrder'> = {
+  Input: DragOrderInput,
+  hasCheckButton: true,
+  createDraft: (question, random) => ({ order: createInitialOrder(question, random) }),
+  listAnswerRows: ({ items, correctOrder }) => [selectItems(items, correctOrder)],
+};

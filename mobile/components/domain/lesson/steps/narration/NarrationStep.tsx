@@ -1,0 +1,92 @@
+import IconAlignJustified from '@tabler/icons-react-native/IconAlignJustified';
+import IconPlayerPauseFilled from '@tabler/icons-react-native/IconPlayerPauseFilled';
+import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
+import IconRotate from '@tabler/icons-react-native/IconRotate';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Illustration } from '@/components/ui/Illustration';
+import { Notice } from '@/components/ui/Notice';
+import { usePlayback, usePlaybackStatus } from '@/lib/audio/hooks';
+import { useLessonSession } from '@/lib/lesson/hooks';
+import { useStepActivation } from '@/lib/lesson/use-step-activation';
+import { ContentPicture } from '../../content/ContentPicture';
+import { ContentText } from '../../content/ContentText';
+import type { StepViewProps } from '../step-view';
+import { StepScrollView } from '../StepScrollView';
+
+export function NarrationStep({ step, stepIndex }: StepViewProps<'narration'>) {
+  const { t } = useTranslation();
+  const session = useLessonSession();
+  const { transcript, image, caption } = step.payload;
+  const playback = usePlayback(step.narrationAudio);
+  const status = usePlaybackStatus(playback);
+  const isPlaying = status === 'playing' || status === 'loading';
+  const [isTranscriptOpen, setIsTranscriptOpen] = useState(!step.narrationAudio);
+
+  function openTranscript() {
+    setIsTranscriptOpen(true);
+    session.completeStep(stepIndex);
+  }
+
+  async function playNarration(fromMs?: number) {
+    const outcome = await playback.play({ fromMs });
+    if (outcome === 'ended') session.completeStep(stepIndex);
+    if (outcome === 'failed') openTranscript();
+  }
+
+  useStepActivation(stepIndex, () => playNarration(0));
+
+  return (
+    <StepScrollView>
+      <Card className="grow justify-center gap-4">
+        {image ? (
+          <ContentPicture url={image} />
+        ) : (
+          <View className="items-center">
+            <Illustration name="teacher" size={128} />
+          </View>
+        )}
+        {caption ? (
+          <ContentText text={caption} isLarge={caption.length <= 40} isCentered color="accent-text" />
+        ) : null}
+        <View className="flex-row flex-wrap items-center justify-center gap-3">
+          {step.narrationAudio ? (
+            <>
+              <IconButton
+                testID="narration-replay"
+                icon={IconRotate}
+                label={t('player.replay')}
+                onPress={() => playNarration(0)}
+              />
+              <IconButton
+                testID="narration-play"
+                variant="accent"
+                icon={isPlaying ? IconPlayerPauseFilled : IconPlayerPlayFilled}
+                label={t(isPlaying ? 'player.pause' : 'player.listen')}
+                onPress={() => (isPlaying ? playback.pause() : playNarration())}
+                className="h-18 w-18"
+              />
+            </>
+          ) : null}
+          <Button
+            testID="transcript-button"
+            variant={isTranscriptOpen ? 'gold' : 'outline'}
+            isPill
+            icon={IconAlignJustified}
+            label={t('player.transcript')}
+            aria-expanded={isTranscriptOpen}
+            onPress={openTranscript}
+          />
+        </View>
+        {status === 'failed' && step.narrationAudio ? (
+          <Notice tone="gold" message={t('player.audioFailed')} />
+        ) : null}
+        {isTranscriptOpen && <ContentText testID="transcript-text" text={transcript} />}
+      </Card>
+    </StepScrollView>
+  );
+}

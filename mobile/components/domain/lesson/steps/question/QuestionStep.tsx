@@ -1,0 +1,58 @@
+import { parseAnswer, type Answer } from '@sunbula/core';
+import { useCallback, useMemo, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { describeCorrection } from '@/lib/lesson/feedback';
+import { useLessonSession, useStepState } from '@/lib/lesson/hooks';
+import { PromptCard } from '../../content/PromptCard';
+import { createInitialDraft, renderQuestionInput } from '../../questions/registry';
+import type { StepViewProps } from '../step-view';
+import { StepScrollView } from '../StepScrollView';
+
+function AnswerArea({ step, stepIndex }: StepViewProps<'question'>) {
+  const session = useLessonSession();
+  const { tries, draft, isCompleted } = useStepState(stepIndex);
+  const question = step.payload;
+  const seed = session.getShuffleSeed(step);
+  const initialDraft = useMemo(() => createInitialDraft(question, seed), [question, seed]);
+  const lastTry = tries.at(-1);
+  const lastAnswer = lastTry && parseAnswer(question, lastTry.answer);
+  const isDraftGraded = lastTry && lastAnswer && JSON.stringify(lastAnswer) === JSON.stringify(draft);
+
+  return renderQuestionInput(question.type, {
+    question,
+    stepIndex,
+    seed,
+    draft: draft ?? initialDraft,
+    verdict: isDraftGraded ? (lastTry.isCorrect ? 'correct' : 'incorrect') : undefined,
+    lastAnswer,
+    incorrectItemIds: describeCorrection(question, tries)?.incorrectItemIds ?? [],
+    isReadOnly: isCompleted,
+    onChange: useCallback((answer: Answer) => session.setDraft(stepIndex, answer), [session, stepIndex]),
+    onSubmit: useCallback((answer: Answer) => session.submitAnswer(stepIndex, answer), [session, stepIndex]),
+  });
+}
+
+export function QuestionStep({ step, stepIndex }: StepViewProps<'question'>) {
+  const { store } = useLessonSession();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { prompt, image, caption } = step.payload;
+
+  // The feedback panel takes height from the step; the marked answer must stay in view.
+  function revealAnswer() {
+    if (store.getState().stepStates[stepIndex]?.tries.length)
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+  }
+
+  return (
+    <StepScrollView ref={scrollViewRef} onLayout={revealAnswer}>
+      <PromptCard
+        stepIndex={stepIndex}
+        text={prompt}
+        audio={step.narrationAudio}
+        image={image}
+        caption={caption}
+      />
+      <AnswerArea step={step} stepIndex={stepIndex} />
+    </StepScrollView>
+  );
+}

@@ -1,0 +1,19 @@
+import type { StepKind } from '@sunbula/core';
+import { createElement, type ComponentType } from 'react';
+import { HomeTaskStep } from './home-task/HomeTaskStep';
+import { NarrationStep } from './narration/NarrationStep';
+import { QuestionStep } from './question/QuestionStep';
+import type { StepViewProps } from './step-view';
+import { VideoStep } from './video/VideoStep';
+
+const STEP_VIEWS: { [Kind in StepKind]?: ComponentType<StepViewProps<Kind>> } = {
+  narration: NarrationStep,
+  video: VideoStep,
+  question: QuestionStep,
+  homeTask: HomeTaskStep,
+};
+
+export function renderStepView<Kind extends StepKind>(kind: Kind, props: StepViewProps<Kind>) {
+  const StepView: ComponentType<StepViewProps<Kind>> | undefined = STEP_VIEWS[kind];
+  return StepView && createElement(StepView, props);
+}

@@ -1,0 +1,83 @@
+import IconPlayerSkipForward from '@tabler/icons-react-native/IconPlayerSkipForward';
+import IconRefresh from '@tabler/icons-react-native/IconRefresh';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { useIsStepActive, useLessonSession } from '@/lib/lesson/hooks';
+import { useStepActivation } from '@/lib/lesson/use-step-activation';
+import { useServices } from '@/lib/services';
+import { ContentText } from '../../content/ContentText';
+import type { StepViewProps } from '../step-view';
+import { StepScrollView } from '../StepScrollView';
+import { VideoSurface } from './VideoSurface';
+
+export function VideoStep({ step, stepIndex }: StepViewProps<'video'>) {
+  const { t } = useTranslation();
+  const { media } = useServices();
+  const session = useLessonSession();
+  const isActive = useIsStepActive(stepIndex);
+  const [uri, setUri] = useState<string>();
+  const [failure, setFailure] = useState<'videoFailed' | 'videoSkipped'>();
+
+  // The URI is resolved once per try, so a download that ends during playback does not restart it.
+  async function loadVideo() {
+    if (!step.mediaUrl) return setFailure('videoFailed');
+    setUri(await media.resolveUri(step.mediaUrl));
+    setFailure(undefined);
+  }
+
+  function skipVideo() {
+    setFailure('videoSkipped');
+    session.completeStep(stepIndex);
+  }
+
+  useStepActivation(stepIndex, loadVideo);
+
+  return (
+    <StepScrollView>
+      {failure ? (
+        <Card className="gap-3">
+          <Notice tone="gold" message={t(`player.${failure}`)} />
+          <View className="flex-row flex-wrap gap-3">
+            <Button
+              testID="video-retry"
+              variant="accent"
+              icon={IconRefresh}
+              label={t('common.retry')}
+              onPress={loadVideo}
+              className="grow"
+            />
+            <Button
+              testID="video-skip"
+              variant="outline"
+              icon={IconPlayerSkipForward}
+              isDirectional
+              label={t('player.skip')}
+              onPress={skipVideo}
+              className="grow"
+            />
+          </View>
+        </Card>
+      ) : (
+        <View className="aspect-video overflow-hidden rounded-xl bg-viewer">
+          {isActive && uri ? (
+            <VideoSurface
+              key={uri}
+              uri={uri}
+              onEnd={() => session.completeStep(stepIndex)}
+              onFailure={() => setFailure('videoFailed')}
+            />
+          ) : null}
+        </View>
+      )}
+      {step.payload.transcript ? (
+        <Card>
+          <ContentText text={step.payload.transcript} />
+        </Card>
+      ) : null}
+    </StepScrollView>
+  );
+}

@@ -1,0 +1,78 @@
+import { computeLessonStates, type ChildLesson, type Lesson, type ProgressSnapshot } from '@sunbula/core';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Text } from '@/components/ui/Text';
+import { TitleText } from '@/components/ui/TitleText';
+import { useLesson } from '@/lib/queries/lessons';
+import { LessonRow } from './LessonRow';
+
+interface Unit extends Pick<Lesson, 'semester' | 'unit' | 'unitTitle'> {
+  lessons: ChildLesson[];
+}
+
+function groupByUnit(lessons: ChildLesson[]): Unit[] {
+  const units: Unit[] = [];
+  for (const lesson of lessons) {
+    const { semester, unit, unitTitle } = lesson;
+    const lastUnit = units.at(-1);
+    if (lastUnit?.semester === semester && lastUnit.unit === unit) lastUnit.lessons.push(lesson);
+    else units.push({ semester, unit, unitTitle, lessons: [lesson] });
+  }
+  return units;
+}
+
+function UnitHeader({ semester, unit, unitTitle }: Unit) {
+  const { t } = useTranslation();
+  return (
+    <View className="mt-2 flex-row flex-wrap items-center gap-2">
+      <View className="grow basis-[8rem]">
+        <Text color="muted">{t('home.semester', { context: String(semester) })}</Text>
+        <TitleText role="heading" variant="heading" text={unitTitle ?? t('home.unit', { value: unit })} />
+      </View>
+    </View>
+  );
+}
+
+interface LessonListProps {
+  subjectId: string;
+  lessons: Lesson[];
+  progress: ProgressSnapshot;
+}
+
+/** A recommended lesson is loaded by id, because it can belong to an earlier grade. */
+function RecommendedLessonRow({
+  lessonId,
+  subjectId,
+  progress,
+}: Omit<LessonListProps, 'lessons'> & { lessonId: string }) {
+  const lesson = useLesson(lessonId).data;
+  const [childLesson] = lesson?.subjectId === subjectId ? computeLessonStates([lesson], progress) : [];
+  return childLesson ? <LessonRow lesson={childLesson} /> : null;
+}
+
+export function LessonList({ subjectId, lessons, progress }: LessonListProps) {
+  const { t } = useTranslation();
+  const recommendedIds = [...new Set(progress.recommendations.map(({ lessonId }) => lessonId))];
+  const units = groupByUnit(computeLessonStates(lessons, progress));
+  return (
+    <>
+      {recommendedIds.map((lessonId) => (
+        <RecommendedLessonRow key={lessonId} lessonId={lessonId} subjectId={subjectId} progress={progress} />
+      ))}
+      {units.length === 0 && <EmptyState illustration="seedling" message={t('home.noLessons')} />}
+      {units.map((unit) => {
+        const remainingLessons = unit.lessons.filter(({ isRecommended }) => !isRecommended);
+        return (
+          <Fragment key={`${unit.semester}-${unit.unit}`}>
+            {remainingLessons.length > 0 && <UnitHeader {...unit} />}
+            {remainingLessons.map((lesson) => (
+              <LessonRow key={lesson.id} lesson={lesson} />
+            ))}
+          </Fragment>
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { MASTERED_THRESHOLD, type ChildLesson } from '@sunbula/core';
+import IconLock from '@tabler/icons-react-native/IconLock';
+import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
+import clsx from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { FamilyNavigation } from '@/app/navigation/routes';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TitleText } from '@/components/ui/TitleText';
+import { Touchable } from '@/components/ui/Touchable';
+import { useIsLessonAvailableOffline } from '@/lib/offline/hooks';
+import { useSyncStatus } from '@/lib/sync/hooks';
+import { LessonRing } from './LessonRing';
+
+function getLessonStatus(
+  { isRecommended, isLocked, isPassed, mastery }: ChildLesson,
+  isAvailableOffline: boolean,
+) {
+  if (isRecommended) return 'recommended';
+  if (isLocked) return 'locked';
+  if (isPassed) return mastery >= MASTERED_THRESHOLD ? 'mastered' : 'passed';
+  if (mastery > 0) return 'started';
+  return isAvailableOffline ? 'offline' : 'new';
+}
+
+export function LessonRow({ lesson }: { lesson: ChildLesson }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<FamilyNavigation>();
+  const isAvailableOffline = useIsLessonAvailableOffline(lesson.id);
+  const needsInternet = !useSyncStatus().isOnline && !isAvailableOffline && !lesson.isLocked;
+
+  function openLesson() {
+    if (!lesson.isLocked) navigation.navigate('Lesson', { lessonId: lesson.id });
+  }
+
+  return (
+    <View
+      className={clsx(
+        'flex-row items-center rounded-xl border-2',
+        lesson.isRecommended
+          ? 'border-gold-border bg-gold-background'
+          : lesson.isLocked
+            ? 'border-inset bg-inset'
+            : 'border-card bg-card',
+      )}
+    >
+      <Touchable
+        testID={`lesson-${lesson.id}`}
+        onPress={openLesson}
+        className="flex-1 flex-row items-center gap-3 rounded-xl p-3"
+      >
+        <LessonRing lesson={lesson} mastery={lesson.mastery} />
+        <View className="flex-1">
+          <TitleText text={lesson.title} />
+          <View className="flex-row flex-wrap gap-x-2">
+            {!lesson.isLocked && (
+              <Text variant="label" color="accent-text">
+                {t('common.percent', { value: Math.round(lesson.mastery * 100) })}
+              </Text>
+            )}
+            <Text color="muted" className="shrink">
+              {needsInternet
+                ? t('common.needsInternet')
+                : t(`home.lessonStatus.${getLessonStatus(lesson, isAvailableOffline)}`)}
+            </Text>
+          </View>
+        </View>
+        {(lesson.isLocked || needsInternet) && (
+          <Icon icon={lesson.isLocked ? IconLock : IconWifiOff} color="muted" />
+        )}
+      </Touchable>
+    </View>
+  );
+}

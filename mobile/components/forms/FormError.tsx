@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '@/components/ui/Notice';
+import { getErrorMessage } from '@/lib/error-message';
+
+/** The message for a failed request, or nothing while `error` is null. */
+export function FormError({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  return error ? <Notice testID="form-error" message={getErrorMessage(error, t)} /> : null;
+}

@@ -1,0 +1,28 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/ui/Text';
+
+interface FormFieldProps extends PropsWithChildren {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+export function FormField({ label, hint, error, children }: FormFieldProps) {
+  return (
+    <View className="gap-1">
+      <Text variant="label">{label}</Text>
+      {children}
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="caption" color="danger-text">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+import type { TextDirection } from '@sunbula/core';
+import { Platform, View, type ViewProps } from 'react-native';
+import { DirectionContext } from '@/lib/hooks/use-direction';
+
+/**
+ * Sets the layout direction of its subtree. The native root always stays left to right, so the
+ * direction never depends on the phone's language or on a restart.
+ */
+export function DirectionView({ direction, style, ...props }: ViewProps & { direction: TextDirection }) {
+  const directionProps =
+    Platform.OS === 'web' ? { dir: direction, style } : { style: [{ direction }, style] };
+  return (
+    <DirectionContext value={direction}>
+      <View {...props} {...directionProps} />
+    </DirectionContext>
+  );
+}

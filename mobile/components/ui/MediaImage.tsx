@@ -1,0 +1,19 @@
+import { Image, type ImageProps } from 'expo-image';
+import { View } from 'react-native';
+import { useMediaUri } from '@/lib/offline/hooks';
+
+interface MediaImageProps extends Omit<ImageProps, 'source'> {
+  url: string;
+  /** Without a label the image is decorative. */
+  label?: string;
+}
+
+/** An image from the server, or from the device when its lesson is cached. */
+export function MediaImage({ url, label = '', ...props }: MediaImageProps) {
+  const uri = useMediaUri(url);
+  return (
+    <View aria-hidden={!label} className="pointer-events-none">
+      <Image contentFit="contain" accessibilityLabel={label} {...props} source={uri} />
+    </View>
+  );
+}

@@ -1,0 +1,52 @@
+import type { PropsWithChildren } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DirectionView } from '@/components/layout/DirectionView';
+import { ThemeScope } from '@/components/layout/ThemeScope';
+import { useBackHandler } from '@/lib/hooks/use-back-handler';
+import { getLanguageDirection } from '@/lib/hooks/use-direction';
+import { useThemeColors } from '@/lib/hooks/use-theme-colors';
+import { useLanguage } from '@/lib/store/preferences';
+
+interface OverlayProps extends PropsWithChildren {
+  label: string;
+  onClose(): void;
+  isAnimated?: boolean;
+}
+
+/**
+ * A modal layer, open while mounted. It traps focus and closes on Back and Escape. A modal is a
+ * separate native window or DOM subtree, so it repeats the gesture root, insets, theme and direction.
+ */
+export function Overlay({ label, onClose, isAnimated, children }: OverlayProps) {
+  const colors = useThemeColors();
+  const direction = getLanguageDirection(useLanguage());
+  const isReducedMotion = useReducedMotion();
+  useBackHandler(() => {
+    onClose();
+    return true;
+  });
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      animationType={isAnimated && !isReducedMotion ? 'fade' : 'none'}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <ThemeScope colors={colors}>
+            <DirectionView direction={direction} className="flex-1">
+              {children}
+            </DirectionView>
+          </ThemeScope>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

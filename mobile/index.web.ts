@@ -1,0 +1,22 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { createRootComponent } from './app/App';
+import { createBrowserBackRegistry } from './lib/platform/browser-back';
+import { applyDocumentLocale, suppressPlayRejections } from './lib/platform/browser-document';
+import { createBrowserFileCache } from './lib/platform/browser-file-cache';
+import { BrowserPager } from './lib/platform/BrowserPager';
+import { createServices } from './lib/services';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL || window.location.origin;
+
+suppressPlayRejections();
+registerRootComponent(
+  createRootComponent(
+    createServices({ storage: AsyncStorage, fileCache: createBrowserFileCache(), apiUrl }),
+    {
+      Pager: BrowserPager,
+      addBackHandler: createBrowserBackRegistry(),
+      applyLocale: applyDocumentLocale,
+    },
+  ),
+);

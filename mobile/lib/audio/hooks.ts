@@ -1,0 +1,50 @@
+import { setAudioModeAsync } from 'expo-audio';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { AppState } from 'react-native';
+import { useStore } from 'zustand';
+import { useServices } from '@/lib/services';
+import { pauseAudio } from './audio-focus';
+import { Playback, type ClipSource, type PlaybackStatus } from './playback';
+
+/** Lets lessons sound in silent mode, and pauses them when the app leaves the foreground. */
+export function useAudioSession(): void {
+  useEffect(() => {
+    setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'doNotMix' }).catch((error: unknown) => {
+      console.warn('Could not set the audio mode', error);
+    });
+    const subscription = AppState.addEventListener('change', (state) => state !== 'active' && pauseAudio());
+    return () => subscription.remove();
+  }, []);
+}
+
+/** A clip that the component controls. It stops on unmount; without a `source`, playing it fails. */
+export function usePlayback(source: ClipSource | null | undefined): Playback {
+  const { media } = useServices();
+  const playback = useMemo(() => new Playback(source, (url) => media.resolveUri(url)), [source, media]);
+  useEffect(() => () => playback.release(), [playback]);
+  return playback;
+}
+
+export function usePlaybackStatus(playback: Playback): PlaybackStatus {
+  return useStore(playback.store, ({ status }) => status);
+}
+
+/**
+ * Returns a function that plays clips in sequence, skipping those that are absent or fail. Another
+ * sound, or unmounting, ends the sequence. It resolves with whether the sequence ran to its end.
+ */
+export function usePlayClips(): (...sources: (ClipSource | null | undefined)[]) => Promise<boolean> {
+  const { media } = useServices();
+  const playbackRef = useRef<Playback>(undefined);
+  useEffect(() => () => playbackRef.current?.release(), []);
+  return useCallback(
+    async (...sources) => {
+      for (const source of sources.filter((candidate) => candidate != null)) {
+        playbackRef.current = new Playback(source, (url) => media.resolveUri(url));
+        if ((await playbackRef.current.play()) === 'paused') return false;
+      }
+      return true;
+    },
+    [media],
+  );
+}

@@ -1,0 +1,21 @@
+import { AVATAR_IDS } from '@sunbula/core';
+
+/** In the order of `AVATAR_IDS`. */
+const AVATAR_NAMES = [
+  'rabbit',
+  'lion',
+  'cat',
+  'panda',
+  'fox',
+  'owl',
+  'butterfly',
+  'dolphin',
+  'horse',
+  'bee',
+  'turtle',
+  'chick',
+] as const;
+
+export function getAvatarName(avatarId: string): (typeof AVATAR_NAMES)[number] {
+  return AVATAR_NAMES[AVATAR_IDS.indexOf(avatarId)] ?? AVATAR_NAMES[0];
+}

@@ -1,0 +1,7 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Speaks `message` in TalkBack and VoiceOver. In the browser, `role="alert"` has this effect. */
+export function useAnnouncement(message: string): void {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+}

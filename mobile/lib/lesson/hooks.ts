@@ -1,0 +1,26 @@
+import { createContext, useContext } from 'react';
+import { useStore } from 'zustand';
+import type { LessonSession, SessionState, StepState } from './lesson-session';
+
+export const LessonSessionContext = createContext<LessonSession | null>(null);
+
+export function useLessonSession(): LessonSession {
+  const session = useContext(LessonSessionContext);
+  if (!session) throw new Error('useLessonSession requires a LessonSessionContext provider');
+  return session;
+}
+
+export function useSessionState<Selection>(selector: (state: SessionState) => Selection): Selection {
+  return useStore(useLessonSession().store, selector);
+}
+
+export function useStepState(stepIndex: number): StepState {
+  const stepState = useSessionState(({ stepStates }) => stepStates[stepIndex]);
+  if (!stepState) throw new RangeError(`stepIndex ${stepIndex} is outside the lesson`);
+  return stepState;
+}
+
+/** Whether the step is the displayed one. The pager also mounts its neighbours. */
+export function useIsStepActive(stepIndex: number): boolean {
+  return useSessionState((state) => state.stepIndex === stepIndex);
+}

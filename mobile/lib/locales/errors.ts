@@ -1,0 +1,31 @@
+/** Keyed by `ApiError.code`; other codes show `unexpected`. */
+export const errors = {
+  ar: {
+    unexpected: 'حدث خطأ. حاول مرة أخرى.',
+    unreachable: 'تعذّر الاتصال. تأكّد من الإنترنت ثم حاول مرة أخرى.',
+    invalidCredentials: 'البريد الإلكتروني أو كلمة المرور غير صحيحة',
+    incorrectPassword: 'كلمة المرور غير صحيحة',
+    invalidResetCode: 'الرمز غير صحيح أو انتهت صلاحيته',
+    emailTaken: 'لهذا البريد حساب من قبل. سجّل الدخول به.',
+    nicknameTaken: 'هذا اللقب مستخدم. اختر لقباً آخر',
+    nicknameBlocked: 'اختر لقباً آخر',
+    nicknameContainsFirstName: 'اختر لقباً آخر لا يحتوي اسم الطفل',
+    childLimitReached: 'بلغ هذا الحساب أكبر عدد من الأطفال.',
+    notFound: 'لم يعد هذا المحتوى متاحاً.',
+    rateLimited: 'محاولات كثيرة. انتظر بضع دقائق ثم حاول مرة أخرى.',
+  },
+  en: {
+    unexpected: 'Something went wrong. Try again.',
+    unreachable: 'Could not connect. Check the internet and try again.',
+    invalidCredentials: 'Wrong email or password',
+    incorrectPassword: 'Wrong password',
+    invalidResetCode: 'The code is wrong or has expired',
+    emailTaken: 'This email already has an account. Sign in with it.',
+    nicknameTaken: 'This nickname is taken. Choose another nickname',
+    nicknameBlocked: 'Choose another nickname',
+    nicknameContainsFirstName: 'Choose another nickname, without the child’s name',
+    childLimitReached: 'This account cannot hold more children.',
+    notFound: 'This is no longer available.',
+    rateLimited: 'Too many tries. Wait a few minutes and try again.',
+  },
+};

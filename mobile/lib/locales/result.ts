@@ -1,0 +1,28 @@
+export const result = {
+  ar: {
+    passed: 'رائع! أنهيت الدرس',
+    practise: 'محاولة جيدة! لنتدرّب أكثر',
+    subjectComplete: 'مبارك! أنهيت كل دروس المادة',
+    firstTryCount: '{{correct, digits}} من {{total, digits}} من أول محاولة',
+    pointsEarned: 'النقاط التي كسبتها',
+    skills: 'مهاراتك',
+    skillStatus: { mastered: 'أتقنتها', passed: 'تقترب من إتقانها', practise: 'تحتاج إلى تدريب' },
+    review: 'لنراجع معاً',
+    nextRecommended: 'الدرس التالي المقترح',
+    practiseAgain: 'تدرّب مرة أخرى',
+    backHome: 'إلى الرئيسية',
+  },
+  en: {
+    passed: 'Wonderful! Lesson finished',
+    practise: 'Good try! Let’s practise more',
+    subjectComplete: 'Congratulations! You finished this subject',
+    firstTryCount: '{{correct, digits}} of {{total, digits}} on the first try',
+    pointsEarned: 'Points earned',
+    skills: 'Your skills',
+    skillStatus: { mastered: 'Mastered', passed: 'Almost there', practise: 'Needs practice' },
+    review: 'Let’s review',
+    nextRecommended: 'Next recommended',
+    practiseAgain: 'Practise again',
+    backHome: 'Back to Home',
+  },
+};

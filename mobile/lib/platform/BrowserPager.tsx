@@ -1,0 +1,79 @@
+import clsx from 'clsx';
+import { startTransition, useEffect, useRef, useState, type PointerEvent } from 'react';
+import type { PagerProps } from './adapters';
+
+const SWIPE_DISTANCE = 60;
+const PRERENDER_DELAY_MS = 100;
+
+/** A draggable card or a slider declares `touch-action: none`; a text field needs drags for selection. */
+function handlesOwnDrags(target: EventTarget): boolean {
+  return (
+    target instanceof HTMLInputElement ||
+    target instanceof HTMLVideoElement ||
+    (target instanceof Element && getComputedStyle(target).touchAction === 'none')
+  );
+}
+
+/**
+ * react-native-pager-view has no browser build. This pager shows one page and lays out the following
+ * one invisibly, so that Next only has to paint it.
+ */
+export function BrowserPager({
+  index,
+  lastReachableIndex,
+  pageCount,
+  direction,
+  onIndexChange,
+  renderPage,
+}: PagerProps) {
+  const [settledIndex, setSettledIndex] = useState<number>();
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => setSettledIndex(index)), PRERENDER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [index]);
+
+  const swipeOriginRef = useRef<{ x: number; y: number }>(undefined);
+
+  function startSwipe({ clientX, clientY, nativeEvent, currentTarget }: PointerEvent) {
+    // React also bubbles events from a step's modal, which is outside the pager in the DOM.
+    const path = nativeEvent.composedPath();
+    const innerPath = path.slice(0, path.indexOf(currentTarget) + 1);
+    swipeOriginRef.current =
+      innerPath.length === 0 || innerPath.some(handlesOwnDrags) ? undefined : { x: clientX, y: clientY };
+  }
+
+  function endSwipe({ clientX, clientY }: PointerEvent) {
+    const origin = swipeOriginRef.current;
+    swipeOriginRef.current = undefined;
+    if (!origin) return;
+    const distanceX = clientX - origin.x;
+    if (Math.abs(distanceX) < Math.max(SWIPE_DISTANCE, Math.abs(clientY - origin.y))) return;
+    const targetIndex = index + Math.sign(distanceX) * (direction === 'rtl' ? 1 : -1);
+    if (targetIndex >= 0 && targetIndex <= lastReachableIndex) onIndexChange(targetIndex);
+  }
+
+  const mountedIndexes = [
+    ...new Set(settledIndex === undefined ? [index] : [index, settledIndex, settledIndex + 1]),
+  ]
+    .filter((pageIndex) => pageIndex < pageCount)
+    .sort((left, right) => left - right);
+  return (
+    <div
+      className="relative flex-1 touch-pan-y touch-pinch-zoom select-none overflow-clip"
+      onPointerDown={startSwipe}
+      onPointerUp={endSwipe}
+    >
+      {mountedIndexes.map((pageIndex) => (
+        <div
+          key={pageIndex}
+          className={clsx(
+            'absolute inset-0 flex flex-col contain-strict',
+            pageIndex !== index && 'invisible translate-y-[200vh]',
+          )}
+        >
+          {renderPage(pageIndex)}
+        </div>
+      ))}
+    </div>
+  );
+}

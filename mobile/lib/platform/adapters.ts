@@ -1,0 +1,28 @@
+import type { TextDirection } from '@sunbula/core';
+import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
+
+export interface PagerProps {
+  index: number;
+  /** A swipe cannot pass this page. */
+  lastReachableIndex: number;
+  pageCount: number;
+  direction: TextDirection;
+  onIndexChange(index: number): void;
+  renderPage(index: number): ReactNode;
+}
+
+/** What differs between a phone and a browser. Each entry point passes its own. */
+export interface PlatformAdapters {
+  Pager: ComponentType<PagerProps>;
+  /** Registers a handler of the system Back button; the newest runs first and returns true to consume it. */
+  addBackHandler(handleBack: () => boolean): () => void;
+  applyLocale?(language: string, direction: TextDirection): void;
+}
+
+export const PlatformContext = createContext<PlatformAdapters | null>(null);
+
+export function usePlatform(): PlatformAdapters {
+  const adapters = useContext(PlatformContext);
+  if (!adapters) throw new Error('usePlatform requires a PlatformContext provider');
+  return adapters;
+}

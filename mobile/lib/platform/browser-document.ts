@@ -1,0 +1,24 @@
+import type { TextDirection } from '@sunbula/core';
+
+const PLAY_REJECTION_NAMES = ['AbortError', 'NotAllowedError', 'NotSupportedError'];
+
+export function applyDocumentLocale(language: string, direction: TextDirection): void {
+  document.documentElement.lang = language;
+  document.documentElement.dir = direction;
+}
+
+/**
+ * expo-audio and expo-video discard the promise of `HTMLMediaElement.play()`. The same failures
+ * reach the app as status events, so these rejections are already handled.
+ */
+export function suppressPlayRejections(): void {
+  window.addEventListener(
+    'unhandledrejection',
+    (event) => {
+      if (!(event.reason instanceof DOMException && PLAY_REJECTION_NAMES.includes(event.reason.name))) return;
+      event.preventDefault();
+      event.stopImmediatePropagation();
+    },
+    { capture: true },
+  );
+}

@@ -1,0 +1,37 @@
+const {
+  COLOR_NAMES,
+  FONT_FAMILIES,
+  FONT_SIZES,
+  RADII,
+  CONTENT_MAX_WIDTH,
+  TOUCH_TARGET_SIZE,
+} = require('./lib/theme');
+
+// Spacing is in px and type in rem, so that a larger text setting enlarges only the text.
+const spacing = Object.fromEntries(
+  Array.from({ length: 161 }, (_, halfUnitCount) => [halfUnitCount / 2, `${halfUnitCount * 2}px`]),
+);
+
+module.exports = {
+  content: ['./{app,components,lib}/**/*.{ts,tsx}'],
+  presets: [require('nativewind/preset')],
+  darkMode: 'class',
+  safelist: COLOR_NAMES.map((name) => `text-${name}`),
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      ...Object.fromEntries(COLOR_NAMES.map((name) => [name, `var(--${name})`])),
+    },
+    spacing: { ...spacing, touch: `${TOUCH_TARGET_SIZE}px` },
+    fontFamily: FONT_FAMILIES,
+    fontSize: FONT_SIZES,
+    borderRadius: RADII,
+    keyframes: {
+      pop: { '40%': { transform: 'scale(1.08)' } },
+      shake: { '25%': { transform: 'translateX(-6px)' }, '75%': { transform: 'translateX(6px)' } },
+      pulse: { '50%': { opacity: '0.5' } },
+    },
+    animation: { pop: 'pop 250ms', shake: 'shake 130ms 2', pulse: 'pulse 1.6s infinite' },
+    extend: { maxWidth: { content: `${CONTENT_MAX_WIDTH}px` } },
+  },
+};
