@@ -1,0 +1,162 @@
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { findResumeIndex, summarizeAttempt } from './attempt';
+import { computeLessonStates, findNextLessonId } from './lesson-states';
+import { EMPTY_PROGRESS, reduceProgress } from './reducer';
+import { classifySkills } from './rules';
+
+const createLesson = (id, semester, prerequisiteLessonId = null) => ({
+  id,
+  semester,
+  skills: [{ id: `${id}-skill`, prerequisiteLessonId }],
+});
+const lessons = [createLesson('first', 1), createLesson('second', 1, 'first'), createLesson('third', 2)];
+const [first, second, third] = lessons;
+
+const toAnswers = (tries) =>
+  tries.map(([stepId, isCorrect], index) => ({ id: String(index), stepId, isCorrect }));
+
+/** Applies one attempt; each of `tries` is `[stepId, isCorrect]`. */
+function playLesson(progress, lesson, tries, status = 'completed') {
+  const attemptId = crypto.randomUUID();
+  const createAttemptEvent = (status) => ({
+    type: 'attempt',
+    attemptId,
+    attempt: { lessonId: lesson.id, status },
+    skillIds: lesson.skills.map(({ id }) => id),
+  });
+  const answerEvents = toAnswers(tries).map((answer) => ({
+    type: 'answer',
+    attemptId,
+    answer,
+    skill: lesson.skills[0],
+  }));
+  return [createAttemptEvent('inProgress'), ...answerEvents, createAttemptEvent(status)].reduce(
+    reduceProgress,
+    progress,
+  );
+}
+const listLocks = (progress) => computeLessonStates(lessons, progress).map(({ isLocked }) => isLocked);
+
+describe('points and mastery', () => {
+  test('a first try earns 10, a later try 5, and only first tries move mastery', () => {
+    const progress = playLesson(EMPTY_PROGRESS, first, [
+      ['a', true],
+      ['a', true],
+      ['b', false],
+      ['b', false],
+      ['b', true],
+    ]);
+    expect(progress.points).toBe(15);
+    expect(progress.mastery['first-skill']).toBeCloseTo(0.455);
+  });
+
+  test('the summary agrees with the reducer for any sequence of tries', () => {
+    const steps = [...'abc'].map((id) => ({ id, kind: 'question' }));
+    fc.assert(
+      fc.property(fc.array(fc.tuple(fc.constantFrom(...'abc'), fc.boolean())), (tries) => {
+        const summary = summarizeAttempt(steps, toAnswers(tries));
+        expect(summary.points).toBe(playLesson(EMPTY_PROGRESS, first, tries).points);
+        expect(summary.points).toBeLessThanOrEqual(30);
+        expect(summary.correct + summary.missedQuestions.length).toBe(
+          new Set(tries.map(([stepId]) => stepId)).size,
+        );
+      }),
+      { seed: 6 },
+    );
+  });
+
+  test('a lesson without questions scores 1 and passes on completion', () => {
+    expect(summarizeAttempt([{ id: 'a', kind: 'narration' }], []).score).toBe(1);
+    expect(playLesson(EMPTY_PROGRESS, { ...first, skills: [] }, []).passedLessonIds).toEqual(['first']);
+  });
+
+  test('a skill below 50% is only a need', () => {
+    const { strengths, needs } = classifySkills([0.49, 0.5, 0.2, 0.9].map((value) => ({ value })));
+    expect(strengths).toEqual([{ value: 0.9 }, { value: 0.5 }]);
+    expect(needs).toEqual([{ value: 0.2 }, { value: 0.49 }]);
+  });
+});
+
+describe('locks and recommendations', () => {
+  const passedFirst = playLesson(EMPTY_PROGRESS, first, [['a', true]]);
+
+  test('the next lesson unlocks only after a completed lesson reaches the threshold', () => {
+    expect(listLocks(EMPTY_PROGRESS)).toEqual([false, true, false]);
+    expect(listLocks(playLesson(EMPTY_PROGRESS, first, [['a', true]], 'inProgress'))).toEqual([
+      false,
+      true,
+      false,
+    ]);
+    expect(
+      listLocks(
+        playLesson(EMPTY_PROGRESS, first, [
+          ['a', false],
+          ['a', true],
+        ]),
+      ),
+    ).toEqual([false, true, false]);
+    expect(listLocks(passedFirst)).toEqual([false, false, false]);
+  });
+
+  test('a pass never reverts', () => {
+    expect(
+      listLocks(
+        playLesson(passedFirst, first, [
+          ['a', false],
+          ['b', false],
+        ]),
+      ),
+    ).toEqual([false, false, false]);
+  });
+
+  test('a completed lesson passes when a later answer raises its skill', () => {
+    const failed = playLesson(EMPTY_PROGRESS, first, [['a', false]]);
+    expect(
+      playLesson(
+        failed,
+        first,
+        [
+          ['a', true],
+          ['b', true],
+        ],
+        'inProgress',
+      ).passedLessonIds,
+    ).toEqual(['first']);
+  });
+
+  test('a weak skill leads to its prerequisite and back, and closes at 50%', () => {
+    const weak = playLesson(passedFirst, second, [
+      ['a', false],
+      ['b', false],
+    ]);
+    expect(weak.recommendations).toEqual([
+      { skillId: 'second-skill', lessonId: 'first', sourceLessonId: 'second' },
+    ]);
+    expect(findNextLessonId(second, lessons, weak)).toBe('first');
+    expect(findNextLessonId(first, lessons, weak)).toBe('second');
+    expect(playLesson(weak, second, [['a', true]]).recommendations).toHaveLength(1);
+
+    const recovered = playLesson(weak, second, [
+      ['a', true],
+      ['b', true],
+    ]);
+    expect(recovered.recommendations).toEqual([]);
+    expect(findNextLessonId(second, lessons, recovered)).toBe('third');
+    expect(findNextLessonId(third, lessons, playLesson(recovered, third, [['a', true]]))).toBeNull();
+  });
+});
+
+test.each([
+  [{ currentStep: 1, currentStepId: 'c' }, 2],
+  [{ currentStep: 2, currentStepId: 'removed' }, 1],
+  [{ currentStep: 5, currentStepId: 'removed' }, 2],
+  [{ currentStep: 2 }, 1],
+])('the attempt %j resumes at index %i', (attempt, expectedIndex) => {
+  expect(
+    findResumeIndex(
+      [...'abc'].map((id) => ({ id })),
+      attempt,
+    ),
+  ).toBe(expectedIndex);
+});

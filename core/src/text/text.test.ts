@@ -1,0 +1,57 @@
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { detectTextDirection, normalizeText } from './arabic';
+import { parseMathText, toTextbookNotation } from './math-text';
+import { containsFirstName } from './nickname';
+
+test('normalization ignores case, tashkeel, tatweel, alef forms and digit style', () => {
+  expect(normalizeText(' أَسَـــدٌ  STAR٧ ')).toBe(normalizeText('اسد star7'));
+});
+
+test.each([
+  ['خصم 25% على Apple!', 'ltr', 'rtl'],
+  ['Hello معناها مرحباً!', 'ltr', 'rtl'],
+  ['What is the English for قطة?', 'rtl', 'ltr'],
+  ['٣ + ٢', 'ltr', 'ltr'],
+  ['3 + 2', 'rtl', 'rtl'],
+])('%s with fallback %s runs %s', (text, fallback, expectedDirection) => {
+  expect(detectTextDirection(text, fallback)).toBe(expectedDirection);
+});
+
+test.each([
+  ['البطل أَحْمَد', 'احمد', true],
+  ['lina_2019', 'Lina', true],
+  ['SuperLina', 'Lina', true],
+  ['LiNa 7', 'lina', true],
+  ['عبد الله ١', 'عبد الله', true],
+  ['نورس', 'نور', false],
+  ['Alien', 'Ali', false],
+])('nickname %s with first name %s: %s', (nickname, firstName, expected) => {
+  expect(containsFirstName(nickname, firstName)).toBe(expected);
+});
+
+test('fractions, powers and repeating decimals are segments; dates are text', () => {
+  expect(parseMathText('١/٢ + ٢^٣ = ٠,١[٦] 7/1/2027')).toEqual([
+    { type: 'fraction', numerator: '١', denominator: '٢' },
+    { type: 'text', text: ' + ' },
+    { type: 'power', base: '٢', exponent: '٣' },
+    { type: 'text', text: ' = ' },
+    { type: 'repeatingDecimal', prefix: '٠,١', repetend: '٦' },
+    { type: 'text', text: ' 7/1/2027' },
+  ]);
+});
+
+test('parsing mathematical text keeps every digit in order', () => {
+  const extractDigits = (text) => text.replace(/\P{Nd}/gu, '');
+  fc.assert(
+    fc.property(
+      fc.string({ unit: fc.constantFrom(...'12٣/^[], x') }),
+      (text) => extractDigits(JSON.stringify(parseMathText(text))) === extractDigits(text),
+    ),
+    { seed: 5, numRuns: 2000 },
+  );
+});
+
+test('textbook notation has Arabic-Indic digits and a decimal comma', () => {
+  expect(toTextbookNotation('3.5 + 12.')).toBe('٣,٥ + ١٢.');
+});

@@ -1,0 +1,109 @@
+import { EMPTY_PROGRESS, reduceProgress } from '@sunbula/core';
+import { expect, test } from 'vitest';
+import { describeCorrection } from './feedback';
+import { createForegroundTimer } from './foreground-timer';
+import { createLessonSession } from './lesson-session';
+
+const question = {
+  type: 'numericInput',
+  prompt: '2 + 3',
+  hint: 'Count on',
+  solution: '2 + 3 = 5',
+  correctValue: '5',
+};
+const steps = [
+  { id: 'narration', kind: 'narration' },
+  { id: 'question', kind: 'question', skillId: 'skill', payload: question },
+];
+
+function createFixture() {
+  const device = { progress: EMPTY_PROGRESS, events: [], timeMs: 0 };
+  function recordEvent(_childId, event) {
+    device.events.push(event);
+    device.progress = reduceProgress(device.progress, event);
+  }
+  function openSession() {
+    const timer = createForegroundTimer(() => device.timeMs);
+    const session = createLessonSession({
+      childId: 'child',
+      lesson: { id: 'lesson', skills: [{ id: 'skill', prerequisiteLessonId: null }] },
+      steps,
+      unfinishedAttempt: device.progress.unfinishedAttempts[0],
+      recorder: { recordAttempt: recordEvent, recordAnswer: recordEvent },
+      createId: () => crypto.randomUUID(),
+      getForegroundMs: timer.getElapsedMs,
+    });
+    session.openAttempt();
+    return { session, timer, getQuestionState: () => session.store.getState().stepStates[1] };
+  }
+  function openQuestion() {
+    const opened = openSession();
+    opened.session.completeStep(0);
+    opened.session.goToNextStep();
+    return opened;
+  }
+  return { device, openSession, openQuestion };
+}
+
+test('neither Next nor a swipe passes an uncompleted step', () => {
+  const { session } = createFixture().openSession();
+  session.goToNextStep();
+  session.goToStep(1);
+  session.submitAnswer(1, { value: '5' });
+  expect(session.store.getState()).toMatchObject({ stepIndex: 0, stepStates: [{}, { tries: [] }] });
+});
+
+test('invalid input records nothing and keeps the first try', () => {
+  const { device, openQuestion } = createFixture();
+  const { session, getQuestionState } = openQuestion();
+  session.submitAnswer(1, { value: '-' });
+  expect(getQuestionState()).toMatchObject({ invalidReason: 'unparsable', tries: [] });
+  session.submitAnswer(1, { value: '٥' });
+  expect(device.progress.points).toBe(10);
+});
+
+test('a double tap is one try; the second try brings the solution', () => {
+  const { device, openQuestion } = createFixture();
+  const { session, getQuestionState } = openQuestion();
+  session.submitAnswer(1, { value: '4' });
+  device.timeMs += 200;
+  session.submitAnswer(1, { value: '4' });
+  expect(describeCorrection(question, getQuestionState().tries).guidance).toBe('Count on');
+  device.timeMs += 2000;
+  session.submitAnswer(1, { value: '4' });
+  expect(describeCorrection(question, getQuestionState().tries).guidance).toBe('2 + 3 = 5');
+});
+
+test('a resumed attempt has its furthest step, tries and shuffle seed', () => {
+  const { device, openSession, openQuestion } = createFixture();
+  const { session } = openQuestion();
+  session.submitAnswer(1, { value: '4' });
+  session.goToStep(0);
+
+  const resumed = openSession();
+  expect(resumed.session.store.getState().stepIndex).toBe(1);
+  expect(resumed.getQuestionState().draft).toEqual({ value: '4' });
+  expect(resumed.session.getShuffleSeed(steps[1])).toBe(session.getShuffleSeed(steps[1]));
+  resumed.session.submitAnswer(1, { value: '5' });
+  expect(device.progress.points).toBe(5);
+});
+
+test('completion is the last event and counts foreground minutes only', () => {
+  const { device, openQuestion } = createFixture();
+  const { session, timer } = openQuestion();
+  device.timeMs += 3 * 60_000;
+  timer.setIsRunning(false);
+  device.timeMs += 60 * 60_000;
+  timer.setIsRunning(true);
+  session.submitAnswer(1, { value: '5' });
+  session.goToNextStep();
+  const eventCount = device.events.length;
+
+  device.timeMs += 5 * 60_000;
+  session.goToNextStep();
+  session.saveMinutes();
+  session.openAttempt();
+  expect(device.events).toHaveLength(eventCount);
+  expect(device.events.at(-1).attempt).toMatchObject({ status: 'completed', minutes: 3 });
+  expect(session.store.getState().summary).toMatchObject({ score: 1, points: 10 });
+});
