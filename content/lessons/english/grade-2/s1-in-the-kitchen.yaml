@@ -35,7 +35,7 @@ steps:
     pairs: [rice 🔊 => 🍚, chicken 🔊 => 🍗, fish 🔊 => 🐟, salad 🔊 => 🥗]
     hint: أَبْدَأُ بِكَلِمَةٍ تُشْبِهُ اسْمَهَا الْعَرَبِيَّ.
     solution: الْأَرُزُّ rice، الدَّجَاجُ chicken، السَّمَكُ fish، السَّلَطَةُ salad.
-  - choose: أَيَّ طَعَامٍ قَالَ الْأَبُ إِنَّهُ يُحِبُّهُ؟
+  - choose: أَيُّ طَعَامٍ قَالَ الْأَبُ إِنَّهُ يُحِبُّهُ؟
     sentence: 5
     correct: 🥗 salad 🔊
     incorrect:
