@@ -37,3 +37,11 @@ export function detectTextDirection(text: string, fallback: TextDirection): Text
   const startsWithLatin = /^\P{L}*[a-z]/iu.test(text);
   return startsWithLatin && latinWordCount > 2 * arabicWordCount ? 'ltr' : 'rtl';
 }
+
+/**
+ * Wraps each English phrase of right-to-left `text` in a left-to-right isolate, so that its own
+ * punctuation stays at its end. A final `.` or `!` belongs to the Arabic sentence; `?` cannot.
+ */
+export function isolateLatinPhrases(text: string): string {
+  return text.replace(/[a-z](?:[\w ,.!?'’-]*\w)?(?:\?|[.!](?=[»"]))?/gi, '\u2066$&\u2069');
+}

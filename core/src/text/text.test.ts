@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { detectTextDirection, normalizeText } from './arabic';
+import { detectTextDirection, isolateLatinPhrases, normalizeText } from './arabic';
 import { parseMathText, toTextbookNotation } from './math-text';
 import { containsFirstName } from './nickname';
 
@@ -54,4 +54,12 @@ test('parsing mathematical text keeps every digit in order', () => {
 
 test('textbook notation has Arabic-Indic digits and a decimal comma', () => {
   expect(toTextbookNotation('3.5 + 12.')).toBe('٣,٥ + ١٢.');
+});
+
+test.each([
+  ["نسأل: What's your name?", "نسأل: <What's your name?>"],
+  ['خصم 25% على Apple!', 'خصم 25% على <Apple>!'],
+  ['نقول «Hello, Lina!» ثم Bye', 'نقول «<Hello, Lina!>» ثم <Bye>'],
+])('English phrases in %s are isolated with their own punctuation', (text, expectedText) => {
+  expect(isolateLatinPhrases(text).replaceAll('\u2066', '<').replaceAll('\u2069', '>')).toBe(expectedText);
 });

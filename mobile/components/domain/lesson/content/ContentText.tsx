@@ -1,4 +1,4 @@
-import { detectTextDirection, parseMathText, toTextbookNotation } from '@sunbula/core';
+import { detectTextDirection, isolateLatinPhrases, parseMathText, toTextbookNotation } from '@sunbula/core';
 import { memo, useContext } from 'react';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { useDirection } from '@/lib/hooks/use-direction';
@@ -24,5 +24,5 @@ export const ContentText = memo(function ContentText({ text, isLarge, ...props }
 
   if (parseMathText(displayText).some(({ type }) => type !== 'text'))
     return <MathText {...textProps} text={displayText} />;
-  return <Text {...textProps}>{displayText}</Text>;
+  return <Text {...textProps}>{isArabic ? isolateLatinPhrases(displayText) : displayText}</Text>;
 });
