@@ -27,3 +27,4 @@ export * from './text/arabic';
 export * from './text/digits';
 export * from './text/math-text';
 export * from './text/nickname';
+export * from './textbook/textbook-view';

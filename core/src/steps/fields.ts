@@ -18,10 +18,16 @@ const textbookRegionSchema = z
   );
 export type TextbookRegion = z.infer<typeof textbookRegionSchema>;
 
+const textbookLinkSchema = z.object({
+  pageImage: mediaUrlSchema.optional(),
+  region: textbookRegionSchema.optional(),
+  /** The URL of the image that `region` was measured on. An import sets it when it replaces that image. */
+  regionSource: z.string().optional(),
+});
+export type TextbookLink = z.infer<typeof textbookLinkSchema>;
+
 /** Keys that the payload of any step kind may carry. */
 export const commonPayloadShape = {
   image: mediaUrlSchema.optional(),
-  textbook: z
-    .object({ pageImage: mediaUrlSchema.optional(), region: textbookRegionSchema.optional() })
-    .optional(),
+  textbook: textbookLinkSchema.optional(),
 };

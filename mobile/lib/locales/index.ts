@@ -5,3 +5,4 @@ export { errors } from './errors';
 export { home } from './home';
 export { player } from './player';
 export { result } from './result';
+export { textbook } from './textbook';

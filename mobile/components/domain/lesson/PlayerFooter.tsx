@@ -6,6 +6,7 @@ import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TextbookButton, useHasTextbookPage } from '@/components/domain/textbook/TextbookButton';
 import { Column } from '@/components/layout/Column';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -31,6 +32,7 @@ export function PlayerFooter() {
   const outcome = questionStep ? getStepOutcome(tries, questionStep.id) : 'unanswered';
   const hasCheckButton =
     questionStep !== undefined && getQuestionView(questionStep.payload.type).hasCheckButton;
+  const hasTextbookPage = useHasTextbookPage();
 
   const goToPreviousStep = useStableCallback(() => session.goToStep(stepIndex - 1));
   const submitDraft = useStableCallback(() => {
@@ -49,14 +51,23 @@ export function PlayerFooter() {
       <Column className="gap-2 py-3">
         {questionStep && <QuestionFeedback key={questionStep.id} step={questionStep} stepIndex={stepIndex} />}
         <View className="flex-row flex-wrap gap-2">
-          <IconButton
-            testID="player-previous"
-            icon={IconArrowLeft}
-            isDirectional
-            label={t('player.previous')}
-            disabled={stepIndex === 0}
-            onPress={goToPreviousStep}
-          />
+          {outcome === 'incorrect' && hasTextbookPage ? (
+            <TextbookButton
+              testID="feedback-textbook"
+              label={t('textbook.seeInBook')}
+              isIconOnly={hasCheckButton}
+              className={hasCheckButton ? undefined : 'grow'}
+            />
+          ) : (
+            <IconButton
+              testID="player-previous"
+              icon={IconArrowLeft}
+              isDirectional
+              label={t('player.previous')}
+              disabled={stepIndex === 0}
+              onPress={goToPreviousStep}
+            />
+          )}
           {hasCheckButton && (
             <Button
               testID="answer-submit"

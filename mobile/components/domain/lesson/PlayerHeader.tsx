@@ -2,6 +2,7 @@ import IconX from '@tabler/icons-react-native/IconX';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TextbookButton, useHasTextbookPage } from '@/components/domain/textbook/TextbookButton';
 import { Column } from '@/components/layout/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLessonSession, useSessionState } from '@/lib/lesson/hooks';
@@ -42,10 +43,12 @@ function StepProgress() {
 
 export function PlayerHeader({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
+  const hasTextbookPage = useHasTextbookPage();
   return (
     <Column className="flex-row items-center gap-3 py-2">
       <IconButton testID="player-close" icon={IconX} label={t('player.leave')} onPress={onClose} />
       <StepProgress />
+      {hasTextbookPage && <TextbookButton testID="textbook-button" isPill label={t('textbook.open')} />}
     </Column>
   );
 }

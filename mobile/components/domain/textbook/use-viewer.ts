@@ -1,0 +1,36 @@
+import type { TextbookView } from '@sunbula/core';
+import { useRef, useState } from 'react';
+import { useStableCallback } from '@/lib/hooks/use-stable-callback';
+import { ZOOM_STEP_FACTOR, type PageZoom, type ZoomLevel } from './use-page-zoom';
+import { WHOLE_PAGE_TRANSFORM } from './zoom-geometry';
+
+/** The displayed page and its zoom level, with the commands that buttons, keys and swipes share. */
+export function useViewer({ pages, stepPageIndex, region }: TextbookView) {
+  const getInitialLevel = (index: number) => (region && index === stepPageIndex ? 'region' : 'wholePage');
+  const [pageIndex, setPageIndex] = useState(stepPageIndex);
+  const [zoomLevel, setZoomLevel] = useState<ZoomLevel>(getInitialLevel(stepPageIndex));
+  const zoomRef = useRef<PageZoom>(null);
+
+  const goToPage = useStableCallback((index: number) => {
+    if (!pages[index]) return;
+    zoomRef.current?.resetTransform();
+    setPageIndex(index);
+    setZoomLevel(getInitialLevel(index));
+  });
+
+  return {
+    pageIndex,
+    zoomLevel,
+    zoomRef,
+    setZoomLevel,
+    goToPage,
+    goToPreviousPage: useStableCallback(() => goToPage(pageIndex - 1)),
+    goToNextPage: useStableCallback(() => goToPage(pageIndex + 1)),
+    showStepPage: useStableCallback(() => goToPage(stepPageIndex)),
+    showWholePage: useStableCallback(() => zoomRef.current?.moveTo(WHOLE_PAGE_TRANSFORM)),
+    zoomIn: useStableCallback(() => zoomRef.current?.zoomBy(ZOOM_STEP_FACTOR)),
+    zoomOut: useStableCallback(() => zoomRef.current?.zoomBy(1 / ZOOM_STEP_FACTOR)),
+  };
+}
+
+export type Viewer = ReturnType<typeof useViewer>;
