@@ -1,17 +1,13 @@
-import { listLessonMediaUrls, type LessonDetail, type Step } from '@sunbula/core';
 import { isRefusal, type ApiClient } from '../api';
 import { logFailure } from '../services/storage';
+import { fetchBundle, type LessonBundle } from './bundle';
+import { createDownloads } from './downloads';
 import type { FileCache } from './file-cache';
-import { createLessonIndex, evictEntries, getBundleKey } from './lesson-index';
+import { createLessonIndex, getBundleKey } from './lesson-index';
 import { createMedia } from './media';
 
 /** How long a cached lesson waits for its current version before it opens as it is. */
-const REVALIDATION_TIMEOUT_MS = 1500;
-
-export interface LessonBundle {
-  lesson: LessonDetail;
-  steps: Step[];
-}
+export const REVALIDATION_TIMEOUT_MS = 1500;
 
 interface LessonCacheOptions {
   api: ApiClient;
@@ -23,6 +19,7 @@ interface LessonCacheOptions {
 export function createLessonCache({ api, apiUrl, fileCache, isOnline }: LessonCacheOptions) {
   const index = createLessonIndex(fileCache);
   const media = createMedia(apiUrl, fileCache, index);
+  const downloads = createDownloads({ api, fileCache, index, media });
 
   async function readBundle(lessonId: string): Promise<LessonBundle | undefined> {
     if (!index.findEntry(lessonId)) return undefined;
@@ -32,52 +29,35 @@ export function createLessonCache({ api, apiUrl, fileCache, isOnline }: LessonCa
       .catch(logFailure(`read lesson ${lessonId}`));
   }
 
-  async function fetchBundle(lessonId: string): Promise<LessonBundle> {
-    const [lesson, steps] = await Promise.all([
-      api.get<LessonDetail>(`/lessons/${lessonId}`),
-      api.get<Step[]>(`/lessons/${lessonId}/steps`),
-    ]);
-    return { lesson, steps };
-  }
-
-  async function storeBundle(bundle: LessonBundle): Promise<void> {
-    if (!fileCache.isAvailable) return;
-    const lessonId = bundle.lesson.id;
-    await fileCache.writeText(getBundleKey(lessonId), JSON.stringify(bundle));
-    index.touchEntry(lessonId);
-    await index.saveEntries();
-    const fileSizes: Record<string, number> = {};
-    const { signal } = new AbortController();
-    for (const url of listLessonMediaUrls(bundle.lesson, bundle.steps)) {
-      fileSizes[url] = await media.cacheFile({ url, byteSize: null }, { signal, onProgress() {} });
+  /** Falls back to `cachedBundle` unless the server says that the lesson no longer exists. */
+  async function revalidateBundle(
+    lessonId: string,
+    cachedBundle: LessonBundle | undefined,
+  ): Promise<LessonBundle> {
+    try {
+      const bundle = await fetchBundle(api, lessonId);
+      void downloads.cacheOpenedLesson(bundle);
+      return bundle;
+    } catch (error) {
+      if (isRefusal(error)) void downloads.removeLessons((entry) => entry.lessonId === lessonId);
+      else if (cachedBundle) return cachedBundle;
+      throw error;
     }
-    index.updateEntry(lessonId, { fileSizes, isComplete: true });
-    index.updateEntries(evictEntries);
-    await index.saveEntries();
   }
 
   async function openLesson(lessonId: string): Promise<LessonBundle> {
-    const request = fetchBundle(lessonId);
-    request.then(storeBundle).catch(logFailure(`cache lesson ${lessonId}`));
     const cachedBundle = await readBundle(lessonId);
-    if (!cachedBundle) return request;
-    if (!isOnline()) return cachedBundle;
+    const revalidation = revalidateBundle(lessonId, cachedBundle);
+    if (!cachedBundle) return revalidation;
+
+    index.touchEntry(lessonId);
+    index.saveEntries().catch(logFailure('save the lesson index'));
+    const timeoutMs = isOnline() ? REVALIDATION_TIMEOUT_MS : 0;
     return Promise.race([
-      request.catch((error: unknown) => (isRefusal(error) ? Promise.reject(error) : cachedBundle)),
-      new Promise<LessonBundle>((resolve) =>
-        setTimeout(() => resolve(cachedBundle), REVALIDATION_TIMEOUT_MS),
-      ),
+      revalidation,
+      new Promise<LessonBundle>((resolve) => setTimeout(() => resolve(cachedBundle), timeoutMs)),
     ]);
   }
 
-  async function removeOpenedLessons(): Promise<void> {
-    if (index.store.getState().entries.every(({ isPinned }) => isPinned)) return;
-    index.updateEntries((entries) => entries.filter(({ isPinned }) => isPinned));
-    await index
-      .saveEntries()
-      .then(index.deleteUnreferencedFiles)
-      .catch(logFailure('remove the opened lessons'));
-  }
-
-  return { index, media, readBundle, openLesson, removeOpenedLessons };
+  return { index, media, downloads, readBundle, openLesson };
 }

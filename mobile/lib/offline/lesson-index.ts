@@ -39,6 +39,7 @@ export function evictEntries(entries: readonly LessonEntry[]): LessonEntry[] {
 /** The lessons in `fileCache`, most recently used first. Lessons may share media files. */
 export function createLessonIndex(fileCache: FileCache) {
   const store = createStore<{ entries: LessonEntry[] }>(() => ({ entries: [] }));
+  const knownLessonIds = new Set<string>();
   const runSerially = createSerialExecutor();
 
   function findEntry(lessonId: string): LessonEntry | undefined {
@@ -46,13 +47,27 @@ export function createLessonIndex(fileCache: FileCache) {
   }
 
   function updateEntries(update: (entries: LessonEntry[]) => LessonEntry[]): void {
-    store.setState(({ entries }) => ({ entries: update(entries) }));
+    const entries = update(store.getState().entries);
+    for (const { lessonId } of entries) knownLessonIds.add(lessonId);
+    store.setState({ entries });
+  }
+
+  /** Adds the stored entries that this instance has never held: all at start, later those of another tab. */
+  async function loadEntries(): Promise<void> {
+    try {
+      const storedEntries = JSON.parse((await fileCache.readText(INDEX_KEY)) ?? '[]') as LessonEntry[];
+      const newEntries = storedEntries.filter(({ lessonId }) => !knownLessonIds.has(lessonId));
+      if (newEntries.length > 0) updateEntries((entries) => [...entries, ...newEntries]);
+    } catch (error) {
+      logFailure(`read ${INDEX_KEY}`)(error);
+    }
   }
 
   return {
     store,
     findEntry,
     updateEntries,
+    loadEntries,
 
     /** Creates the lesson's entry if it is missing and makes it the most recently used. */
     touchEntry(lessonId: string): void {
@@ -70,15 +85,11 @@ export function createLessonIndex(fileCache: FileCache) {
       return store.getState().entries.find(({ fileSizes }) => url in fileSizes)?.fileSizes[url];
     },
 
-    async restoreEntries(): Promise<void> {
-      await fileCache
-        .readText(INDEX_KEY)
-        .then((text) => updateEntries(() => (text ? (JSON.parse(text) as LessonEntry[]) : [])))
-        .catch(logFailure(`read ${INDEX_KEY}`));
-    },
-
     saveEntries: () =>
-      runSerially(() => fileCache.writeText(INDEX_KEY, JSON.stringify(store.getState().entries))),
+      runSerially(async () => {
+        await loadEntries();
+        await fileCache.writeText(INDEX_KEY, JSON.stringify(store.getState().entries));
+      }),
 
     deleteUnreferencedFiles(): Promise<void> {
       const keys = store

@@ -37,13 +37,14 @@ export function createMedia(apiUrl: string, fileCache: FileCache, index: LessonI
         return storedSize;
       }
 
+      const source = { url: toAbsoluteUrl(url), byteSize };
       const controller = new AbortController();
       const abortTransfer = () => controller.abort();
       if (signal.aborted) abortTransfer();
       signal.addEventListener('abort', abortTransfer);
       let stallTimer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
       try {
-        const size = await fileCache.downloadFile(url, toAbsoluteUrl(url), {
+        return await fileCache.downloadFile(url, source, {
           signal: controller.signal,
           onProgress(byteCount) {
             clearTimeout(stallTimer);
@@ -51,9 +52,6 @@ export function createMedia(apiUrl: string, fileCache: FileCache, index: LessonI
             onProgress(byteCount);
           },
         });
-        // A captive portal answers 200 with its own page.
-        if (size !== (byteSize ?? size)) throw new Error(`${url} has ${size} bytes, expected ${byteSize}`);
-        return size;
       } finally {
         clearTimeout(stallTimer);
         signal.removeEventListener('abort', abortTransfer);

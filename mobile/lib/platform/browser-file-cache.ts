@@ -1,4 +1,4 @@
-import type { FileCache } from '../offline/file-cache';
+import { assertExpectedSize, type FileCache } from '../offline/file-cache';
 
 const CACHE_NAME = 'sunbula-lessons';
 
@@ -17,7 +17,8 @@ export function createBrowserFileCache(): FileCache {
 
   async function storeResponse(key: string, response: Response): Promise<void> {
     await (await caches.open(CACHE_NAME)).put(toRequestUrl(key), response);
-    revokeObjectUrl(toRequestUrl(key));
+    // Not revoked: a player may still be reading the previous version.
+    objectUrls.delete(toRequestUrl(key));
   }
 
   function revokeObjectUrl(requestUrl: string): void {
@@ -28,10 +29,12 @@ export function createBrowserFileCache(): FileCache {
 
   return {
     isAvailable,
+    requestPersistence: () => void navigator.storage?.persist?.(),
     readText: async (key) => (await findResponse(key))?.text(),
     writeText: (key, text) => storeResponse(key, new Response(text)),
 
-    async downloadFile(key, url, { signal, onProgress }) {
+    async downloadFile(key, source, { signal, onProgress }) {
+      const { url } = source;
       // `no-cache` revalidates the HTTP cache, which may hold a file that an editor has replaced.
       const response = await fetch(url, { signal, cache: 'no-cache' });
       if (!response.ok || !response.body) throw new Error(`GET ${url} returned status ${response.status}`);
@@ -42,6 +45,7 @@ export function createBrowserFileCache(): FileCache {
           onProgress(byteCount);
           controller.enqueue(chunk);
         },
+        flush: () => assertExpectedSize(source, byteCount),
       });
       const headers = { 'Content-Type': response.headers.get('Content-Type') ?? '' };
       await storeResponse(key, new Response(response.body.pipeThrough(counter), { headers }));

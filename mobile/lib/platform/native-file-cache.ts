@@ -1,6 +1,6 @@
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
-import type { FileCache } from '../offline/file-cache';
+import { assertExpectedSize, type FileCache } from '../offline/file-cache';
 
 /** Keeps the key's extension, from which the iOS player determines the format. */
 async function toFileName(key: string): Promise<string> {
@@ -45,13 +45,14 @@ export function createNativeFileCache(): FileCache {
       });
     },
 
-    async downloadFile(key, url, { signal, onProgress }) {
-      const file = await storeFile(key, (temporaryFile) =>
-        File.downloadFileAsync(url, temporaryFile, {
+    async downloadFile(key, source, { signal, onProgress }) {
+      const file = await storeFile(key, async (temporaryFile) => {
+        await File.downloadFileAsync(source.url, temporaryFile, {
           signal,
           onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
-        }),
-      );
+        });
+        assertExpectedSize(source, temporaryFile.size);
+      });
       return file.size;
     },
 

@@ -3,7 +3,7 @@ import { useQuery, type QueryClient } from '@tanstack/react-query';
 import { useServices } from '../services/context';
 import { getLessonsOptions, LESSON_LISTS_KEY } from './options';
 
-export type { LessonBundle } from '../offline/lesson-cache';
+export type { LessonBundle } from '../offline/bundle';
 
 function findListedLesson(queryClient: QueryClient, lessonId: string): Lesson | undefined {
   return queryClient

@@ -45,6 +45,7 @@ export function createServices({ storage, fileCache, apiUrl, httpAdapter }: Serv
   function resumeRequests(): void {
     sync.resumeSending();
     void prefetcher.prefetchFamilyData();
+    if (session.getState().token) lessonCache.downloads.resumeTransfers();
   }
 
   async function clearCachedData(): Promise<void> {
@@ -52,7 +53,7 @@ export function createServices({ storage, fileCache, apiUrl, httpAdapter }: Serv
     sync.clearProjections();
     queryClient.removeQueries();
     await removeMatchingKeys(storage, (key) => key.startsWith(CACHE_KEY_PREFIX));
-    await lessonCache.removeOpenedLessons();
+    await lessonCache.downloads.removeLessons(({ isPinned }) => !isPinned);
     await sync.retryFailedWrites();
   }
 
@@ -62,7 +63,7 @@ export function createServices({ storage, fileCache, apiUrl, httpAdapter }: Serv
   }
 
   const hydration = runSessionChange(async () => {
-    await Promise.all([session.restoreSession(), lessonCache.index.restoreEntries()]);
+    await Promise.all([session.restoreSession(), lessonCache.index.loadEntries()]);
     // Completes a sign-out that was interrupted.
     if (!session.getState().token) await clearCachedData();
     await Promise.all([sync.restoreState(), startQueryPersistence(queryClient, storage)]);
@@ -111,10 +112,11 @@ export function createServices({ storage, fileCache, apiUrl, httpAdapter }: Serv
       await sync.removeChild(childId);
     },
 
-    /** Signs out and removes the family's queue items and every storage key that contains `familyId`. */
+    /** Signs out and removes the downloads, the family's queue and every storage key that contains `familyId`. */
     async removeFamilyData(familyId: string): Promise<void> {
       await Promise.all([endSession(), sync.removeFamily(familyId)]);
       await removeMatchingKeys(storage, (key) => key.includes(familyId));
+      await lessonCache.downloads.removeLessons(() => true);
     },
   };
 }
