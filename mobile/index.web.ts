@@ -5,11 +5,13 @@ import { createBrowserBackRegistry } from './lib/platform/browser-back';
 import { applyDocumentLocale, suppressPlayRejections } from './lib/platform/browser-document';
 import { createBrowserFileCache } from './lib/platform/browser-file-cache';
 import { BrowserPager } from './lib/platform/BrowserPager';
+import { registerServiceWorker } from './lib/platform/browser-service-worker';
 import { createServices } from './lib/services';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL || window.location.origin;
 
 suppressPlayRejections();
+registerServiceWorker();
 registerRootComponent(
   createRootComponent(
     createServices({ storage: AsyncStorage, fileCache: createBrowserFileCache(), apiUrl }),

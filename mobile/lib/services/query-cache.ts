@@ -1,9 +1,21 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import { persistQueryClientRestore, persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
-import { CACHE_KEY_PREFIX, logFailure, type KeyValueStorage } from './storage';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+  type Persister,
+} from '@tanstack/react-query-persist-client';
+import {
+  CACHE_KEY_PREFIX,
+  logFailure,
+  readJson,
+  removeKeys,
+  writeJson,
+  type KeyValueStorage,
+} from './storage';
 
-const PERSIST_THROTTLE_MS = 250;
+const QUERIES_KEY = `${CACHE_KEY_PREFIX}queries`;
+const PERSIST_THROTTLE_MS = 100;
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -23,15 +35,31 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** The library's own persister throttles by the wall clock and stops writing when the clock is set back. */
+function createPersister(storage: KeyValueStorage): Persister {
+  let pendingClient: PersistedClient | undefined;
+  function writePendingClient(): void {
+    void writeJson(storage, QUERIES_KEY, pendingClient);
+    pendingClient = undefined;
+  }
+  return {
+    persistClient(client) {
+      if (!pendingClient) setTimeout(writePendingClient, PERSIST_THROTTLE_MS);
+      pendingClient = client;
+    },
+    restoreClient: () => readJson<PersistedClient>(storage, QUERIES_KEY),
+    removeClient: () => removeKeys(storage, [QUERIES_KEY]),
+  };
+}
+
 /** Restores the stored queries, then stores every query with data unless `meta.isPersisted` is false. */
 export async function startQueryPersistence(
   queryClient: QueryClient,
   storage: KeyValueStorage,
 ): Promise<void> {
-  const key = `${CACHE_KEY_PREFIX}queries`;
-  const persister = createAsyncStoragePersister({ storage, key, throttleTime: PERSIST_THROTTLE_MS });
+  const persister = createPersister(storage);
   await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity }).catch(
-    logFailure(`restore key ${key}`),
+    logFailure(`restore key ${QUERIES_KEY}`),
   );
   persistQueryClientSubscribe({
     queryClient,
