@@ -25,7 +25,7 @@ steps:
     sentences:
       - We live in an old stone house in Birzeit. => نسكن في بيت حجريّ قديم في بيرزيت.
       - There are three bedrooms upstairs. => في الطابق العلويّ ثلاث غرف نوم.
-      - Downstairs, there is one bathroom and a big kitchen. => في الطابق السفليّ حمّام واحد ومطبخ كبير.
+      - Downstairs, there is one bathroom next to the kitchen. => في الطابق السفليّ حمّام واحد بجانب المطبخ.
       - There are two lemon trees in the garden. => في الحديقة شجرتا ليمون.
       - Our cat sleeps in the living room. => تنام قطّتنا في غرفة الجلوس.
       - She thinks the sofa is her bed! => إنّها تظنّ أنّ الأريكة سريرها!
