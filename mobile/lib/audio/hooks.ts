@@ -1,10 +1,10 @@
-import { setAudioModeAsync } from 'expo-audio';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '@/lib/services';
 import { pauseAudio } from './audio-focus';
-import { Playback, type ClipSource, type PlaybackStatus } from './playback';
+import { Playback, type ClipSource, type PlaybackFactory, type PlaybackStatus } from './playback';
 
 /** Lets lessons sound in silent mode, and pauses them when the app leaves the foreground. */
 export function useAudioSession(): void {
@@ -17,10 +17,21 @@ export function useAudioSession(): void {
   }, []);
 }
 
+/** iOS otherwise deactivates the session after each pause, which cuts off the clip that follows. */
+function createPlayer(source: ClipSource) {
+  return createAudioPlayer(source, { keepAudioSessionActive: true });
+}
+
+/** Returns a function that creates clips, which the caller must release. */
+export function usePlaybackFactory(): PlaybackFactory {
+  const { media } = useServices();
+  return useCallback((source) => new Playback(source, (url) => media.resolveUri(url), createPlayer), [media]);
+}
+
 /** A clip that the component controls. It stops on unmount; without a `source`, playing it fails. */
 export function usePlayback(source: ClipSource | null | undefined): Playback {
-  const { media } = useServices();
-  const playback = useMemo(() => new Playback(source, (url) => media.resolveUri(url)), [source, media]);
+  const createPlayback = usePlaybackFactory();
+  const playback = useMemo(() => createPlayback(source), [source, createPlayback]);
   useEffect(() => () => playback.release(), [playback]);
   return playback;
 }
@@ -34,17 +45,17 @@ export function usePlaybackStatus(playback: Playback): PlaybackStatus {
  * sound, or unmounting, ends the sequence. It resolves with whether the sequence ran to its end.
  */
 export function usePlayClips(): (...sources: (ClipSource | null | undefined)[]) => Promise<boolean> {
-  const { media } = useServices();
+  const createPlayback = usePlaybackFactory();
   const playbackRef = useRef<Playback>(undefined);
   useEffect(() => () => playbackRef.current?.release(), []);
   return useCallback(
     async (...sources) => {
       for (const source of sources.filter((candidate) => candidate != null)) {
-        playbackRef.current = new Playback(source, (url) => media.resolveUri(url));
+        playbackRef.current = createPlayback(source);
         if ((await playbackRef.current.play()) === 'paused') return false;
       }
       return true;
     },
-    [media],
+    [createPlayback],
   );
 }
