@@ -2,7 +2,7 @@ import {
   getExpectedAnswer,
   getItemValue,
   gradeAnswer,
-  normalizeText,
+  listUnmatchedEntries,
   stepSchema,
   type ListeningPayload,
   type Question,
@@ -54,17 +54,11 @@ function checkSourceSentence({ sourceSentence }: Question, steps: Step[]): Field
   return [{ field, message: `refers to sentence ${sentenceIndex + 1} of a text with ${sentenceCount}` }];
 }
 
-function toWordSequence(text: string): string {
-  return ` ${normalizeText(text)
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
-    .trim()} `;
-}
-
-function checkGlossary({ sentences, glossary = [] }: ListeningPayload): FieldFinding[] {
-  const wordSequence = toWordSequence(sentences.map(({ text }) => text).join(' '));
-  return glossary
-    .filter(({ word }) => !wordSequence.includes(toWordSequence(word)))
-    .map(({ word }) => ({ field: 'payload.glossary', message: `"${word}" is not a word of the text` }));
+function checkGlossary(payload: ListeningPayload): FieldFinding[] {
+  return listUnmatchedEntries(payload).map(({ word }) => ({
+    field: 'payload.glossary',
+    message: `"${word}" is not a word of the text`,
+  }));
 }
 
 /** Applies the rules that hold for the steps of any lesson, from a file or from the database. */

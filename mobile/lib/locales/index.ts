@@ -3,6 +3,7 @@ export { children } from './children';
 export { common } from './common';
 export { errors } from './errors';
 export { home } from './home';
+export { listening } from './listening';
 export { player } from './player';
 export { result } from './result';
 export { textbook } from './textbook';

@@ -45,7 +45,8 @@ export function PlayerFooter() {
 
   return (
     <View
-      className={clsx('rounded-t-2xl', OUTCOME_CLASSES[outcome])}
+      // A listening step's transport controls are the top of this panel.
+      className={clsx(step?.kind !== 'listening' && 'rounded-t-2xl', OUTCOME_CLASSES[outcome])}
       style={{ paddingBottom: insets.bottom }}
     >
       <Column className="gap-2 py-3">

@@ -9,6 +9,7 @@ import { usePlayClips } from '@/lib/audio/hooks';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
 import type { Correction } from '@/lib/lesson/feedback';
 import { useLessonSession } from '@/lib/lesson/hooks';
+import { ListenAgain } from '../../listening/ListenAgain';
 import { getStepDirection } from '../content/content-context';
 import { ContentText } from '../content/ContentText';
 import { ExpectedAnswer } from '../questions/ExpectedAnswer';
@@ -48,6 +49,7 @@ export function CorrectionPanel({ step, correction, title }: CorrectionPanelProp
           />
         ) : null}
       </FeedbackHeading>
+      {step.payload.sourceSentence && <ListenAgain question={step} />}
       <DirectionView direction={getStepDirection(step, lesson.subjectId)}>
         {feedback ? <ContentText text={feedback} /> : null}
         <View className="flex-row gap-2">

@@ -1,5 +1,6 @@
 import type { StepKind } from '@sunbula/core';
 import { createElement, type ComponentType } from 'react';
+import { ListeningStep } from '../../listening/ListeningStep';
 import { HomeTaskStep } from './home-task/HomeTaskStep';
 import { NarrationStep } from './narration/NarrationStep';
 import { QuestionStep } from './question/QuestionStep';
@@ -9,6 +10,7 @@ import { VideoStep } from './video/VideoStep';
 const STEP_VIEWS: { [Kind in StepKind]?: ComponentType<StepViewProps<Kind>> } = {
   narration: NarrationStep,
   video: VideoStep,
+  listening: ListeningStep,
   question: QuestionStep,
   homeTask: HomeTaskStep,
 };

@@ -1,8 +1,9 @@
-import { parseAnswer, type Answer } from '@sunbula/core';
+import { findSourceText, parseAnswer, type Answer } from '@sunbula/core';
 import { useCallback, useMemo, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { describeCorrection } from '@/lib/lesson/feedback';
 import { useLessonSession, useStepState } from '@/lib/lesson/hooks';
+import { ReopenTextButton } from '../../../listening/ReopenTextButton';
 import { PromptCard } from '../../content/PromptCard';
 import { createInitialDraft, renderQuestionInput } from '../../questions/registry';
 import type { StepViewProps } from '../step-view';
@@ -33,9 +34,10 @@ function AnswerArea({ step, stepIndex }: StepViewProps<'question'>) {
 }
 
 export function QuestionStep({ step, stepIndex }: StepViewProps<'question'>) {
-  const { store } = useLessonSession();
+  const { store, steps } = useLessonSession();
   const scrollViewRef = useRef<ScrollView>(null);
   const { prompt, image, caption } = step.payload;
+  const sourceText = findSourceText(steps, step);
 
   // The feedback panel takes height from the step; the marked answer must stay in view.
   function revealAnswer() {
@@ -51,7 +53,9 @@ export function QuestionStep({ step, stepIndex }: StepViewProps<'question'>) {
         audio={step.narrationAudio}
         image={image}
         caption={caption}
-      />
+      >
+        {sourceText && <ReopenTextButton source={sourceText} stepIndex={stepIndex} />}
+      </PromptCard>
       <AnswerArea step={step} stepIndex={stepIndex} />
     </StepScrollView>
   );

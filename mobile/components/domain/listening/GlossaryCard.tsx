@@ -1,0 +1,74 @@
+import type { GlossaryEntry } from '@sunbula/core';
+import IconVolume from '@tabler/icons-react-native/IconVolume';
+import IconX from '@tabler/icons-react-native/IconX';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Column } from '@/components/layout/Column';
+import { IconButton } from '@/components/ui/IconButton';
+import { MediaImage } from '@/components/ui/MediaImage';
+import { useAnnouncement } from '@/lib/hooks/use-announcement';
+import { useReader, useReaderState } from '@/lib/listening/hooks';
+import { ContentText } from '../lesson/content/ContentText';
+
+const MAX_HEIGHT_RATIO = 0.32;
+const IMAGE_STYLE = { width: 64, height: 64 };
+
+function EntryDetails({ entry: { word, meaning, image, audio } }: { entry: GlossaryEntry }) {
+  const { t } = useTranslation();
+  const reader = useReader();
+  const { height } = useWindowDimensions();
+  const isInText = useReaderState((state) => state.sentenceIndex >= 0);
+  const hasAudio = Boolean(audio ?? (isInText && reader.timedDurationMs > 0 && reader.step.mediaUrl));
+  useAnnouncement(meaning);
+  return (
+    <View
+      testID="glossary-card"
+      role="alert"
+      className="rounded-xl border border-gold-border bg-gold-background"
+    >
+      <ScrollView
+        persistentScrollbar
+        contentContainerClassName="px-3 py-2"
+        style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
+      >
+        <View className="flex-row items-center gap-2">
+          {hasAudio && (
+            <IconButton
+              testID="glossary-play"
+              variant="accent"
+              icon={IconVolume}
+              label={t('listening.listenToWord')}
+              onPress={reader.replayWord}
+            />
+          )}
+          <ContentText text={word} color="accent-text" className="flex-1" />
+          <IconButton
+            testID="glossary-close"
+            icon={IconX}
+            label={t('common.close')}
+            onPress={reader.closeEntry}
+          />
+        </View>
+        <View className="flex-row items-center gap-3 pt-1">
+          {image ? (
+            <View testID="glossary-image" className="rounded-md bg-white p-1">
+              <MediaImage url={image} style={IMAGE_STYLE} />
+            </View>
+          ) : null}
+          <ContentText text={meaning} className="flex-1" />
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+/** The meaning of the tapped word. It is not modal, so the text and the controls stay usable. */
+export function GlossaryCard() {
+  const entry = useReaderState((state) => state.entry);
+  if (!entry) return null;
+  return (
+    <Column className="py-2">
+      <EntryDetails entry={entry} />
+    </Column>
+  );
+}

@@ -1,0 +1,46 @@
+import { findSourceText, getSentenceRange, type StepOf } from '@sunbula/core';
+import IconEar from '@tabler/icons-react-native/IconEar';
+import IconPlayerPauseFilled from '@tabler/icons-react-native/IconPlayerPauseFilled';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { usePlayback, usePlaybackStatus } from '@/lib/audio/hooks';
+import { isRunning } from '@/lib/audio/playback';
+import { useLessonSession } from '@/lib/lesson/hooks';
+import { ContentText } from '../lesson/content/ContentText';
+
+/**
+ * Plays the question's `sourceSentence`. If the audio fails, or has no timings and so plays whole,
+ * the sentence is also shown.
+ */
+export function ListenAgain({ question }: { question: StepOf<'question'> }) {
+  const { t } = useTranslation();
+  const { step, sentenceIndex = -1 } = findSourceText(useLessonSession().steps, question) ?? {};
+  const playback = usePlayback(step?.mediaUrl);
+  const status = usePlaybackStatus(playback);
+  const sentence = step?.payload.sentences[sentenceIndex];
+  if (!step || !sentence) return null;
+
+  const range = getSentenceRange(step.payload.sentences, sentenceIndex);
+  const isPlaying = isRunning(status);
+  return (
+    <View className="gap-1 py-1">
+      <Button
+        testID="listen-again"
+        variant="gold"
+        icon={isPlaying ? IconPlayerPauseFilled : IconEar}
+        label={t('listening.listenAgain')}
+        onPress={() =>
+          isPlaying ? playback.pause() : playback.play({ fromMs: range?.startMs ?? 0, toMs: range?.endMs })
+        }
+      />
+      {(status === 'failed' || (!range && status !== 'idle')) && (
+        <ContentText
+          testID="source-sentence"
+          text={sentence.text}
+          className="rounded-md bg-gold-background px-2"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import IconEar from '@tabler/icons-react-native/IconEar';
+import IconEye from '@tabler/icons-react-native/IconEye';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useReader } from '@/lib/listening/hooks';
+import { InterfaceView } from './InterfaceView';
+
+export function ListenFirstPrompt() {
+  const { t } = useTranslation();
+  const reader = useReader();
+  return (
+    <InterfaceView className="items-center gap-3 p-2">
+      <View className="max-w-full flex-row items-center gap-2">
+        <Icon icon={IconEar} color="accent-text" size={44} />
+        <Text className="shrink">{t('listening.listenFirst')}</Text>
+      </View>
+      <Button
+        testID="transcript-button"
+        variant="outline"
+        isPill
+        icon={IconEye}
+        label={t('listening.showText')}
+        onPress={reader.showText}
+      />
+    </InterfaceView>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Column } from '@/components/layout/Column';
+import { Notice } from '@/components/ui/Notice';
+import { ReaderContext, useCreateReader } from '@/lib/listening/hooks';
+import type { ReaderOptions } from '@/lib/listening/reader';
+import { useAutoScroll } from '@/lib/listening/use-auto-scroll';
+import { useStore } from 'zustand';
+import { StepScrollView } from '../lesson/steps/StepScrollView';
+import { GlossaryCard } from './GlossaryCard';
+import { InterfaceView } from './InterfaceView';
+import { ListenFirstPrompt } from './ListenFirstPrompt';
+import { SentenceList } from './SentenceList';
+import { TapHelp } from './TapHelp';
+import { TextHeader } from './TextHeader';
+import { TransportControls } from './TransportControls';
+
+interface ListeningReaderProps extends ReaderOptions {
+  /** The pager also mounts adjacent steps; only the displayed text has the `listening-*` test IDs. */
+  isActive: boolean;
+}
+
+/** A scrolling text above its pinned transport controls. */
+export function ListeningReader({ isActive, ...options }: ListeningReaderProps) {
+  const { t } = useTranslation();
+  const reader = useCreateReader(options);
+  const isTextVisible = useStore(reader.store, (state) => state.isTextVisible);
+  const hasFailed = useStore(reader.store, (state) => state.hasFailed);
+  const { scrollViewRef, contentRef, scrollViewProps, revealView } = useAutoScroll();
+  const { mediaUrl } = reader.step;
+
+  return (
+    <ReaderContext value={reader}>
+      <StepScrollView ref={scrollViewRef} {...scrollViewProps}>
+        <View ref={contentRef} collapsable={false} className="rounded-xl bg-card p-2">
+          <TextHeader />
+          {isTextVisible ? (
+            <SentenceList isActive={isActive} revealView={revealView} />
+          ) : (
+            <ListenFirstPrompt />
+          )}
+        </View>
+        {isTextVisible && <TapHelp />}
+      </StepScrollView>
+      {(hasFailed || !mediaUrl) && isActive && (
+        <InterfaceView>
+          <Column className="py-2">
+            <Notice
+              testID="listening-notice"
+              tone="gold"
+              message={t(mediaUrl ? 'player.audioFailed' : 'listening.noAudio')}
+            />
+          </Column>
+        </InterfaceView>
+      )}
+      <GlossaryCard />
+      <TransportControls isActive={isActive} />
+    </ReaderContext>
+  );
+}

@@ -1,0 +1,91 @@
+import { memo, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View, type ViewProps } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { useDirection } from '@/lib/hooks/use-direction';
+import { useStableCallback } from '@/lib/hooks/use-stable-callback';
+import { useReader } from '@/lib/listening/hooks';
+
+const SEEK_STEP_MS = 5000;
+const MAX_TAP_DURATION_MS = 3000;
+/** Less than the swipe threshold of the pager, so that the bar takes the gesture. */
+const DRAG_DISTANCE = 4;
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+function Track({ durationMs, dragPositionMs }: { durationMs: number; dragPositionMs?: number }) {
+  const positionMs = useStore(useReader().positionStore);
+  const ratio = durationMs > 0 ? Math.min(1, (dragPositionMs ?? positionMs) / durationMs) : 0;
+  return (
+    <View className="pointer-events-none h-2.5 flex-row rounded-full bg-border">
+      <View className="h-2.5 rounded-full bg-accent-text" style={{ width: `${ratio * 100}%` }} />
+      {durationMs > 0 && (
+        <View className="-mx-3 h-6 w-6 self-center rounded-full border-2 border-card bg-accent-text" />
+      )}
+    </View>
+  );
+}
+
+/** Fills in the text's reading direction. A tap or drag seeks on release. */
+export const SeekBar = memo(function SeekBar({ testID }: { testID?: string }) {
+  const { t } = useTranslation();
+  const reader = useReader();
+  const isRightToLeft = useDirection() === 'rtl';
+  const durationMs = useStore(reader.playback.store, (state) => state.durationMs) || reader.timedDurationMs;
+  const duration = Math.round(durationMs / 1000);
+  const position = useStore(reader.positionStore, (positionMs) => Math.round(positionMs / 1000));
+  const [width, setWidth] = useState(1);
+  const [dragPositionMs, setDragPositionMs] = useState<number>();
+
+  const clampPosition = (positionMs: number) => Math.round(Math.min(Math.max(positionMs, 0), durationMs));
+  const getPositionAt = (x: number) =>
+    clampPosition((isRightToLeft ? 1 - x / width : x / width) * durationMs);
+  const previewSeek = useStableCallback(({ x }: { x: number }) => setDragPositionMs(getPositionAt(x)));
+  const commitSeek = useStableCallback(({ x }: { x: number }, isSuccess: boolean) => {
+    if (isSuccess && durationMs > 0) reader.seek(getPositionAt(x));
+    setDragPositionMs(undefined);
+  });
+  const gesture = useMemo(
+    () =>
+      Gesture.Race(
+        Gesture.Pan().runOnJS(true).minDistance(DRAG_DISTANCE).onUpdate(previewSeek).onEnd(commitSeek),
+        Gesture.Tap().runOnJS(true).maxDuration(MAX_TAP_DURATION_MS).onEnd(commitSeek),
+      ),
+    [previewSeek, commitSeek],
+  );
+
+  function seekByStep(isForward: boolean) {
+    reader.seek(clampPosition(reader.positionStore.getState() + (isForward ? SEEK_STEP_MS : -SEEK_STEP_MS)));
+  }
+
+  function handleKeyDown({ key }: { key: string }) {
+    if (key.startsWith('Arrow'))
+      seekByStep(key === 'ArrowUp' || key === (isRightToLeft ? 'ArrowLeft' : 'ArrowRight'));
+  }
+
+  const nativeProps: ViewProps = {
+    accessibilityRole: 'adjustable',
+    accessibilityActions: ADJUST_ACTIONS,
+    onAccessibilityAction: ({ nativeEvent }) => seekByStep(nativeEvent.actionName === 'increment'),
+  };
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        {...(Platform.OS === 'web' ? { role: 'slider', tabIndex: 0, onKeyDown: handleKeyDown } : nativeProps)}
+        testID={testID}
+        accessible
+        collapsable={false}
+        aria-label={t('listening.position')}
+        aria-disabled={durationMs === 0}
+        aria-valuemin={0}
+        aria-valuemax={duration}
+        aria-valuenow={position}
+        aria-valuetext={t('listening.positionValue', { position, duration })}
+        className="h-11 justify-center web:cursor-pointer"
+        onLayout={({ nativeEvent }) => setWidth(Math.max(1, nativeEvent.layout.width))}
+      >
+        <Track durationMs={durationMs} dragPositionMs={dragPositionMs} />
+      </View>
+    </GestureDetector>
+  );
+});

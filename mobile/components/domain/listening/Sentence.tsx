@@ -1,0 +1,125 @@
+import type { LayoutSentence, LayoutWord } from '@sunbula/core';
+import IconLanguage from '@tabler/icons-react-native/IconLanguage';
+import IconMessageCircleFilled from '@tabler/icons-react-native/IconMessageCircleFilled';
+import clsx from 'clsx';
+import { memo, useCallback, useState, type RefCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import { DirectionView } from '@/components/layout/DirectionView';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useReader, useReaderState, useTextFormatter } from '@/lib/listening/hooks';
+import { ContentText } from '../lesson/content/ContentText';
+import { Word } from './Word';
+
+const WORD_ROW_CLASSES = 'min-h-touch flex-1 flex-row flex-wrap content-center items-center p-1';
+
+interface SentenceWordsProps {
+  sentence: LayoutSentence;
+  index: number;
+  testID?: string;
+  revealView: RefCallback<View>;
+}
+
+/** The only component that renders when the spoken word changes; `Word` is memoized. */
+function SentenceWords({ sentence, index, testID, revealView }: SentenceWordsProps) {
+  const { t } = useTranslation();
+  const reader = useReader();
+  const formatText = useTextFormatter();
+  const isWordMode = useReaderState((state) => state.isWordMode);
+  const spokenIndex = useReaderState((state) =>
+    state.sentenceIndex === index ? state.wordIndex : undefined,
+  );
+  const isCurrent = spokenIndex !== undefined;
+  const language = sentence.direction === 'rtl' ? 'ar' : 'en';
+
+  function renderWord(word: LayoutWord) {
+    const isSpoken = word.wordIndex === spokenIndex;
+    const label = isWordMode && word.entry ? t('listening.glossaryWord', { word: word.text }) : word.text;
+    return (
+      <Word
+        key={word.wordIndex}
+        ref={isSpoken ? revealView : undefined}
+        word={word}
+        text={formatText(word.text)}
+        isSpoken={isSpoken}
+        buttonLabel={isWordMode ? label : undefined}
+      />
+    );
+  }
+
+  const rowProps = {
+    testID,
+    className: WORD_ROW_CLASSES,
+    ref: spokenIndex === -1 ? revealView : undefined,
+    ...(Platform.OS === 'web'
+      ? { 'aria-current': isCurrent || undefined, lang: language }
+      : { 'aria-selected': isCurrent, accessibilityLanguage: language }),
+    children: sentence.runs.map(({ direction, words }, runIndex) =>
+      direction === sentence.direction ? (
+        words.map(renderWord)
+      ) : (
+        <DirectionView key={runIndex} direction={direction} className="max-w-full flex-row flex-wrap">
+          {words.map(renderWord)}
+        </DirectionView>
+      ),
+    ),
+  };
+  if (isWordMode) return <View {...rowProps} />;
+  return (
+    <Touchable
+      {...rowProps}
+      aria-label={formatText(sentence.text)}
+      onPress={() => reader.playFromSentence(index)}
+    />
+  );
+}
+
+/** A sentence on its band, with its speaker above it and its translation, on request, below. */
+export const Sentence = memo(function Sentence({
+  isNewSpeaker,
+  ...props
+}: SentenceWordsProps & { isNewSpeaker: boolean }) {
+  const { t } = useTranslation();
+  const { index, sentence } = props;
+  const { speaker, translation, direction } = sentence;
+  const formatText = useTextFormatter();
+  const isCurrent = useReaderState((state) => state.sentenceIndex === index);
+  const [isTranslated, setIsTranslated] = useState(false);
+  const toggleTranslation = useCallback(() => setIsTranslated((value) => !value), []);
+
+  return (
+    <DirectionView
+      direction={direction}
+      collapsable={false}
+      className={clsx('rounded-md', isCurrent && 'bg-gold-background')}
+    >
+      {speaker && isNewSpeaker ? (
+        <View testID="sentence-speaker" className="-mb-2 flex-row items-center gap-1 px-2 pt-1">
+          <Icon icon={IconMessageCircleFilled} color="accent-text" size={18} isDirectional />
+          <Text variant={direction === 'rtl' ? 'arabic' : 'label'} color="accent-text" className="shrink">
+            {formatText(speaker)}
+          </Text>
+        </View>
+      ) : null}
+      <View className="flex-row items-start">
+        <SentenceWords {...props} />
+        {translation ? (
+          <IconButton
+            testID={`translation-toggle-${index}`}
+            variant={isTranslated ? 'gold' : 'link'}
+            icon={IconLanguage}
+            label={t('listening.translation', { position: index + 1 })}
+            aria-expanded={isTranslated}
+            onPress={toggleTranslation}
+          />
+        ) : null}
+      </View>
+      {translation && isTranslated ? (
+        <ContentText testID={`translation-${index}`} text={translation} color="muted" className="px-2" />
+      ) : null}
+    </DirectionView>
+  );
+});

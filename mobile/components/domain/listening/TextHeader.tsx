@@ -1,0 +1,70 @@
+import { stripTashkeel } from '@sunbula/core';
+import IconHandClick from '@tabler/icons-react-native/IconHandClick';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { useReader, useReaderState, useTextFormatter } from '@/lib/listening/hooks';
+import { ContentPicture } from '../lesson/content/ContentPicture';
+import { ContentText } from '../lesson/content/ContentText';
+import { ToggleButton } from './ToggleButton';
+
+function TextOptions() {
+  const { t } = useTranslation();
+  const reader = useReader();
+  const isTashkeelVisible = useReaderState((state) => state.isTashkeelVisible);
+  const isWordMode = useReaderState((state) => state.isWordMode);
+  const { sentences, glossary = [] } = reader.step.payload;
+  return (
+    <View className="flex-row gap-2">
+      {sentences.some(({ text }) => stripTashkeel(text) !== text) && (
+        <ToggleButton
+          testID="tashkeel-toggle"
+          label={t('listening.tashkeel')}
+          isOn={isTashkeelVisible}
+          onPress={reader.toggleTashkeel}
+        >
+          <Text variant="arabic" direction="rtl" isCentered>
+            {isTashkeelVisible ? 'بَ' : 'ب'}
+          </Text>
+        </ToggleButton>
+      )}
+      {(glossary.length > 0 || sentences.some(({ words }) => words)) && (
+        <ToggleButton
+          testID="word-mode-toggle"
+          label={t('listening.wordMode')}
+          isOn={isWordMode}
+          onPress={reader.toggleWordMode}
+        >
+          <Icon icon={IconHandClick} />
+        </ToggleButton>
+      )}
+    </View>
+  );
+}
+
+/** The illustration, the title and the display options of a text. */
+export const TextHeader = memo(function TextHeader() {
+  const { t } = useTranslation();
+  const { image, title } = useReader().step.payload;
+  const isTextVisible = useReaderState((state) => state.isTextVisible);
+  const formatText = useTextFormatter();
+  return (
+    <View className="gap-2 p-2">
+      {image ? <ContentPicture url={image} maxHeightRatio={0.13} /> : null}
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+        <View accessible role="heading" className="grow basis-[7.5rem]">
+          {title ? (
+            <ContentText text={formatText(title)} color="accent-text" />
+          ) : (
+            <Text variant="heading" color="accent-text">
+              {t('listening.title')}
+            </Text>
+          )}
+        </View>
+        {isTextVisible && <TextOptions />}
+      </View>
+    </View>
+  );
+});
