@@ -26,3 +26,5 @@ star: star
 teacher: woman-teacher
 trophy: trophy
 turtle: turtle
+apple: red-apple
+orange: tangerine

@@ -88,6 +88,7 @@ export const FONT_SIZES = {
   heading: ['1.25rem', '2.125rem'],
   title: ['1.5rem', '2.5rem'],
   display: ['2rem', '3.25rem'],
+  figure: ['18px', '26px'],
   reading: ['1.5rem', '2.875rem'],
   'reading-large': ['2rem', '3.625rem'],
 };

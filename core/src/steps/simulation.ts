@@ -1,4 +1,8 @@
 import { z } from 'zod';
+import { barChartConfigSchema } from '../simulations/bar-chart';
+import { microscopeConfigSchema } from '../simulations/microscope';
+import { numberLineConfigSchema } from '../simulations/number-line';
+import { plantWaterConfigSchema } from '../simulations/plant-water';
 import { commonPayloadShape, contentTextSchema } from './fields';
 
 function createSimulationSchema<Type extends string, Config extends z.ZodType>(type: Type, config: Config) {
@@ -6,34 +10,9 @@ function createSimulationSchema<Type extends string, Config extends z.ZodType>(t
 }
 
 export const simulationPayloadSchema = z.discriminatedUnion('type', [
-  createSimulationSchema(
-    'microscope',
-    z.object({
-      slide: z.enum(['onionCells', 'leafCells', 'cheekCells', 'pondWater']),
-      targetObjective: z.literal([4, 10, 40]),
-    }),
-  ),
-  createSimulationSchema('plantWater', z.object({ targetDropCount: z.int().min(1).max(20) })),
-  createSimulationSchema(
-    'barChart',
-    z.object({
-      maxValue: z.int().min(1),
-      tickInterval: z.int().min(1).default(1),
-      categories: z
-        .array(z.object({ label: contentTextSchema, value: z.int().min(0) }))
-        .min(2)
-        .max(5),
-    }),
-  ),
-  createSimulationSchema(
-    'numberLine',
-    z.object({
-      min: z.int(),
-      max: z.int(),
-      start: z.int(),
-      target: z.int(),
-      jumpSizes: z.array(z.int().min(1)).min(1).max(3),
-    }),
-  ),
+  createSimulationSchema('microscope', microscopeConfigSchema),
+  createSimulationSchema('plantWater', plantWaterConfigSchema),
+  createSimulationSchema('barChart', barChartConfigSchema),
+  createSimulationSchema('numberLine', numberLineConfigSchema),
 ]);
 export type SimulationPayload = z.infer<typeof simulationPayloadSchema>;

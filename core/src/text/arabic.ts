@@ -39,9 +39,9 @@ export function detectTextDirection(text: string, fallback: TextDirection): Text
 }
 
 /**
- * Wraps each English phrase of right-to-left `text` in a left-to-right isolate, so that its own
- * punctuation stays at its end. A final `.` or `!` belongs to the Arabic sentence; `?` cannot.
+ * Wraps each punctuated English phrase of right-to-left `text` in a left-to-right isolate, so that
+ * its punctuation stays at its end. A final `.` or `!` belongs to the Arabic sentence; `?` cannot.
  */
 export function isolateLatinPhrases(text: string): string {
-  return text.replace(/[a-z](?:[\w ,.!?'’-]*\w)?(?:\?|[.!](?=[»"]))?/gi, '\u2066$&\u2069');
+  return text.replace(/[a-z](?:[\w ,.!?'’-]*\w)?(?:\?|[.!](?=[»"]))/gi, '\u2066$&\u2069');
 }

@@ -12,6 +12,8 @@ const VARIANT_CLASSES = {
   heading: 'font-strong text-heading',
   title: 'font-strong text-title',
   display: 'font-strong text-display',
+  /** A label inside a drawing, which has a fixed size. */
+  figure: 'font-regular text-figure',
   arabic: 'font-naskh text-reading',
   arabicLarge: 'font-naskh text-reading-large',
   latin: 'font-regular text-title',
@@ -46,6 +48,7 @@ export function Text({
   return (
     <NativeText
       textBreakStrategy="simple"
+      allowFontScaling={variant !== 'figure'}
       {...props}
       className={classes}
       style={[

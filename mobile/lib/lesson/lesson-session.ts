@@ -154,7 +154,7 @@ export function createLessonSession({
 
     /** Completes a step that is not a question. */
     completeStep(stepIndex: number): void {
-      if (getEditableState(stepIndex)) updateStep(stepIndex, { isCompleted: true });
+      if (stepIndex === store.getState().furthestIndex) updateStep(stepIndex, { isCompleted: true });
     },
 
     setDraft(stepIndex: number, draft: Answer): void {

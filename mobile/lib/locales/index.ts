@@ -6,4 +6,6 @@ export { home } from './home';
 export { listening } from './listening';
 export { player } from './player';
 export { result } from './result';
+export { simulations } from './simulations';
 export { textbook } from './textbook';
+export { games } from './games';

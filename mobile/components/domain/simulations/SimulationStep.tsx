@@ -1,0 +1,60 @@
+import { createElement, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { effectsClips } from '@/assets/audio/effects';
+import { DirectionView } from '@/components/layout/DirectionView';
+import { Card } from '@/components/ui/Card';
+import { Notice } from '@/components/ui/Notice';
+import { usePlayClips } from '@/lib/audio/hooks';
+import { playHaptic } from '@/lib/haptics';
+import { getLanguageDirection } from '@/lib/hooks/use-direction';
+import { useStableCallback } from '@/lib/hooks/use-stable-callback';
+import { useLessonSession, useStepState } from '@/lib/lesson/hooks';
+import { useLanguage } from '@/lib/store/preferences';
+import { PromptCard } from '../lesson/content/PromptCard';
+import type { StepViewProps } from '../lesson/steps/step-view';
+import { StepScrollView } from '../lesson/steps/StepScrollView';
+import { BarChartSimulation } from './bar-chart/BarChartSimulation';
+import { MicroscopeSimulation } from './microscope/MicroscopeSimulation';
+import { NumberLineSimulation } from './number-line/NumberLineSimulation';
+import { PlantWaterSimulation } from './plant-water/PlantWaterSimulation';
+import type { SimulationProps, SimulationType } from './simulation-view';
+
+const SIMULATIONS: { [Type in SimulationType]: ComponentType<SimulationProps<Type>> } = {
+  microscope: MicroscopeSimulation,
+  plantWater: PlantWaterSimulation,
+  barChart: BarChartSimulation,
+  numberLine: NumberLineSimulation,
+};
+
+function renderSimulation<Type extends SimulationType>(type: Type, props: SimulationProps<Type>) {
+  return createElement<SimulationProps<Type>>(SIMULATIONS[type], props);
+}
+
+/** The simulation stays usable after its goal, so that the pupil can keep exploring. */
+export function SimulationStep({ step, stepIndex }: StepViewProps<'simulation'>) {
+  const { t } = useTranslation();
+  const session = useLessonSession();
+  const playClips = usePlayClips();
+  const direction = getLanguageDirection(useLanguage());
+  const { isCompleted } = useStepState(stepIndex);
+  const { type, instruction, config } = step.payload;
+
+  const onGoalReached = useStableCallback(() => {
+    if (isCompleted) return;
+    session.completeStep(stepIndex);
+    playHaptic('correct');
+    void playClips(effectsClips.correct);
+  });
+
+  return (
+    <StepScrollView>
+      <PromptCard stepIndex={stepIndex} text={instruction} audio={step.narrationAudio} />
+      <DirectionView direction={direction} className="gap-3">
+        <Card className="gap-3">{renderSimulation(type, { config, onGoalReached })}</Card>
+        {isCompleted && (
+          <Notice testID="simulation-goal" tone="success" message={t('simulations.goalReached')} />
+        )}
+      </DirectionView>
+    </StepScrollView>
+  );
+}

@@ -1,0 +1,125 @@
+import { listReachablePositions } from '@sunbula/core';
+import { useMemo, useState, type PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { DirectionView } from '@/components/layout/DirectionView';
+import { Button } from '@/components/ui/Button';
+import { DragTrack } from '@/components/ui/DragTrack';
+import { Illustration } from '@/components/ui/Illustration';
+import { Text } from '@/components/ui/Text';
+import { useThemeColors } from '@/lib/hooks/use-theme-colors';
+import type { SimulationProps } from '../simulation-view';
+
+const WIDTH = 300;
+const HEIGHT = 120;
+const AXIS_Y = 76;
+const LABEL_CHARACTERS_PER_LINE = 22;
+
+function LineAnchor({ ratio, top, children }: PropsWithChildren<{ ratio: number; top: number }>) {
+  return (
+    <View
+      className="pointer-events-none absolute -ml-10 w-20 items-center"
+      style={{ left: `${ratio * 100}%`, top }}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** The line ascends to the right in both languages. */
+export function NumberLineSimulation({ config, onGoalReached }: SimulationProps<'numberLine'>) {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+  const { min, max, start, target, jumpSizes } = config;
+  const positions = useMemo(() => listReachablePositions(config), [config]);
+  const [visitedPositions, setVisitedPositions] = useState([start]);
+  const [position, setPosition] = useState(start);
+  const getRatio = (value: number) => (value - min) / (max - min);
+  const getX = (value: number) => getRatio(value) * WIDTH;
+  const labelInterval = Math.ceil((positions.length * String(max).length) / LABEL_CHARACTERS_PER_LINE);
+
+  function moveMarker(value: number, isFinal = true) {
+    const nearest = positions.reduce((best, candidate) =>
+      Math.abs(candidate - value) < Math.abs(best - value) ? candidate : best,
+    );
+    setPosition(nearest);
+    if (!isFinal) return;
+    // Returning to a visited position erases the jumps made since.
+    const visitIndex = visitedPositions.indexOf(nearest);
+    setVisitedPositions(
+      visitIndex === -1 ? [...visitedPositions, nearest] : visitedPositions.slice(0, visitIndex + 1),
+    );
+    if (nearest === target) onGoalReached();
+  }
+
+  const arcs = visitedPositions.map((value, index) => {
+    const previous = visitedPositions[index - 1];
+    return previous === undefined
+      ? `M${getX(value)} ${AXIS_Y}`
+      : `Q${getX((previous + value) / 2)} ${AXIS_Y - 50} ${getX(value)} ${AXIS_Y}`;
+  });
+  const jumps = jumpSizes.flatMap((size) => [-size, size]).sort((left, right) => left - right);
+
+  return (
+    <>
+      <Text variant="heading" color="accent-text" isCentered aria-live="polite">
+        {t('simulations.position', { position, target })}
+      </Text>
+      <DirectionView direction="ltr" className="gap-3">
+        <DragTrack
+          testID="number-line"
+          aria-hidden
+          axis="x"
+          className="mx-3"
+          onPoint={(ratio, isFinal) => moveMarker(min + ratio * (max - min), isFinal)}
+        >
+          <Svg
+            width="100%"
+            height={HEIGHT}
+            viewBox={`-1 0 ${WIDTH + 2} ${HEIGHT}`}
+            preserveAspectRatio="none"
+          >
+            <Path
+              d={`M0 ${AXIS_Y}H${WIDTH}${positions.map((value) => `M${getX(value)} ${AXIS_Y - 7}v14`).join('')}`}
+              stroke={colors.foreground}
+              strokeWidth={2}
+            />
+            <Path d={arcs.join('')} fill="none" stroke={colors['accent-text']} strokeWidth={3} />
+          </Svg>
+          {positions
+            .filter((_, index) => index % labelInterval === 0)
+            .map((value) => (
+              <LineAnchor key={value} ratio={getRatio(value)} top={AXIS_Y + 10}>
+                <Text variant="figure" color={value === position ? 'accent-text' : 'foreground'}>
+                  {t('common.number', { value })}
+                </Text>
+              </LineAnchor>
+            ))}
+          <LineAnchor ratio={getRatio(target)} top={AXIS_Y - 40}>
+            <Illustration name="star" size={30} />
+          </LineAnchor>
+          <LineAnchor ratio={getRatio(position)} top={AXIS_Y - 62}>
+            <Illustration name="rabbit" size={52} />
+          </LineAnchor>
+        </DragTrack>
+        <View className="flex-row flex-wrap gap-2">
+          {jumps.map((jump) => (
+            <Button
+              key={jump}
+              testID={`jump-${jump > 0 ? 'forward' : 'back'}-${Math.abs(jump)}`}
+              variant="accent"
+              label={`${jump > 0 ? '+' : '−'} ${t('common.number', { value: Math.abs(jump) })}`}
+              aria-label={t(jump > 0 ? 'simulations.jumpForward' : 'simulations.jumpBack', {
+                size: Math.abs(jump),
+              })}
+              disabled={position + jump < min || position + jump > max}
+              onPress={() => moveMarker(position + jump)}
+              className="grow"
+            />
+          ))}
+        </View>
+      </DirectionView>
+    </>
+  );
+}
