@@ -24,7 +24,7 @@ steps:
       - { speaker: Rasha, text: "I went to Amman this summer. Did you travel, Yousef?", translation: ذهبتُ إلى عمّان هذا الصيف. هل سافرتَ يا يوسف؟ }
       - { speaker: Yousef, text: "No, I didn't. I stayed in Tulkarm with my grandparents.", translation: لا. بقيتُ في طولكرم مع جدّي وجدّتي. }
       - { speaker: Rasha, text: "Did you feel bored?", translation: هل شعرتَ بالملل؟ }
-      - { speaker: Yousef, text: Not at all! Grandpa and I made a garden on the roof., translation: أبدًا! أنشأتُ أنا وجدّي حديقة على السطح. }
+      - { speaker: Yousef, text: Not at all! Grandpa and I made a garden on the roof., translation: لا، إطلاقًا! أنشأتُ أنا وجدّي حديقة على السطح. }
       - { speaker: Rasha, text: "What did you plant?", translation: ماذا زرعتما؟ }
       - { speaker: Yousef, text: "Mint, tomatoes and melons, but the melons didn't grow.", translation: النعناع والبندورة والشمّام، لكنّ الشمّام لم ينمُ. }
       - { speaker: Rasha, text: "And what did you do in the evenings?", translation: وماذا كنتم تفعلون في المساء؟ }

@@ -27,7 +27,7 @@ steps:
       - { speaker: Tamer, text: It is much warmer here than in Ramallah., translation: الجوّ هنا أدفأ بكثير منه في رام الله. }
       - { speaker: Guide, text: "Stay near me, lie on your back and keep your face dry.", translation: ابقَ قربي، واستلقِ على ظهرك، وأبقِ وجهك جافًّا. }
       - { speaker: Tamer, text: "I'm floating! Is it because the water is deep?", translation: أنا أطفو! هل السبب أنّ الماء عميق؟ }
-      - { speaker: Guide, text: "No, it's because this water is much saltier than other seas.", translation: لا، بل لأنّ هذا الماء أشدّ ملوحة بكثير من البحار الأخرى. }
+      - { speaker: Guide, text: "No, it's because this sea is much saltier than other seas.", translation: لا، بل لأنّ هذا البحر أشدّ ملوحة بكثير من البحار الأخرى. }
       - { speaker: Tamer, text: "Can fish live in it?", translation: هل تستطيع الأسماك العيش فيه؟ }
       - { speaker: Guide, text: "No, they can't, but people love its black mud.", translation: لا تستطيع، لكنّ الناس يحبّون طينه الأسود. }
       - { speaker: Tamer, text: This is the most interesting trip of the year!, translation: هذه أمتع رحلة في السنة! }
@@ -43,7 +43,7 @@ steps:
       - The water is deep. => That is Tamer's guess, and the guide says no.
       - The water is warm. => Tamer talks about warm weather, but that is not the reason.
     hint: Listen to the guide's words after "because".
-    solution: The guide says the water is "much saltier than other seas".
+    solution: The guide says the Dead Sea is "much saltier than other seas".
   - choose: Complete the sentence about the trip.
     caption: Ramallah is ___ than the Dead Sea.
     sentence: 2
