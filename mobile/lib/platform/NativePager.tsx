@@ -21,7 +21,7 @@ export function NativePager({ index, lastReachableIndex, direction, onIndexChang
   return (
     <PagerView
       ref={pagerRef}
-      testID="step-pager"
+      testID="native-pager"
       style={{ flex: 1 }}
       initialPage={initialIndex}
       layoutDirection={direction}
