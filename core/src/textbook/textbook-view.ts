@@ -43,11 +43,11 @@ export function resolveTextbookView(
   const bookPages: ViewerPage[] = registeredPage
     ? textbookPages.filter(({ isSample }) => isSample === registeredPage.isSample)
     : [{ imageUrl, printedPage: null, isSample: false }];
-  // An imported page has its own number. Any other image of the lesson stands for its printed page.
-  const hasOwnNumbers = registeredPage?.isSample === false;
+  // An imported page has its own number, and the number of a step's own image is unknown.
+  const isLessonPage = registeredPage ? registeredPage.isSample : imageUrl === lessonImageUrl;
   return {
     pages: bookPages.map((page) =>
-      !hasOwnNumbers && page.imageUrl === lessonImageUrl ? { ...page, printedPage } : page,
+      isLessonPage && page.imageUrl === imageUrl ? { ...page, printedPage } : page,
     ),
     stepPageIndex: bookPages.findIndex((page) => page.imageUrl === imageUrl),
     region: imageUrl === (link.regionSource ?? candidateUrls[0]) ? link.region : undefined,

@@ -1,0 +1,72 @@
+import type { TextbookPage } from '@sunbula/core';
+import type { ClientBase } from 'pg';
+import { ContentError } from '../finding';
+
+export interface BookKey {
+  subjectId: string;
+  grade: number;
+  semester: number;
+}
+
+export type PageRow = Omit<TextbookPage, 'isSample'> & { pageIndex: number };
+
+/** Checks that the subject is taught in the grade, and returns its name in the book's language. */
+export async function readDefaultTitle(client: ClientBase, { subjectId, grade }: BookKey): Promise<string> {
+  const { rows } = await client.query<{ id: string; name: string; minGrade: number; maxGrade: number }>(
+    `SELECT id, CASE id WHEN 'english' THEN name_en ELSE name_ar END AS name,
+            min_grade AS "minGrade", max_grade AS "maxGrade"
+     FROM subjects ORDER BY sort_order`,
+  );
+  const subject = rows.find(({ id }) => id === subjectId);
+  if (!subject) {
+    throw new ContentError(
+      `--subject is "${subjectId}" and must be one of: ${rows.map(({ id }) => id).join(', ')}.`,
+    );
+  }
+  if (grade < subject.minGrade || grade > subject.maxGrade) {
+    throw new ContentError(
+      `--grade is ${grade} and must be from ${subject.minGrade} to ${subject.maxGrade} for ${subjectId}.`,
+    );
+  }
+  return subject.name;
+}
+
+interface BookRow extends BookKey {
+  /** Undefined keeps the stored title, or uses `defaultTitle` for a new book. */
+  title?: string;
+  defaultTitle: string;
+  sourceHash: string;
+}
+
+export async function replaceBookRows(client: ClientBase, book: BookRow, pages: PageRow[]): Promise<void> {
+  const { rows } = await client.query<{ id: string }>(
+    `INSERT INTO textbooks (subject_id, grade, semester, title, source_hash)
+     VALUES ($1, $2, $3, coalesce($4, $5), $6)
+     ON CONFLICT (subject_id, grade, semester)
+       DO UPDATE SET title = coalesce($4, textbooks.title), source_hash = excluded.source_hash
+     RETURNING id`,
+    [book.subjectId, book.grade, book.semester, book.title, book.defaultTitle, book.sourceHash],
+  );
+  const textbookId = rows[0]?.id;
+  await client.query('DELETE FROM textbook_pages WHERE textbook_id = $1', [textbookId]);
+  await client.query(
+    `INSERT INTO textbook_pages (textbook_id, image_url, page_index, printed_page, width, height, placeholder)
+     SELECT $1, page.* FROM jsonb_to_recordset($2)
+       AS page ("imageUrl" text, "pageIndex" int, "printedPage" int, width int, height int, placeholder text)`,
+    [textbookId, JSON.stringify(pages)],
+  );
+}
+
+/** Lists the URLs starting with `urlPrefix` that a page row, a lesson or any field of a step refers to. */
+export async function listReferencedUrls(client: ClientBase, urlPrefix: string): Promise<Set<string>> {
+  const { rows } = await client.query<{ url: string }>(
+    `SELECT btrim(url) AS url FROM (
+       SELECT image_url FROM textbook_pages
+       UNION ALL SELECT unnest(ARRAY[textbook_page_image, image_url]) FROM lessons
+       UNION ALL SELECT jsonb_path_query(payload, 'strict $.** ? (@.type() == "string")') #>> '{}' FROM steps
+     ) AS reference (url)
+     WHERE starts_with(btrim(url), $1)`,
+    [urlPrefix],
+  );
+  return new Set(rows.map(({ url }) => url));
+}
