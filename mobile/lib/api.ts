@@ -22,6 +22,10 @@ export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status >= 400 && error.status < 500 && error.status !== 401;
 }
 
+export function isNotFound(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'notFound';
+}
+
 interface ApiClientOptions {
   apiUrl: string;
   httpAdapter?: AxiosAdapter;

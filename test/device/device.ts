@@ -46,6 +46,7 @@ export function createDevice(standIn: StandIn, disk = createDisk()) {
 
   // The stand-in reads the clock synchronously, so it sees the correct time and the app the shifted one.
   const network = createNetwork(standIn, (request) => {
+    if (clockErrorMs === 0) return standIn.handleRequest(request);
     vi.setSystemTime(Date.now() - clockErrorMs);
     const response = standIn.handleRequest(request);
     vi.setSystemTime(Date.now() + clockErrorMs);

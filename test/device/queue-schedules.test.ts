@@ -1,6 +1,6 @@
 import { createSeededRandom } from '@sunbula/core';
 import fc from 'fast-check';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { DROP_LOG_KEY } from '@/lib/sync/drop-log';
 import { buildSnapshot } from '../stand-in/progress';
 import { advanceTime, createScenario, installDeviceEnvironment } from './device';
@@ -55,7 +55,8 @@ function normalizeProgress(progress) {
 
 async function runSchedule(actions) {
   vi.clearAllTimers();
-  vi.spyOn(Math, 'random').mockReset().mockImplementation(createSeededRandom('jitter'));
+  // Assigned directly, because a spy would retain every call.
+  Math.random = createSeededRandom('jitter');
   const { standIn, device, lessons, childIds, listStoredAnswerIds } = await createScenario(2);
   const expectedAnswerIds = childIds.map(() => []);
   const expectedResultIds = childIds.map(() => []);
@@ -126,6 +127,8 @@ async function runSchedule(actions) {
 }
 
 test('no schedule of failures loses, doubles or reorders a result, and the device agrees with the server', async () => {
+  const { random } = Math;
+  onTestFinished(() => void (Math.random = random));
   await fc.assert(
     fc.asyncProperty(fc.array(actionArbitrary, { minLength: 10, maxLength: 30 }), runSchedule),
     { seed: 20270109, numRuns: SCHEDULE_COUNT },

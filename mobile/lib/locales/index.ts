@@ -1,6 +1,7 @@
 export { auth } from './auth';
 export { children } from './children';
 export { common } from './common';
+export { downloads } from './downloads';
 export { errors } from './errors';
 export { home } from './home';
 export { listening } from './listening';

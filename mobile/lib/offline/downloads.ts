@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { ApiError, checkHealth, isRefusal } from '../api';
+import { ApiError, checkHealth, isNotFound } from '../api';
 import { createSerialExecutor } from '../services/scheduling';
 import { logFailure } from '../services/storage';
 import { fetchBundle, type LessonBundle } from './bundle';
@@ -55,7 +55,7 @@ export function createDownloads(lessonStorage: LessonStorage) {
         });
       } catch (error) {
         logFailure(`store lesson ${lessonId}`)(error);
-        if (isRefusal(error)) return removeLessons((entry) => entry.lessonId === lessonId);
+        if (isNotFound(error)) return removeLessons((entry) => entry.lessonId === lessonId);
         // If a file failed for lack of a connection, this detects it, and the reconnect resumes the transfer.
         if (!(error instanceof ApiError)) void checkHealth(api);
       }

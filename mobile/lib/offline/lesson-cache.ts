@@ -1,4 +1,4 @@
-import { isRefusal, type ApiClient } from '../api';
+import { isNotFound, type ApiClient } from '../api';
 import { logFailure } from '../services/storage';
 import { fetchBundle, type LessonBundle } from './bundle';
 import { createDownloads } from './downloads';
@@ -39,7 +39,7 @@ export function createLessonCache({ api, apiUrl, fileCache, isOnline }: LessonCa
       void downloads.cacheOpenedLesson(bundle);
       return bundle;
     } catch (error) {
-      if (isRefusal(error)) void downloads.removeLessons((entry) => entry.lessonId === lessonId);
+      if (isNotFound(error)) void downloads.removeLessons((entry) => entry.lessonId === lessonId);
       else if (cachedBundle) return cachedBundle;
       throw error;
     }

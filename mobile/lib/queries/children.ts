@@ -1,18 +1,17 @@
 import type { Child, ChildRequest } from '@sunbula/core';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { isNotFound } from '../api';
 import { useServices } from '../services/context';
 import type { Services } from '../services/create-services';
-import { getChildrenOptions } from './options';
+import { getChildrenOptions, updateChildList } from './options';
 
-async function updateChildList(
-  { api, queryClient, prefetchFamilyData }: Services,
-  update: (children: Child[]) => Child[],
-): Promise<void> {
-  const { queryKey } = getChildrenOptions(api);
-  // A response that is still in flight predates the change.
-  await queryClient.cancelQueries({ queryKey });
-  queryClient.setQueryData(queryKey, (children = []) => update(children));
-  void prefetchFamilyData();
+async function storeChild(services: Services, child: Child): Promise<void> {
+  await updateChildList(services, (children) =>
+    children.some(({ id }) => id === child.id)
+      ? children.map((other) => (other.id === child.id ? child : other))
+      : [...children, child],
+  );
+  void services.prefetchFamilyData();
 }
 
 export function useChildren() {
@@ -23,8 +22,7 @@ export function useCreateChild() {
   const services = useServices();
   return useMutation({
     mutationFn: (request: ChildRequest) => services.api.post<Child>('/children', request),
-    onSuccess: (child) =>
-      updateChildList(services, (children) => [...children.filter(({ id }) => id !== child.id), child]),
+    onSuccess: (child) => storeChild(services, child),
   });
 }
 
@@ -33,20 +31,19 @@ export function useUpdateChild() {
   return useMutation({
     mutationFn: ({ id, ...changes }: Partial<ChildRequest> & { id: string }) =>
       services.api.patch<Child>(`/children/${id}`, changes),
-    onSuccess: (child) =>
-      updateChildList(services, (children) =>
-        children.map((other) => (other.id === child.id ? child : other)),
-      ),
+    onSuccess: (child) => storeChild(services, child),
   });
 }
 
 export function useDeleteChild() {
-  const services = useServices();
+  const { api, removeChildData } = useServices();
   return useMutation({
-    mutationFn: (childId: string) => services.api.delete(`/children/${childId}`),
-    async onSuccess(_response, childId) {
-      await updateChildList(services, (children) => children.filter(({ id }) => id !== childId));
-      await services.removeChildData(childId);
+    async mutationFn(childId: string) {
+      await api.delete(`/children/${childId}`).catch((error: unknown) => {
+        // The child is already deleted, for example by a request whose response was lost.
+        if (!isNotFound(error)) throw error;
+      });
+      await removeChildData(childId);
     },
   });
 }

@@ -1,11 +1,21 @@
 import type { Child, Lesson, Subject } from '@sunbula/core';
-import { queryOptions } from '@tanstack/react-query';
+import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../api';
 
 export const LESSON_LISTS_KEY = ['lessons'] as const;
 
 export function getChildrenOptions(api: ApiClient) {
   return queryOptions({ queryKey: ['children'], queryFn: () => api.get<Child[]>('/children') });
+}
+
+export async function updateChildList(
+  { api, queryClient }: { api: ApiClient; queryClient: QueryClient },
+  update: (children: Child[]) => Child[],
+): Promise<void> {
+  const { queryKey } = getChildrenOptions(api);
+  // A response that is still in flight predates the change.
+  await queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, (children = []) => update(children));
 }
 
 export function getSubjectsOptions(api: ApiClient, grade: number) {

@@ -3,6 +3,7 @@ import type { AxiosAdapter } from 'axios';
 import { checkHealth, createApiClient, type ApiClient } from '../api';
 import type { FileCache } from '../offline/file-cache';
 import { createLessonCache } from '../offline/lesson-cache';
+import { updateChildList } from '../queries/options';
 import { createSessionStore } from '../store/session-store';
 import { createSync } from '../sync/create-sync';
 import { createPrefetcher } from './prefetch';
@@ -38,7 +39,7 @@ export function createServices({ storage, fileCache, apiUrl, httpAdapter }: Serv
     fileCache,
     isOnline: () => reachability.store.getState().isOnline,
   });
-  const prefetcher = createPrefetcher({ api, queryClient, session, sync });
+  const prefetcher = createPrefetcher({ api, queryClient, session, sync, removeChildData });
   // A sign-in waits for the cleanup of the previous session, which would otherwise remove its data.
   const runSessionChange = createSerialExecutor();
 
@@ -54,7 +55,15 @@ export function createServices({ storage, fileCache, apiUrl, httpAdapter }: Serv
     queryClient.removeQueries();
     await removeMatchingKeys(storage, (key) => key.startsWith(CACHE_KEY_PREFIX));
     await lessonCache.downloads.removeLessons(({ isPinned }) => !isPinned);
-    await sync.retryFailedWrites();
+    await sync.flushWrites();
+  }
+
+  /** Removes the child's queue items, local state and every query whose key contains `childId`. */
+  async function removeChildData(childId: string): Promise<void> {
+    if (session.getState().activeChildId === childId) session.getState().selectChild(null);
+    await updateChildList({ api, queryClient }, (children) => children.filter(({ id }) => id !== childId));
+    queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash.includes(childId) });
+    await sync.removeChild(childId);
   }
 
   /** Keeps unsent items and downloaded lessons. */
@@ -91,6 +100,7 @@ export function createServices({ storage, fileCache, apiUrl, httpAdapter }: Serv
     hydration,
     prefetchFamilyData: prefetcher.prefetchFamilyData,
     endSession,
+    removeChildData,
 
     startSession: (newSession: Session) =>
       runSessionChange(async () => {
@@ -103,13 +113,6 @@ export function createServices({ storage, fileCache, apiUrl, httpAdapter }: Serv
     setConnected(isConnected: boolean): void {
       if (isConnected) sync.resetBackoff();
       reachability.setOnline(isConnected);
-    },
-
-    /** Removes the child's queue items, local state and every query whose key contains `childId`. */
-    async removeChildData(childId: string): Promise<void> {
-      if (session.getState().activeChildId === childId) session.getState().selectChild(null);
-      queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash.includes(childId) });
-      await sync.removeChild(childId);
     },
 
     /** Signs out and removes the downloads, the family's queue and every storage key that contains `familyId`. */

@@ -1,6 +1,6 @@
-import type { Family } from '@sunbula/core';
+import type { Child, Family } from '@sunbula/core';
 import type { QueryClient } from '@tanstack/react-query';
-import type { ApiClient } from '../api';
+import { isNotFound, type ApiClient } from '../api';
 import { getChildrenOptions, getLessonsOptions, getSubjectsOptions } from '../queries/options';
 import type { SessionStore } from '../store/session-store';
 import type { Sync } from '../sync/create-sync';
@@ -10,10 +10,11 @@ interface PrefetcherOptions {
   queryClient: QueryClient;
   session: SessionStore;
   sync: Sync;
+  removeChildData(childId: string): Promise<void>;
 }
 
 /** Fetches what every child of the family needs offline, each part once per session and app start. */
-export function createPrefetcher({ api, queryClient, session, sync }: PrefetcherOptions) {
+export function createPrefetcher({ api, queryClient, session, sync, removeChildData }: PrefetcherOptions) {
   const startedTaskIds = new Set<string>();
 
   /** A failed task runs again at the next prefetch. */
@@ -29,6 +30,21 @@ export function createPrefetcher({ api, queryClient, session, sync }: Prefetcher
     if (session.getState().family === previousFamily) setFamily(family);
   }
 
+  /** Also removes the data of the children that were deleted on another device. */
+  async function refreshChildren(): Promise<Child[]> {
+    const children = await queryClient.query(getChildrenOptions(api));
+    const deletedIds = sync.listChildIds().filter((childId) => !children.some(({ id }) => id === childId));
+    await Promise.all(deletedIds.map(confirmDeletion));
+    return children;
+  }
+
+  /** The list can be a cached one, and unsent results are removed only on the server's own 404. */
+  async function confirmDeletion(childId: string): Promise<void> {
+    await sync.progress.refreshState(childId).catch(async (error: unknown) => {
+      if (isNotFound(error)) await removeChildData(childId);
+    });
+  }
+
   async function prefetchGrade(grade: number): Promise<void> {
     const subjects = await queryClient.query(getSubjectsOptions(api, grade));
     await Promise.all(subjects.map(({ id }) => queryClient.query(getLessonsOptions(api, id, grade))));
@@ -37,7 +53,7 @@ export function createPrefetcher({ api, queryClient, session, sync }: Prefetcher
   return {
     async prefetchFamilyData(): Promise<void> {
       if (!session.getState().token) return;
-      const children = await queryClient.query(getChildrenOptions(api)).catch(() => []);
+      const children = await refreshChildren().catch(() => []);
       await Promise.all([
         runOnce('family', refreshFamily),
         ...children.map(({ id }) => runOnce(`child/${id}`, () => sync.refreshChild(id))),

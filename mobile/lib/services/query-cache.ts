@@ -20,15 +20,14 @@ const PERSIST_THROTTLE_MS = 100;
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      // Requests fail with an ApiError when offline and do not pause. Refetching ignores `staleTime`,
-      // which depends on a device clock that users change.
       queries: {
+        // Offline, a query fails with an ApiError and does not pause.
         networkMode: 'always',
         retry: false,
         gcTime: Infinity,
-        refetchOnMount: 'always',
-        refetchOnReconnect: 'always',
-        refetchOnWindowFocus: 'always',
+        // With 0, data would count as fresh after the device clock is set back.
+        staleTime: -Infinity,
+        refetchOnReconnect: true,
       },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
@@ -39,7 +38,8 @@ export function createQueryClient(): QueryClient {
 function createPersister(storage: KeyValueStorage): Persister {
   let pendingClient: PersistedClient | undefined;
   function writePendingClient(): void {
-    void writeJson(storage, QUERIES_KEY, pendingClient);
+    const isEmpty = pendingClient?.clientState.queries.length === 0;
+    void (isEmpty ? removeKeys(storage, [QUERIES_KEY]) : writeJson(storage, QUERIES_KEY, pendingClient));
     pendingClient = undefined;
   }
   return {

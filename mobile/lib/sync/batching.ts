@@ -37,26 +37,39 @@ export function findSupersededUpdates(
   return supersededItems;
 }
 
-/**
- * Selects the oldest item outside `deferredGroupIds`, or else the oldest item of the group that
- * was deferred first. An answer takes along the answers of its attempt that directly follow it.
- */
-export function selectBatch(
-  items: readonly QueueItem[],
-  deferredGroupIds: ReadonlySet<string>,
+/** An answer takes along the answers of its attempt that directly follow it. */
+function findFirstBatch(
+  items: Iterable<QueueItem>,
+  isMatch: (item: QueueItem) => boolean,
   maxSize: number,
 ): Batch | undefined {
-  const firstItem =
-    items.find((item) => !deferredGroupIds.has(getGroupId(item))) ??
-    [...deferredGroupIds].map((groupId) => items.find((item) => getGroupId(item) === groupId)).find(Boolean);
-  if (!firstItem) return undefined;
-
-  const batch: Batch = [firstItem];
-  if (firstItem.event.type !== 'answer') return batch;
-  const startIndex = items.indexOf(firstItem);
-  for (const item of items.slice(startIndex + 1, startIndex + maxSize)) {
-    if (item.event.type !== 'answer' || getGroupId(item) !== getGroupId(firstItem)) break;
-    batch.push(item);
+  let batch: Batch | undefined;
+  for (const item of items) {
+    if (batch) {
+      const areAnswers = batch[0].event.type === 'answer' && item.event.type === 'answer';
+      if (!areAnswers || getGroupId(item) !== getGroupId(batch[0]) || batch.length === maxSize) break;
+      batch.push(item);
+    } else if (isMatch(item)) {
+      batch = [item];
+    }
   }
+  return batch;
+}
+
+interface BatchCriteria {
+  familyId: string | undefined;
+  deferredGroupIds: ReadonlySet<string>;
+  maxSize: number;
+}
+
+/** Starts at the family's oldest item that is not deferred, or else in the group that was deferred first. */
+export function selectBatch(
+  items: Iterable<QueueItem>,
+  { familyId, deferredGroupIds, maxSize }: BatchCriteria,
+): Batch | undefined {
+  const findInGroups = (isMatch: (groupId: string) => boolean) =>
+    findFirstBatch(items, (item) => item.familyId === familyId && isMatch(getGroupId(item)), maxSize);
+  let batch = findInGroups((groupId) => !deferredGroupIds.has(groupId));
+  for (const deferredId of deferredGroupIds) batch ??= findInGroups((groupId) => groupId === deferredId);
   return batch;
 }

@@ -44,6 +44,7 @@ export function createSync({ api, storage, getFamilyId }: SyncOptions) {
   const queue = createQueue(storage, (hasUnsavedItems) => setStatus('hasUnsavedItems', hasUnsavedItems));
   const dropLog = createDropLog(storage);
   let lastFamilyId: string | undefined;
+  let isSendScheduled = false;
 
   const progress = createProjection({
     name: 'progress',
@@ -74,7 +75,7 @@ export function createSync({ api, storage, getFamilyId }: SyncOptions) {
     getFamilyId,
     async onItemsRefused(items, reason) {
       // The child may have been deleted, or the family signed out, during the request.
-      const currentItems = items.filter((item) => queue.hasItem(item) && item.familyId === getFamilyId());
+      const currentItems = items.filter((item) => queue.items.has(item) && item.familyId === getFamilyId());
       for (const { childId } of currentItems) projections.forEach(({ markStale }) => markStale(childId));
       await dropLog.logItems(currentItems, reason);
     },
@@ -91,7 +92,7 @@ export function createSync({ api, storage, getFamilyId }: SyncOptions) {
   }
 
   function updateUnsentStatus(): void {
-    setStatus('hasUnsentItems', queue.listFamilyItems(getFamilyId()).length > 0);
+    setStatus('hasUnsentItems', queue.hasFamilyItems(getFamilyId()));
   }
 
   function handleRemoval(): void {
@@ -105,7 +106,15 @@ export function createSync({ api, storage, getFamilyId }: SyncOptions) {
     if (!familyId) return;
     const item = queue.appendItem(familyId, childId, event);
     projections.forEach(({ applyItem }) => applyItem(item));
-    void waitForPaint().then(queue.retryFailedWrites).then(worker.sendNewItems);
+    if (!isSendScheduled) void sendAfterPaint();
+  }
+
+  async function sendAfterPaint(): Promise<void> {
+    isSendScheduled = true;
+    await waitForPaint();
+    isSendScheduled = false;
+    await queue.flushWrites();
+    await worker.sendNewItems();
   }
 
   const recorder: Recorder = {
@@ -123,7 +132,7 @@ export function createSync({ api, storage, getFamilyId }: SyncOptions) {
     gameResults,
     homeTasks,
     resetBackoff: worker.resetBackoff,
-    retryFailedWrites: queue.retryFailedWrites,
+    flushWrites: queue.flushWrites,
 
     async restoreState(): Promise<void> {
       const sequences = await Promise.all(projections.map(({ restoreCheckpoints }) => restoreCheckpoints()));
@@ -137,12 +146,14 @@ export function createSync({ api, storage, getFamilyId }: SyncOptions) {
       lastFamilyId = getFamilyId() ?? lastFamilyId;
       updateUnsentStatus();
       projections.forEach(({ refreshStaleStates }) => refreshStaleStates());
-      void queue.retryFailedWrites().then(worker.sendImmediately);
+      void queue.flushWrites().then(worker.sendImmediately);
     },
 
     async refreshChild(childId: string): Promise<void> {
       await Promise.all(projections.map(({ refreshState }) => refreshState(childId)));
     },
+
+    listChildIds: () => Object.keys(progress.store.getState()),
 
     async removeChild(childId: string): Promise<void> {
       await Promise.all([

@@ -110,7 +110,7 @@ export function createProjection<State>({
     removeChild(childId: string): Promise<void> {
       for (const request of openRequests) if (request.childId === childId) openRequests.delete(request);
       staleChildIds.delete(childId);
-      store.setState({ [childId]: undefined });
+      store.setState(({ [childId]: _removed, ...checkpoints }) => checkpoints, true);
       return removeKeys(storage, [keyPrefix + childId]);
     },
 

@@ -26,6 +26,7 @@ export function createQueue(storage: KeyValueStorage, onUnsavedChange: (hasUnsav
   const writingItems = new Set<QueueItem>();
   const unsavedItems = new Set<QueueItem>();
   let lastSequence = 0;
+  let lastWrite: Promise<unknown> = Promise.resolve();
 
   async function writeItem(item: QueueItem): Promise<boolean> {
     writingItems.add(item);
@@ -38,6 +39,8 @@ export function createQueue(storage: KeyValueStorage, onUnsavedChange: (hasUnsav
   }
 
   return {
+    items: items as ReadonlySet<QueueItem>,
+
     /** New items are numbered after both the stored items and `minSequence`. */
     async restoreItems(minSequence: number): Promise<void> {
       const entries = await readJsonEntries<StoredItem>(storage, QUEUE_KEY_PREFIX);
@@ -58,11 +61,13 @@ export function createQueue(storage: KeyValueStorage, onUnsavedChange: (hasUnsav
       const key = `${QUEUE_KEY_PREFIX}${familyId}/${sequence}/${writerId}`;
       const item = { key, familyId, sequence, childId, event };
       items.add(item);
-      void writeItem(item);
+      lastWrite = writeItem(item);
       return item;
     },
 
-    async retryFailedWrites(): Promise<void> {
+    /** Waits for the writes in progress, then repeats the failed ones in order. */
+    async flushWrites(): Promise<void> {
+      await lastWrite;
       for (const item of unsavedItems) if (!(await writeItem(item))) return;
     },
 
@@ -81,7 +86,10 @@ export function createQueue(storage: KeyValueStorage, onUnsavedChange: (hasUnsav
     listFamilyItems: (familyId: string | undefined) =>
       [...items].filter((item) => item.familyId === familyId),
     listChildItems: (childId: string) => [...items].filter((item) => item.childId === childId),
-    hasItem: (item: QueueItem) => items.has(item),
+    hasFamilyItems(familyId: string | undefined): boolean {
+      for (const item of items) if (item.familyId === familyId) return true;
+      return false;
+    },
     isSaved: (item: QueueItem) => !writingItems.has(item) && !unsavedItems.has(item),
     getLastSequence: () => lastSequence,
   };

@@ -31,7 +31,7 @@ export function createWorker({ api, queue, getFamilyId, ...listeners }: WorkerOp
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function selectNextBatch(): Batch | undefined {
-    return selectBatch(queue.listFamilyItems(getFamilyId()), deferredGroupIds, maxBatchSize);
+    return selectBatch(queue.items, { familyId: getFamilyId(), deferredGroupIds, maxSize: maxBatchSize });
   }
 
   /** Runs offline too, so that a long backlog holds two updates per attempt and not one per step. */

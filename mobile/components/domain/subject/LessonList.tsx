@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
 import { useLesson } from '@/lib/queries/lessons';
+import { UnitDownloadButton } from '../downloads/UnitDownloadButton';
 import { LessonRow } from './LessonRow';
 
 interface Unit extends Pick<Lesson, 'semester' | 'unit' | 'unitTitle'> {
@@ -23,7 +24,7 @@ function groupByUnit(lessons: ChildLesson[]): Unit[] {
   return units;
 }
 
-function UnitHeader({ semester, unit, unitTitle }: Unit) {
+function UnitHeader({ semester, unit, unitTitle, lessons }: Unit) {
   const { t } = useTranslation();
   return (
     <View className="mt-2 flex-row flex-wrap items-center gap-2">
@@ -31,6 +32,7 @@ function UnitHeader({ semester, unit, unitTitle }: Unit) {
         <Text color="muted">{t('home.semester', { context: String(semester) })}</Text>
         <TitleText role="heading" variant="heading" text={unitTitle ?? t('home.unit', { value: unit })} />
       </View>
+      <UnitDownloadButton lessons={lessons} />
     </View>
   );
 }

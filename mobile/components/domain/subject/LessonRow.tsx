@@ -12,6 +12,7 @@ import { TitleText } from '@/components/ui/TitleText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsLessonAvailableOffline } from '@/lib/offline/hooks';
 import { useSyncStatus } from '@/lib/sync/hooks';
+import { LessonDownloadButton } from '../downloads/LessonDownloadButton';
 import { LessonRing } from './LessonRing';
 
 function getLessonStatus(
@@ -71,6 +72,7 @@ export function LessonRow({ lesson }: { lesson: ChildLesson }) {
           <Icon icon={lesson.isLocked ? IconLock : IconWifiOff} color="muted" />
         )}
       </Touchable>
+      <LessonDownloadButton lesson={lesson} />
     </View>
   );
 }

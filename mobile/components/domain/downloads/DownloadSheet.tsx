@@ -1,0 +1,97 @@
+import IconDownload from '@tabler/icons-react-native/IconDownload';
+import IconRefresh from '@tabler/icons-react-native/IconRefresh';
+import IconTrash from '@tabler/icons-react-native/IconTrash';
+import IconX from '@tabler/icons-react-native/IconX';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useDownloadActions, useDownloadSize } from '@/lib/offline/download-hooks';
+import type { DownloadState } from '@/lib/offline/download-state';
+import { useSyncStatus } from '@/lib/sync/hooks';
+
+function formatByteSize(byteSize: number, t: TFunction): string {
+  const kilobytes = Math.max(1, Math.round(byteSize / 1000));
+  if (kilobytes < 1000) return t('downloads.kilobytes', { value: kilobytes });
+  const [whole, tenths] = (kilobytes / 1000).toFixed(1).split('.');
+  return t('downloads.megabytes', { whole, tenths });
+}
+
+interface DownloadSheetProps {
+  title: string;
+  lessonIds: readonly string[];
+  state: DownloadState;
+  onClose(): void;
+}
+
+export function DownloadSheet({ title, lessonIds, state, onClose }: DownloadSheetProps) {
+  const { t } = useTranslation();
+  const { isOnline } = useSyncStatus();
+  const { data: byteSize, isPending: isSizePending } = useDownloadSize(lessonIds);
+  const { startDownload, cancelDownload, removeDownload } = useDownloadActions(lessonIds);
+  const { status, percent, isRemovable } = state;
+
+  return (
+    <Sheet testID="download-sheet" title={title} onClose={onClose}>
+      {isSizePending && <Text color="muted">{t('downloads.sizePending')}</Text>}
+      {byteSize !== undefined && (
+        <Text testID="download-size" color="muted">
+          {t('downloads.size', { size: formatByteSize(byteSize, t) })}
+        </Text>
+      )}
+      {status === 'absent' && (
+        <>
+          <Text>{t('downloads.explanation')}</Text>
+          {!isOnline && <Notice tone="gold" message={t('common.needsInternet')} />}
+          <Button
+            testID="download-start"
+            icon={IconDownload}
+            label={t('downloads.start')}
+            onPress={startDownload}
+          />
+        </>
+      )}
+      {status === 'downloading' && (
+        <>
+          <Text testID="download-progress" variant="label">
+            {t('downloads.progress', { percent })}
+          </Text>
+          <ProgressBar value={percent / 100} />
+          <Button
+            testID="download-cancel"
+            variant="outline"
+            icon={IconX}
+            label={t('downloads.cancel')}
+            onPress={cancelDownload}
+          />
+        </>
+      )}
+      {status === 'failed' && (
+        <>
+          <Notice message={t(isOnline ? 'downloads.failed' : 'downloads.interrupted')} />
+          <Button
+            testID="download-retry"
+            icon={IconRefresh}
+            label={t('common.retry')}
+            onPress={startDownload}
+          />
+        </>
+      )}
+      {status === 'downloaded' && (
+        <Notice testID="download-complete" tone="success" message={t('downloads.complete')} />
+      )}
+      {isRemovable && status !== 'downloading' && (
+        <Button
+          testID="download-remove"
+          variant="outline"
+          icon={IconTrash}
+          label={t('downloads.remove')}
+          onPress={removeDownload}
+        />
+      )}
+    </Sheet>
+  );
+}
