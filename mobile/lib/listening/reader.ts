@@ -5,9 +5,10 @@ import {
   type GlossaryEntry,
   type LayoutWord,
   type StepOf,
+  type TimeRange,
 } from '@sunbula/core';
 import { createStore } from 'zustand/vanilla';
-import { isRunning, type Playback, type PlaybackFactory } from '../audio/playback';
+import { isRunning, type Playback, type PlaybackFactory, type PlaybackOutcome } from '../audio/playback';
 
 export const SLOW_RATE = 0.7;
 /** Players round a seek target, so a cue applies this long before its time. */
@@ -92,6 +93,11 @@ export function createReader(
     store.setState({ entry: undefined });
   }
 
+  function finishText(outcome: 'ended' | 'failed'): void {
+    store.setState({ isTextVisible: true, hasFailed: outcome === 'failed' });
+    onFinish?.();
+  }
+
   async function playText(fromMs?: number, toMs?: number): Promise<void> {
     clearSelection();
     store.setState({ hasFailed: false });
@@ -104,18 +110,20 @@ export function createReader(
       playback.seek(Math.max(0, repeatEndMs - 2 * CUE_TOLERANCE_MS));
     syncHighlight();
     if (outcome === 'paused') return;
-    store.setState({
-      sentenceIndex: -1,
-      wordIndex: -1,
-      isTextVisible: true,
-      hasFailed: outcome === 'failed',
-    });
-    onFinish?.();
+    store.setState({ sentenceIndex: -1, wordIndex: -1 });
+    finishText(outcome);
   }
 
   function playFromSentence(sentenceIndex: number): void {
     const range = getSentenceRange(sentences, sentenceIndex);
     if (range || !isPlaying()) void playText(range?.startMs);
+  }
+
+  function playWordClip(url: string, range?: TimeRange): Promise<PlaybackOutcome> {
+    const wordPlayback = wordPlaybacks.get(url) ?? createPlayback(url);
+    wordPlaybacks.set(url, wordPlayback);
+    wordPlayback.setRate(getRate());
+    return wordPlayback.play({ fromMs: range?.startMs ?? 0, toMs: range?.endMs });
   }
 
   /** Plays the glossary's own clip, else the word's range, else its sentence. */
@@ -125,16 +133,10 @@ export function createReader(
     store.setState({ entry: word.entry, hasFailed: false });
     syncHighlight();
 
-    const url = word.entry?.audio ?? step.mediaUrl;
-    const range = word.entry?.audio
-      ? { startMs: 0, endMs: Infinity }
-      : (word.range ?? getSentenceRange(sentences, word.sentenceIndex));
-    if (!url || !range) return;
-    const wordPlayback = wordPlaybacks.get(url) ?? createPlayback(url);
-    wordPlaybacks.set(url, wordPlayback);
-    wordPlayback.setRate(getRate());
-    const outcome = await wordPlayback.play({ fromMs: range.startMs, toMs: range.endMs });
-    if (outcome === 'failed') store.setState({ hasFailed: true });
+    if (word.entry?.audio && (await playWordClip(word.entry.audio)) !== 'failed') return;
+    const range = word.range ?? getSentenceRange(sentences, word.sentenceIndex);
+    if (step.mediaUrl && range && (await playWordClip(step.mediaUrl, range)) === 'failed')
+      finishText('failed');
   }
 
   function seek(positionMs: number): void {

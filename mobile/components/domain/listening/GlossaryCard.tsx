@@ -1,9 +1,10 @@
-import type { GlossaryEntry } from '@sunbula/core';
+import { detectTextDirection, type GlossaryEntry } from '@sunbula/core';
 import IconVolume from '@tabler/icons-react-native/IconVolume';
 import IconX from '@tabler/icons-react-native/IconX';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Column } from '@/components/layout/Column';
+import { DirectionView } from '@/components/layout/DirectionView';
 import { IconButton } from '@/components/ui/IconButton';
 import { MediaImage } from '@/components/ui/MediaImage';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
@@ -49,14 +50,17 @@ function EntryDetails({ entry: { word, meaning, image, audio } }: { entry: Gloss
             onPress={reader.closeEntry}
           />
         </View>
-        <View className="flex-row items-center gap-3 pt-1">
+        <DirectionView
+          direction={detectTextDirection(meaning, 'rtl')}
+          className="flex-row items-center gap-3 pt-1"
+        >
           {image ? (
             <View testID="glossary-image" className="rounded-md bg-white p-1">
               <MediaImage url={image} style={IMAGE_STYLE} />
             </View>
           ) : null}
           <ContentText text={meaning} className="flex-1" />
-        </View>
+        </DirectionView>
       </ScrollView>
     </View>
   );

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Column } from '@/components/layout/Column';
 import { Notice } from '@/components/ui/Notice';
 import { ReaderContext, useCreateReader } from '@/lib/listening/hooks';
 import type { ReaderOptions } from '@/lib/listening/reader';
 import { useAutoScroll } from '@/lib/listening/use-auto-scroll';
-import { useStore } from 'zustand';
 import { StepScrollView } from '../lesson/steps/StepScrollView';
 import { GlossaryCard } from './GlossaryCard';
 import { InterfaceView } from './InterfaceView';
@@ -25,9 +25,10 @@ export function ListeningReader({ isActive, ...options }: ListeningReaderProps) 
   const { t } = useTranslation();
   const reader = useCreateReader(options);
   const isTextVisible = useStore(reader.store, (state) => state.isTextVisible);
-  const hasFailed = useStore(reader.store, (state) => state.hasFailed);
   const { scrollViewRef, contentRef, scrollViewProps, revealView } = useAutoScroll();
   const { mediaUrl } = reader.step;
+  // The glossary card replaces the notice, because a small screen has no height for both.
+  const hasNotice = useStore(reader.store, ({ hasFailed, entry }) => (hasFailed || !mediaUrl) && !entry);
 
   return (
     <ReaderContext value={reader}>
@@ -42,7 +43,7 @@ export function ListeningReader({ isActive, ...options }: ListeningReaderProps) 
         </View>
         {isTextVisible && <TapHelp />}
       </StepScrollView>
-      {(hasFailed || !mediaUrl) && isActive && (
+      {hasNotice && isActive && (
         <InterfaceView>
           <Column className="py-2">
             <Notice

@@ -81,7 +81,7 @@ export const SeekBar = memo(function SeekBar({ testID }: { testID?: string }) {
         aria-valuemax={duration}
         aria-valuenow={position}
         aria-valuetext={t('listening.positionValue', { position, duration })}
-        className="h-11 justify-center web:cursor-pointer"
+        className="h-touch justify-center web:cursor-pointer"
         onLayout={({ nativeEvent }) => setWidth(Math.max(1, nativeEvent.layout.width))}
       >
         <Track durationMs={durationMs} dragPositionMs={dragPositionMs} />

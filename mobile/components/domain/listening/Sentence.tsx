@@ -1,5 +1,4 @@
 import type { LayoutSentence, LayoutWord } from '@sunbula/core';
-import IconLanguage from '@tabler/icons-react-native/IconLanguage';
 import IconMessageCircleFilled from '@tabler/icons-react-native/IconMessageCircleFilled';
 import clsx from 'clsx';
 import { memo, useCallback, useState, type RefCallback } from 'react';
@@ -7,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Icon } from '@/components/ui/Icon';
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useReader, useReaderState, useTextFormatter } from '@/lib/listening/hooks';
 import { ContentText } from '../lesson/content/ContentText';
+import { TranslationButton } from './TranslationButton';
 import { Word } from './Word';
 
 const WORD_ROW_CLASSES = 'min-h-touch flex-1 flex-row flex-wrap content-center items-center p-1';
@@ -107,12 +106,10 @@ export const Sentence = memo(function Sentence({
       <View className="flex-row items-start">
         <SentenceWords {...props} />
         {translation ? (
-          <IconButton
-            testID={`translation-toggle-${index}`}
-            variant={isTranslated ? 'gold' : 'link'}
-            icon={IconLanguage}
-            label={t('listening.translation', { position: index + 1 })}
-            aria-expanded={isTranslated}
+          <TranslationButton
+            sentenceIndex={index}
+            translation={translation}
+            isExpanded={isTranslated}
             onPress={toggleTranslation}
           />
         ) : null}

@@ -1,4 +1,4 @@
-import { stripTashkeel } from '@sunbula/core';
+import { detectTextDirection, stripTashkeel } from '@sunbula/core';
 import IconHandClick from '@tabler/icons-react-native/IconHandClick';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,6 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useReader, useReaderState, useTextFormatter } from '@/lib/listening/hooks';
 import { ContentPicture } from '../lesson/content/ContentPicture';
-import { ContentText } from '../lesson/content/ContentText';
 import { ToggleButton } from './ToggleButton';
 
 function TextOptions() {
@@ -47,21 +46,24 @@ function TextOptions() {
 /** The illustration, the title and the display options of a text. */
 export const TextHeader = memo(function TextHeader() {
   const { t } = useTranslation();
-  const { image, title } = useReader().step.payload;
+  const { image, title = t('listening.title') } = useReader().step.payload;
+  const titleDirection = detectTextDirection(title, 'rtl');
   const isTextVisible = useReaderState((state) => state.isTextVisible);
   const formatText = useTextFormatter();
   return (
     <View className="gap-2 p-2">
       {image ? <ContentPicture url={image} maxHeightRatio={0.13} /> : null}
       <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-        <View accessible role="heading" className="grow basis-[7.5rem]">
-          {title ? (
-            <ContentText text={formatText(title)} color="accent-text" />
-          ) : (
-            <Text variant="heading" color="accent-text">
-              {t('listening.title')}
-            </Text>
-          )}
+        <View className="grow basis-[7.5rem] items-start">
+          <Text
+            role="heading"
+            variant={titleDirection === 'rtl' ? 'arabic' : 'title'}
+            direction={titleDirection}
+            color="accent-text"
+            className="max-w-full"
+          >
+            {formatText(title)}
+          </Text>
         </View>
         {isTextVisible && <TextOptions />}
       </View>

@@ -47,7 +47,7 @@ export function TransportControls({ isActive }: { isActive: boolean }) {
   return (
     <View className="rounded-t-2xl border-t border-border bg-card">
       <Column>
-        <View className="px-3">
+        <View className="-mb-2 px-3">
           <SeekBar testID={getTestId('seek')} />
         </View>
         <View className="flex-row items-center justify-center gap-6">

@@ -13,7 +13,7 @@ import { useReader } from '@/lib/listening/hooks';
 const WORD_SEPARATOR = Platform.OS === 'web' ? ' ' : '';
 
 /** Drawn in SVG because Android has no dotted text decoration. */
-export function DottedUnderline() {
+export function DottedUnderline({ isHighlighted }: { isHighlighted?: boolean }) {
   const colors = useThemeColors();
   return (
     <View
@@ -27,7 +27,7 @@ export function DottedUnderline() {
           x2="100%"
           y1={2}
           y2={2}
-          stroke={colors['accent-text']}
+          stroke={colors[isHighlighted ? 'ink' : 'accent-text']}
           strokeWidth={3}
           strokeLinecap="round"
           strokeDasharray={[0.1, 6]}
@@ -63,12 +63,12 @@ export const Word = memo(function Word({ ref, word, text, isSpoken, buttonLabel 
         suppressHighlighting
         variant={isArabic ? 'arabic' : 'latin'}
         color={isSpoken ? 'ink' : 'foreground'}
-        className="px-[3px] web:whitespace-normal"
+        className="px-1 web:whitespace-normal"
         onPress={buttonLabel ? undefined : pressWord}
       >
         {text + WORD_SEPARATOR}
       </Text>
-      {word.entry && <DottedUnderline />}
+      {word.entry && <DottedUnderline isHighlighted={isSpoken} />}
     </View>
   );
   if (!buttonLabel) return content;

@@ -1,0 +1,47 @@
+import { detectTextDirection } from '@sunbula/core';
+import clsx from 'clsx';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { BUTTON_VARIANTS } from '@/components/ui/button-variants';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+
+const SCRIPT_LETTERS = { rtl: 'ع', ltr: 'A' };
+
+interface TranslationButtonProps {
+  sentenceIndex: number;
+  translation: string;
+  isExpanded: boolean;
+  onPress(): void;
+}
+
+/** A small badge with a letter of the translation's script, inside a full-size touch target. */
+export const TranslationButton = memo(function TranslationButton({
+  sentenceIndex,
+  translation,
+  isExpanded,
+  onPress,
+}: TranslationButtonProps) {
+  const { t } = useTranslation();
+  return (
+    <Touchable
+      testID={`translation-toggle-${sentenceIndex}`}
+      aria-label={t('listening.translation', { position: sentenceIndex + 1 })}
+      aria-expanded={isExpanded}
+      className="min-h-touch min-w-touch items-center justify-center"
+      onPress={onPress}
+    >
+      <View
+        className={clsx(
+          'min-w-10 rounded-md border pb-2',
+          BUTTON_VARIANTS[isExpanded ? 'accent' : 'outline'].className,
+        )}
+      >
+        <Text variant="label" color={isExpanded ? 'white' : 'accent-text'} isCentered>
+          {SCRIPT_LETTERS[detectTextDirection(translation, 'rtl')]}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
