@@ -9,3 +9,8 @@ export async function runCommand(command: () => Promise<void>): Promise<void> {
     process.exit(1);
   }
 }
+
+/** The listeners stay installed, because npm forwards a signal that the terminal has already sent. */
+export function waitForTerminationSignal(): Promise<NodeJS.Signals> {
+  return new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+}

@@ -1,0 +1,7 @@
+import type { Mailer } from '../server/src/lib/mailer';
+
+export const consoleMailer: Mailer = {
+  async sendMail({ to, subject, text }) {
+    console.log(`\nTo: ${to}\nSubject: ${subject}\n\n${text}\n`);
+  },
+};

@@ -1,0 +1,18 @@
+import { defineConfig } from '@playwright/test';
+import { findChromiumPath, PHONE_CONTEXT_OPTIONS } from './test/support/chromium';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  testMatch: '**/*.spec.ts',
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    ...PHONE_CONTEXT_OPTIONS,
+    launchOptions: { executablePath: findChromiumPath() },
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,91 @@
+import { reduceProgress, type Attempt, type AttemptRequest } from '@sunbula/core';
+import { listLessonSkillIds, type Catalog } from '../catalog/catalog';
+import type { FamilyContext } from '../context';
+import { ApiError, requireFound } from '../lib/api-error';
+import { runInTransaction, type Database } from '../lib/database';
+import { correctTimestamp } from '../lib/time';
+import {
+  findAttempt,
+  listAttemptPage,
+  listDistinctTries,
+  upsertAttempt,
+  type AttemptRow,
+} from '../models/attempt.model';
+import { findChild, lockChild } from '../models/child.model';
+import { writeProgressChanges } from '../models/progress-write.model';
+import { findProgress } from '../models/progress.model';
+import { buildBaseSnapshot, listCompletionChanges, scoreAttempt } from '../progress/snapshot';
+import { requireChild } from './child.controller';
+
+function addLessonFields(catalog: Catalog, row: AttemptRow): Attempt {
+  const { lesson } = requireFound(catalog.lessonsById.get(row.lessonId), 'Lesson');
+  return { ...row, lessonTitle: lesson.title, subjectId: lesson.subjectId };
+}
+
+function correctAttemptTimes(request: AttemptRequest, stored: AttemptRow | undefined, now: Date) {
+  const startedAt =
+    stored?.startedAt ?? correctTimestamp(request.startedAt, request.sentAt, now).toISOString();
+  if (request.status !== 'completed') return { startedAt, finishedAt: null };
+  const finishedAt = request.finishedAt ? correctTimestamp(request.finishedAt, request.sentAt, now) : now;
+  return { startedAt, finishedAt: finishedAt < new Date(startedAt) ? startedAt : finishedAt.toISOString() };
+}
+
+async function recordCompletion(
+  transaction: Database,
+  { catalog, familyId, now }: FamilyContext,
+  attempt: AttemptRow,
+) {
+  const progress = requireFound(await findProgress(transaction, familyId, attempt.childId), 'Child');
+  const reduced = reduceProgress(buildBaseSnapshot(catalog, progress), {
+    type: 'attempt',
+    attemptId: attempt.id,
+    attempt,
+    skillIds: listLessonSkillIds(catalog, attempt.lessonId),
+  });
+  await writeProgressChanges(
+    transaction,
+    progress,
+    { completions: listCompletionChanges(progress, reduced) },
+    now,
+  );
+}
+
+export async function saveAttempt(
+  context: FamilyContext,
+  request: AttemptRequest & { id: string },
+): Promise<Attempt> {
+  const { pool, catalog, familyId, now } = context;
+  const row = await runInTransaction(pool, async (transaction) => {
+    requireFound(await lockChild(transaction, familyId, request.childId), 'Child');
+    const { steps } = requireFound(catalog.lessonsById.get(request.lessonId), 'Lesson');
+
+    const stored = await findAttempt(transaction, request.id);
+    if (stored && (stored.childId !== request.childId || stored.lessonId !== request.lessonId)) {
+      requireFound(await findChild(transaction, familyId, stored.childId), 'Attempt');
+      throw new ApiError('conflict', 'childId and lessonId of an attempt cannot change');
+    }
+    if (stored?.status === 'completed') return stored;
+
+    const tries = stored ? await listDistinctTries(transaction, request.id) : [];
+    const attempt = {
+      ...request,
+      ...scoreAttempt(steps, tries),
+      ...correctAttemptTimes(request, stored, now),
+    };
+    const saved = requireFound(await upsertAttempt(transaction, attempt), 'Attempt');
+    if (saved.status === 'completed') await recordCompletion(transaction, context, saved);
+    return saved;
+  });
+  return addLessonFields(catalog, row);
+}
+
+export async function getAttempts(
+  context: FamilyContext,
+  { childId, beforeAttemptId }: { childId: string; beforeAttemptId?: string },
+): Promise<Attempt[]> {
+  await requireChild(context, childId);
+  if (beforeAttemptId && (await findAttempt(context.pool, beforeAttemptId))?.childId !== childId)
+    throw new ApiError('notFound', 'beforeAttemptId is not an attempt of this child');
+  const rows = await listAttemptPage(context.pool, childId, beforeAttemptId);
+  return rows.map((row) => addLessonFields(context.catalog, row));
+}

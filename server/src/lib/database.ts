@@ -1,0 +1,88 @@
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { ApiError } from './api-error';
+
+export type Database = pg.Pool | pg.PoolClient;
+
+const CONNECTION_TIMEOUT_MS = 5000;
+const STATEMENT_TIMEOUT_MS = 15_000;
+/** SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention. */
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+
+export function createPool(databaseUrl: string, maxConnectionCount: number, logger: Logger): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    application_name: 'sunbula',
+    max: maxConnectionCount,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
+  });
+  // Without listeners, a lost connection is an uncaught exception. The pool repeats its clients' errors.
+  pool.on('connect', (client) =>
+    client.on('error', (error) => logger.warn({ error }, 'Database connection lost')),
+  );
+  pool.on('error', () => {});
+  return pool;
+}
+
+/** Rethrows a driver error, as a 503 if a retry can succeed. */
+export function rethrowDatabaseError(error: unknown): never {
+  if (error instanceof pg.DatabaseError && !TRANSIENT_SQLSTATE_PATTERN.test(error.code ?? '')) throw error;
+  throw new ApiError('unavailable', 'The database is unavailable', { cause: error });
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23505';
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23503';
+}
+
+const statementNames = new Map<string, string>();
+
+/** Runs `text` as a prepared statement. `text` must not contain request data. */
+export async function queryRows<Row extends pg.QueryResultRow>(
+  database: Database,
+  text: string,
+  values: unknown[] = [],
+): Promise<Row[]> {
+  const name = statementNames.get(text) ?? `statement_${statementNames.size}`;
+  statementNames.set(text, name);
+  const result = await database.query<Row>({ name, text, values }).catch(rethrowDatabaseError);
+  return result.rows;
+}
+
+export async function queryRow<Row extends pg.QueryResultRow>(
+  database: Database,
+  text: string,
+  values?: unknown[],
+): Promise<Row | undefined> {
+  return (await queryRows<Row>(database, text, values))[0];
+}
+
+export async function runInTransaction<Result>(
+  pool: pg.Pool,
+  action: (transaction: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect().catch(rethrowDatabaseError);
+  let isBroken = false;
+  try {
+    await client.query('BEGIN').catch(rethrowDatabaseError);
+    const result = await action(client);
+    await client.query('COMMIT').catch(rethrowDatabaseError);
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => (isBroken = true));
+    throw error;
+  } finally {
+    client.release(isBroken);
+  }
+}
+
+/** Returns the SQL that formats a timestamptz expression as `Date.prototype.toISOString` does. */
+export function formatIsoSql(expression: string): string {
+  return `to_char(${expression} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

@@ -1,0 +1,15 @@
+import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+
+/** Omits the other properties, because pg's `detail` and `where` quote row values. */
+function serializeError(error: unknown): unknown {
+  if (!(error instanceof Error)) return String(error);
+  return {
+    code: 'code' in error ? error.code : undefined,
+    stack: error.stack,
+    cause: error.cause === undefined ? undefined : serializeError(error.cause),
+  };
+}
+
+export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { error: serializeError } }, destination);
+}

@@ -1,0 +1,51 @@
+import type { Request, RequestHandler } from 'express';
+import type { z } from 'zod';
+import type { Dependencies } from '../context';
+import { ApiError, requireAuthenticated } from '../lib/api-error';
+import { computeSha256 } from '../lib/credentials';
+import { findSession } from '../models/session.model';
+import type { Access, ContextByAccess, Route } from '../routes/route';
+
+const MAX_REPORTED_ISSUE_COUNT = 5;
+
+export function parseInput<Input>(schema: z.ZodType<Input>, input: unknown, inputName: string): Input {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const descriptions = result.error.issues
+    .slice(0, MAX_REPORTED_ISSUE_COUNT)
+    .map(({ path, message }) => `${[inputName, ...path].join('.')}: ${message}`);
+  throw new ApiError('invalidRequest', descriptions.join('; '));
+}
+
+async function createContext(
+  dependencies: Dependencies,
+  access: Access,
+  request: Request,
+): Promise<ContextByAccess[Access]> {
+  const { pool } = dependencies;
+  const now = dependencies.getCurrentTime();
+  if (access === 'public') return { dependencies, pool, now };
+
+  const tokenHash = computeSha256(
+    requireAuthenticated(request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1]),
+  );
+  if (access === 'token') return { dependencies, pool, now, tokenHash };
+
+  const { familyId, language, catalogVersion } = requireAuthenticated(await findSession(pool, tokenHash));
+  const catalog = await dependencies.catalogCache.getCatalog(catalogVersion);
+  return { dependencies, pool, now, tokenHash, familyId, language, catalog };
+}
+
+/** Authenticates, validates, calls the route's controller and wraps its result in `{data}`. */
+export function createRouteHandler(route: Route, dependencies: Dependencies): RequestHandler {
+  return async (request, response) => {
+    const context = await createContext(dependencies, route.access, request);
+    const data = await route.handle(context, {
+      ...(route.body && parseInput(route.body, request.body, 'body')),
+      ...(route.query && parseInput(route.query, request.query, 'query')),
+      ...(route.params && parseInput(route.params, request.params, 'path')),
+    });
+    response.setHeader('Cache-Control', route.isCacheable ? 'private, no-cache' : 'no-store');
+    response.status(route.successStatus ?? 200).json({ data });
+  };
+}

@@ -1,0 +1,6 @@
+import { queryRows, type Database } from '../lib/database';
+
+export async function deleteExpiredRows(database: Database, now: Date): Promise<void> {
+  await queryRows(database, 'DELETE FROM password_resets WHERE expires_at <= $1', [now]);
+  await queryRows(database, 'DELETE FROM rate_limits WHERE expire <= $1', [now.getTime()]);
+}

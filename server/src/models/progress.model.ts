@@ -1,0 +1,102 @@
+import type { ProgressSnapshot, StepAnswer, UnfinishedAttempt } from '@sunbula/core';
+import { formatIsoSql, queryRow, type Database } from '../lib/database';
+import { CATALOG_VERSION_COLUMN } from './curriculum.model';
+import type { SessionRow } from './session.model';
+
+/** The lesson ids are null in a row that an editor inserted or whose lesson was deleted. */
+export interface StoredRecommendation {
+  skillId: string;
+  lessonId: string | null;
+  sourceLessonId: string | null;
+}
+
+/** The part of a child's progress that an answer or a completion can change. */
+export interface ProgressRow extends Pick<ProgressSnapshot, 'points' | 'mastery'> {
+  childId: string;
+  progressVersion: number;
+  unpassedLessonIds: string[];
+  recommendations: StoredRecommendation[];
+}
+
+const PROGRESS_COLUMNS = `children.id AS "childId", children.points, progress_version AS "progressVersion",
+  (SELECT coalesce(json_object_agg(skill_id, value), '{}') FROM mastery WHERE child_id = children.id) AS mastery,
+  (SELECT coalesce(json_agg(lesson_id), '[]') FROM lesson_completions
+   WHERE child_id = children.id AND NOT is_passed) AS "unpassedLessonIds",
+  (SELECT coalesce(json_agg(recommendation), '[]') FROM (
+     SELECT skill_id AS "skillId", lesson_id AS "lessonId", source_lesson_id AS "sourceLessonId"
+     FROM recommendations WHERE child_id = children.id AND closed_at IS NULL ORDER BY sequence_number
+   ) recommendation) AS recommendations`;
+
+export type StoredTry = Pick<StepAnswer, 'stepId' | 'isCorrect'>;
+
+/**
+ * Selects each step's first correct and first incorrect try, in stored order. They determine points and
+ * score, and their number is bounded by the lesson's length.
+ */
+export function selectDistinctTriesSql(attemptIdSql: string): string {
+  return `SELECT step_id AS "stepId", is_correct AS "isCorrect" FROM step_answers WHERE attempt_id = ${attemptIdSql}
+    GROUP BY step_id, is_correct ORDER BY min(sequence_number)`;
+}
+
+export function findProgress(database: Database, familyId: string, childId: string) {
+  return queryRow<ProgressRow & { passedLessonIds: string[]; unfinishedAttempts: UnfinishedAttempt[] }>(
+    database,
+    `SELECT ${PROGRESS_COLUMNS},
+       (SELECT coalesce(json_agg(lesson_id), '[]') FROM lesson_completions
+        WHERE child_id = $2 AND is_passed) AS "passedLessonIds",
+       (SELECT coalesce(json_agg(json_build_object(
+          'id', id, 'lessonId', lesson_id, 'currentStep', current_step, 'currentStepId', current_step_id,
+          'minutes', minutes, 'startedAt', ${formatIsoSql('started_at')},
+          'answers', (
+            SELECT coalesce(json_agg(json_build_object(
+              'id', id, 'stepId', step_id, 'answer', answer, 'isCorrect', is_correct,
+              'answeredAt', ${formatIsoSql('answered_at')}
+            ) ORDER BY sequence_number), '[]') FROM step_answers WHERE attempt_id = attempt.id
+          )
+        ) ORDER BY resume_order DESC), '[]')
+        FROM (
+          SELECT DISTINCT ON (lesson_id) * FROM attempts
+          WHERE child_id = $2 AND status = 'inProgress' AND resume_order IS NOT NULL
+          ORDER BY lesson_id, resume_order DESC
+        ) attempt) AS "unfinishedAttempts"
+     FROM children WHERE family_id = $1 AND id = $2`,
+    [familyId, childId],
+  );
+}
+
+export interface AttemptState extends ProgressRow {
+  lessonId: string;
+  tries: StoredTry[];
+  /** The attempt of each requested answer id that is already stored. */
+  attemptIdByAnswerId: Record<string, string>;
+}
+
+const ANSWER_STATE_SQL = `
+  SELECT family_id AS "familyId", language, ${CATALOG_VERSION_COLUMN}, (
+    SELECT row_to_json(state) FROM (
+      SELECT attempts.lesson_id AS "lessonId", ${PROGRESS_COLUMNS},
+        (SELECT coalesce(json_agg(try), '[]') FROM (${selectDistinctTriesSql('$2')}) try) AS tries,
+        (SELECT coalesce(json_object_agg(id, attempt_id), '{}') FROM step_answers
+         WHERE id = ANY((SELECT $3::uuid[])::uuid[])) AS "attemptIdByAnswerId"
+      FROM attempts JOIN children ON children.id = attempts.child_id
+      WHERE attempts.id = $2 AND children.family_id = sessions.family_id
+    ) state
+  ) AS attempt
+  FROM sessions JOIN families ON families.id = family_id WHERE token_hash = $1`;
+
+/**
+ * Reads the session and everything that grading a batch needs in one round trip. The subquery around $3
+ * hides the array's length from the planner, which would otherwise plan every execution anew.
+ */
+export function findAnswerState(
+  database: Database,
+  tokenHash: Buffer,
+  attemptId: string,
+  answerIds: string[],
+) {
+  return queryRow<SessionRow & { attempt: AttemptState | null }>(database, ANSWER_STATE_SQL, [
+    tokenHash,
+    attemptId,
+    answerIds,
+  ]);
+}

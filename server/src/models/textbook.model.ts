@@ -1,0 +1,29 @@
+import type { Lesson, TextbookPage } from '@sunbula/core';
+import { queryRows, type Database } from '../lib/database';
+
+/** The number of pages on each side of a referenced page that a lesson includes. */
+const NEIGHBOUR_PAGE_COUNT = 2;
+
+/** Lists the pages at `imageUrls` and at the lesson's printed page, with their neighbours, in book order. */
+export function listTextbookPages(database: Database, lesson: Lesson, imageUrls: string[]) {
+  return queryRows<TextbookPage & { textbookTitle: string | null }>(
+    database,
+    `WITH referenced AS (
+       SELECT image_url, textbook_id, page_index FROM textbook_pages WHERE image_url = ANY($1)
+       UNION
+       SELECT image_url, textbook_id, page_index
+       FROM textbook_pages JOIN textbooks ON textbooks.id = textbook_id
+       WHERE (subject_id, grade, semester, printed_page) = ($2, $3, $4, $5)
+     ), included AS (
+       SELECT image_url FROM referenced
+       UNION
+       SELECT page.image_url FROM referenced JOIN textbook_pages page USING (textbook_id)
+       WHERE page.page_index BETWEEN referenced.page_index - $6 AND referenced.page_index + $6
+     )
+     SELECT image_url AS "imageUrl", printed_page AS "printedPage", width, height, placeholder,
+       textbook_id IS NULL AS "isSample", textbooks.title AS "textbookTitle"
+     FROM included JOIN textbook_pages USING (image_url) LEFT JOIN textbooks ON textbooks.id = textbook_id
+     ORDER BY textbook_id, page_index, array_position($1, image_url)`,
+    [imageUrls, lesson.subjectId, lesson.grade, lesson.semester, lesson.printedPage, NEIGHBOUR_PAGE_COUNT],
+  );
+}

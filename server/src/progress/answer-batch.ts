@@ -1,0 +1,122 @@
+import {
+  gradeAnswer,
+  parseAnswer,
+  reduceProgress,
+  type AnswerBatchResult,
+  type AnswerEvent,
+  type AnswerSubmission,
+  type Language,
+  type ProgressSnapshot,
+} from '@sunbula/core';
+import type { Catalog } from '../catalog/catalog';
+import { requireFound } from '../lib/api-error';
+import { MESSAGES } from '../lib/messages';
+import type { ProgressChanges } from '../models/progress-write.model';
+import type { AttemptState } from '../models/progress.model';
+import { buildBaseSnapshot, listCompletionChanges, scoreAttempt, toStepAnswer } from './snapshot';
+
+export interface BatchItem {
+  /** The id as the client sent it. */
+  id: string;
+  /** Undefined if the item is malformed. */
+  submission: AnswerSubmission | undefined;
+}
+
+export interface BatchScope {
+  catalog: Catalog;
+  language: Language;
+  attemptId: string;
+  state: AttemptState;
+}
+
+/** Returns undefined unless `submission` is a valid try at a question of the attempt's lesson. */
+function gradeSubmission(
+  { catalog, attemptId, state }: BatchScope,
+  { id, stepId, answer, answeredAt }: AnswerSubmission,
+): AnswerEvent | undefined {
+  const step = catalog.stepsById.get(stepId)?.step;
+  if (step?.kind !== 'question' || step.lessonId !== state.lessonId) return undefined;
+  const { status } = gradeAnswer(step.payload, answer);
+  if (status === 'invalid') return undefined;
+  return {
+    type: 'answer',
+    attemptId,
+    answer: {
+      id,
+      stepId,
+      answer: parseAnswer(step.payload, answer),
+      answeredAt,
+      isCorrect: status === 'correct',
+    },
+    skill: catalog.skillsById.get(step.skillId ?? '') ?? null,
+  };
+}
+
+export function gradeBatch(scope: BatchScope, items: readonly BatchItem[]) {
+  const attemptIdByAnswerId = new Map(Object.entries(scope.state.attemptIdByAnswerId));
+  const events: AnswerEvent[] = [];
+  const results = items.map(({ id, submission }): AnswerBatchResult['results'][number] => {
+    if (!submission) return { id, status: 'rejected' };
+    const storedAttemptId = attemptIdByAnswerId.get(submission.id);
+    if (storedAttemptId)
+      return { id, status: storedAttemptId === scope.attemptId ? 'duplicate' : 'rejected' };
+    const event = gradeSubmission(scope, submission);
+    if (!event) return { id, status: 'rejected' };
+    attemptIdByAnswerId.set(submission.id, scope.attemptId);
+    events.push(event);
+    return { id, status: 'stored' };
+  });
+  return { results, events };
+}
+
+/** Presents the attempt as unfinished, so that answers count even if another device has completed it. */
+function buildInitialSnapshot({ catalog, attemptId, state }: BatchScope): ProgressSnapshot {
+  const { lessonId } = state;
+  const answers = state.tries.map(toStepAnswer);
+  return {
+    ...buildBaseSnapshot(catalog, state),
+    recommendations: state.recommendations.map((stored) => ({
+      skillId: stored.skillId,
+      lessonId: stored.lessonId ?? lessonId,
+      sourceLessonId: stored.sourceLessonId ?? lessonId,
+    })),
+    unfinishedAttempts: [{ id: attemptId, lessonId, currentStep: 1, minutes: 0, startedAt: '', answers }],
+  };
+}
+
+/** Runs `events` through core's reducer and returns the rows that differ afterwards. */
+export function computeBatchChanges(scope: BatchScope, events: readonly AnswerEvent[]): ProgressChanges {
+  const { catalog, language, attemptId, state } = scope;
+  const { lesson, steps } = requireFound(catalog.lessonsById.get(state.lessonId), 'Lesson');
+  const initial = buildInitialSnapshot(scope);
+
+  const earnings: ProgressChanges['earnings'] = [];
+  const reduced = events.reduce((previous, event) => {
+    const next = reduceProgress(previous, event);
+    const { stepId, answeredAt: earnedAt } = event.answer;
+    const points = next.points - previous.points;
+    if (points > 0) earnings.push({ stepId, subjectId: lesson.subjectId, points, earnedAt });
+    return next;
+  }, initial);
+
+  const answers = events.map(({ answer }) => ({ ...answer, attemptId }));
+  return {
+    answers,
+    earnings,
+    // Only an answer that earns points can change the score.
+    scores: earnings.length > 0 ? [{ attemptId, ...scoreAttempt(steps, [...state.tries, ...answers]) }] : [],
+    mastery: Object.entries(reduced.mastery)
+      .filter(([skillId, value]) => initial.mastery[skillId] !== value)
+      .map(([skillId, value]) => ({ skillId, value })),
+    completions: listCompletionChanges(state, reduced),
+    closedRecommendations: initial.recommendations.filter(
+      ({ skillId }) => !reduced.recommendations.some((open) => open.skillId === skillId),
+    ),
+    openedRecommendations: reduced.recommendations
+      .filter((recommendation) => !initial.recommendations.includes(recommendation))
+      .map((recommendation) => {
+        const { title } = catalog.lessonsById.get(recommendation.lessonId)?.lesson ?? lesson;
+        return { ...recommendation, text: MESSAGES[language].formatRecommendation(title) };
+      }),
+  };
+}

@@ -1,0 +1,116 @@
+import { once } from 'node:events';
+import type { Server as HttpServer } from 'node:http';
+import { createAdapter } from '@socket.io/postgres-adapter';
+import { leaderboardSubscriptionSchema, type LeaderboardEntry } from '@sunbula/core';
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import { Server, type Socket } from 'socket.io';
+import { requireChild } from '../controllers/child.controller';
+import { requireAuthenticated, requireFound } from '../lib/api-error';
+import { computeSha256 } from '../lib/credentials';
+import { reportError } from '../middleware/errors';
+import { parseInput } from '../middleware/route-handler';
+import { findChallenge } from '../models/challenge.model';
+import { listTopEntries } from '../models/leaderboard.model';
+import { findSession } from '../models/session.model';
+import { createAdapterPool } from './adapter-pool';
+import { createCoalescer } from './coalescer';
+
+const UPDATE_INTERVAL_MS = 1000;
+const INSTANCE_NOTIFICATION_INTERVAL_MS = 250;
+const MAX_PACKET_BYTES = 4096;
+
+interface ClientEvents {
+  'leaderboard:subscribe'(subscription: unknown, acknowledge: unknown): void;
+}
+interface ServerEvents {
+  'leaderboard:update'(update: { challengeId: string; entries: LeaderboardEntry[] }): void;
+}
+interface InstanceEvents {
+  'leaderboard:change'(challengeId: string): void;
+}
+type LeaderboardSocket = Socket<ClientEvents, ServerEvents, InstanceEvents>;
+
+async function authenticateSocket(pool: pg.Pool, socket: LeaderboardSocket) {
+  const token: unknown = socket.handshake.auth.token;
+  return requireAuthenticated(
+    typeof token === 'string' ? await findSession(pool, computeSha256(token)) : undefined,
+  );
+}
+
+async function subscribeSocket(
+  pool: pg.Pool,
+  socket: LeaderboardSocket,
+  subscription: unknown,
+): Promise<void> {
+  const { challengeId, childId } = parseInput(leaderboardSubscriptionSchema, subscription, 'subscription');
+  const { familyId } = await authenticateSocket(pool, socket);
+  await requireChild({ pool, familyId }, childId);
+  requireFound(await findChallenge(pool, challengeId), 'Challenge');
+  if (socket.connected) await socket.join(challengeId);
+}
+
+/**
+ * Instances exchange only the id of a changed challenge. Each one reads and sends the entries for its own
+ * sockets, so a socket receives at most one update a second however many instances store answers.
+ */
+export async function createLeaderboardServer(databaseUrl: string, pool: pg.Pool, logger: Logger) {
+  const adapterPool = createAdapterPool(databaseUrl, logger);
+  const io = new Server<ClientEvents, ServerEvents, InstanceEvents>({
+    adapter: createAdapter(adapterPool, {
+      errorHandler: (error) => logger.warn({ error }, 'Socket adapter failed'),
+    }),
+    cors: { origin: '*' },
+    maxHttpBufferSize: MAX_PACKET_BYTES,
+    serveClient: false,
+  });
+  await once(adapterPool, 'acquire');
+
+  const scheduleUpdate = createCoalescer(UPDATE_INTERVAL_MS, async (challengeId) => {
+    if (!io.sockets.adapter.rooms.has(challengeId)) return;
+    try {
+      const entries = await listTopEntries(pool, challengeId);
+      io.local.to(challengeId).emit('leaderboard:update', { challengeId, entries });
+    } catch (error) {
+      logger.warn({ error, challengeId }, 'Leaderboard update failed; retrying');
+      scheduleUpdate(challengeId);
+    }
+  });
+  const scheduleNotification = createCoalescer(INSTANCE_NOTIFICATION_INTERVAL_MS, (challengeId) => {
+    if (!adapterPool.ending) io.serverSideEmit('leaderboard:change', challengeId);
+  });
+
+  io.on('leaderboard:change', scheduleUpdate);
+  io.use((socket, next) => {
+    authenticateSocket(pool, socket).then(
+      () => next(),
+      (error: unknown) => next(new Error(reportError(error, logger).code)),
+    );
+  });
+  io.on('connection', (socket) => {
+    socket.on('leaderboard:subscribe', async (subscription, acknowledge) => {
+      const result = await subscribeSocket(pool, socket, subscription).then(
+        () => ({ data: null }),
+        (error: unknown) => reportError(error, logger).toFailure(),
+      );
+      if (typeof acknowledge === 'function') acknowledge(result);
+    });
+  });
+
+  return {
+    attach(httpServer: HttpServer): void {
+      io.attach(httpServer);
+    },
+    notifyChange(challengeIds: readonly string[]): void {
+      for (const challengeId of challengeIds) {
+        scheduleUpdate(challengeId);
+        scheduleNotification(challengeId);
+      }
+    },
+    /** Also closes the attached HTTP server, after its requests in progress. */
+    async close(): Promise<void> {
+      await io.close();
+      await adapterPool.end();
+    },
+  };
+}

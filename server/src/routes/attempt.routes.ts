@@ -1,0 +1,45 @@
+import {
+  answerBatchRequestSchema,
+  answerBatchResultSchema,
+  attemptRequestSchema,
+  attemptSchema,
+  uuidSchema,
+} from '@sunbula/core';
+import { z } from 'zod';
+import { storeAnswers } from '../controllers/answer.controller';
+import { getAttempts, saveAttempt } from '../controllers/attempt.controller';
+import { childSelectorSchema, defineRoute, idParamsSchema } from './route';
+
+export const attemptRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/answers',
+    summary: 'Grade and store answers; a repeated id is ignored',
+    access: 'token',
+    body: answerBatchRequestSchema,
+    response: answerBatchResultSchema,
+    errors: ['notFound'],
+    handle: storeAnswers,
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/attempts/:id',
+    summary: 'Create or update an attempt; a completed attempt never changes',
+    access: 'family',
+    params: idParamsSchema,
+    body: attemptRequestSchema,
+    response: attemptSchema,
+    errors: ['notFound', 'conflict'],
+    handle: saveAttempt,
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/attempts',
+    summary: 'List a page of attempts, newest first',
+    access: 'family',
+    query: childSelectorSchema.extend({ beforeAttemptId: uuidSchema.optional() }),
+    response: z.array(attemptSchema),
+    errors: ['notFound'],
+    handle: getAttempts,
+  }),
+];

@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import { getCatalogVersion } from '../models/curriculum.model';
+import { activityRoutes } from './activity.routes';
+import { attemptRoutes } from './attempt.routes';
+import { authRoutes } from './auth.routes';
+import { childRoutes } from './child.routes';
+import { curriculumRoutes } from './curriculum.routes';
+import { familyRoutes } from './family.routes';
+import { progressRoutes } from './progress.routes';
+import { defineRoute, type Route } from './route';
+
+const healthRoute = defineRoute({
+  method: 'get',
+  path: '/health',
+  summary: 'Succeed while the database answers',
+  access: 'public',
+  response: z.object({ status: z.string() }),
+  async handle({ pool }) {
+    await getCatalogVersion(pool);
+    return { status: 'ok' };
+  },
+});
+
+/** The router matches in order, so the most frequent requests come first. */
+export const ROUTES: readonly Route[] = [
+  ...attemptRoutes,
+  ...progressRoutes,
+  ...curriculumRoutes,
+  ...activityRoutes,
+  ...childRoutes,
+  ...familyRoutes,
+  ...authRoutes,
+  healthRoute,
+];

@@ -1,0 +1,81 @@
+import { mkdir, mkdtemp, readdir, rm, symlink, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { loadStarterContent } from '../../dev/content';
+import { DEFAULT_MEDIA_DIRECTORY, WEB_APP_DIRECTORY } from '../../server/src/config/paths';
+import { createLogger } from '../../server/src/lib/logger';
+import { createSmtpMailer } from '../../server/src/lib/mailer';
+import { startServer, type ServerOptions } from '../../server/src/start-server';
+import { createApiClient, createFamily } from './api-client';
+import { createTemporaryDatabase } from './database';
+import { startSmtpServer } from './smtp';
+
+export const MAIL_FROM = 'no-reply@example.test';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** Links the committed media. Imported books are left out, so that a test's import stays temporary. */
+async function linkStarterMedia(mediaDirectory: string): Promise<void> {
+  for (const name of await readdir(DEFAULT_MEDIA_DIRECTORY)) {
+    if (name !== 'textbooks')
+      await symlink(path.join(DEFAULT_MEDIA_DIRECTORY, name), path.join(mediaDirectory, name));
+  }
+}
+
+/** Starts the real server in this process, with a temporary database, media directory and SMTP server. */
+export async function startTestServer({
+  hasStarterContent = false,
+  ...overrides
+}: Partial<ServerOptions> & { hasStarterContent?: boolean } = {}) {
+  const database = await createTemporaryDatabase();
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'sunbula-media-'));
+  const smtp = await startSmtpServer();
+  const releaseResources = () =>
+    Promise.all([database.drop(), smtp.close(), rm(mediaDirectory, { recursive: true })]);
+
+  let server;
+  try {
+    if (hasStarterContent) {
+      await loadStarterContent(database.url, DEFAULT_MEDIA_DIRECTORY);
+      await linkStarterMedia(mediaDirectory);
+    }
+    server = await startServer({
+      databaseUrl: database.url,
+      poolSize: 4,
+      host: '127.0.0.1',
+      port: 0,
+      logger: createLogger('warn'),
+      mailer: createSmtpMailer(smtp.url, MAIL_FROM),
+      getCurrentTime: () => new Date(),
+      mediaDirectory,
+      webAppDirectory: WEB_APP_DIRECTORY,
+      ...overrides,
+    });
+  } catch (error) {
+    await releaseResources();
+    throw error;
+  }
+
+  const url = `http://127.0.0.1:${server.port}`;
+  return {
+    url,
+    database,
+    smtp,
+    mediaDirectory,
+    /** A client without a token. */
+    api: createApiClient(url),
+    createFamily: (familyOverrides = {}) => createFamily(url, familyOverrides),
+
+    /** Writes a temporary media file and returns its URL path. */
+    async addMediaFile(fileName: string, content: Uint8Array | string): Promise<string> {
+      await mkdir(path.join(mediaDirectory, 'test'), { recursive: true });
+      await writeFile(path.join(mediaDirectory, 'test', fileName), content);
+      return `/media/test/${fileName}`;
+    },
+
+    async close() {
+      await server.close();
+      await releaseResources();
+    },
+  };
+}
