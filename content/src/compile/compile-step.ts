@@ -32,7 +32,9 @@ function compileVideo(step: SourceStepOf<'video'>, context: StepContext): StepCo
   const hasAllClips = clips.every((clip) => clip !== undefined);
   return {
     kind: 'video',
-    mediaUrl: hasAllClips ? context.media.findVideoUrl(context.lesson, step, clips) : undefined,
+    mediaUrl: hasAllClips
+      ? context.media.findVideoUrl({ lesson: context.lesson, slides: step.slides, clips })
+      : undefined,
     payload: { transcript: getMainText(step) },
   };
 }

@@ -1,8 +1,8 @@
 import type { TextbookRegion } from '@sunbula/core';
 import type { Clip, SpeechRequest } from '../audio/clip-manifest';
 import type { LessonFile } from '../lesson-file/lesson-schema';
-import type { SourceStepOf } from '../lesson-file/step-schema';
 import { getImageFileName, type ImageRequest } from '../pictures/image-request';
+import type { VideoRequest } from '../video/video-file-name';
 
 export interface SamplePage {
   url: string;
@@ -21,7 +21,7 @@ export interface FieldPosition {
 export interface MediaResolver {
   getImageUrl(request: ImageRequest): string;
   findClip(request: SpeechRequest, position: FieldPosition): Clip | undefined;
-  findVideoUrl(lesson: LessonFile, step: SourceStepOf<'video'>, clips: Clip[]): string | undefined;
+  findVideoUrl(request: VideoRequest): string | undefined;
   findSamplePage(lesson: LessonFile): SamplePage | undefined;
 }
 

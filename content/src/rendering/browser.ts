@@ -1,0 +1,57 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { chromium, type Page } from 'playwright-core';
+import { ContentError } from '../finding';
+import { resolvePackageFile } from '../package-files';
+
+const FONTS = [
+  ['Noto Naskh Arabic', 400, 'noto-naskh-arabic/400Regular/NotoNaskhArabic_400Regular.ttf'],
+  ['Noto Naskh Arabic', 700, 'noto-naskh-arabic/700Bold/NotoNaskhArabic_700Bold.ttf'],
+  ['Cairo', 400, 'cairo/400Regular/Cairo_400Regular.ttf'],
+  ['Cairo', 700, 'cairo/700Bold/Cairo_700Bold.ttf'],
+] as const;
+
+function createFontRules(): string {
+  return FONTS.map(([family, weight, fileName]) => {
+    const data = readFileSync(resolvePackageFile(`@expo-google-fonts/${fileName}`), 'base64');
+    return `@font-face { font-family: '${family}'; font-weight: ${weight}; src: url(data:font/ttf;base64,${data}) }`;
+  }).join('\n');
+}
+
+function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const command = CHROMIUM_PATH || 'chromium';
+  const executablePath = PATH.split(path.delimiter)
+    .map((directory) => path.resolve(directory, command))
+    .find(existsSync);
+  if (executablePath) return executablePath;
+  throw new ContentError(`"${command}" was not found. Set CHROMIUM_PATH to a Chromium or Chrome executable.`);
+}
+
+export interface PageOptions {
+  viewport: { width: number; height: number };
+  styleSheet?: string;
+}
+
+/** Calls `render` with an empty offline Chromium page in which the app's fonts are loaded. */
+export async function runInBrowser(
+  { viewport, styleSheet = '' }: PageOptions,
+  render: (page: Page) => Promise<void>,
+): Promise<void> {
+  const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-lcd-text'] });
+  try {
+    const page = await browser.newPage({ viewport, offline: true });
+    await page.setContent(
+      `<!doctype html><style>${createFontRules()} * { margin: 0; box-sizing: border-box } ${styleSheet}</style>`,
+    );
+    await page.evaluate(() => Promise.all([...document.fonts].map((font) => font.load())));
+    await render(page);
+  } finally {
+    await browser.close();
+  }
+}
+
+/** Replaces the body only, which keeps the fonts loaded. */
+export async function setBodyHtml(page: Page, html: string): Promise<void> {
+  await page.evaluate((markup) => void (document.body.innerHTML = markup), html);
+}

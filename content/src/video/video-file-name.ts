@@ -1,0 +1,19 @@
+import { computeHash, type Clip } from '../audio/clip-manifest';
+import type { LessonFile } from '../lesson-file/lesson-schema';
+import type { SourceStepOf } from '../lesson-file/step-schema';
+import { DRAWING_VERSION } from '../pictures/image-request';
+
+/** Increment after a change to the slide layout or the encoding, so that every video gets a new URL. */
+const VIDEO_VERSION = 1;
+
+export interface VideoRequest {
+  lesson: Pick<LessonFile, 'path' | 'subjectId' | 'title'>;
+  slides: SourceStepOf<'video'>['slides'];
+  /** One clip per slide. */
+  clips: Clip[];
+}
+
+export function getVideoFileName({ lesson, slides, clips }: VideoRequest): string {
+  const inputs = [VIDEO_VERSION, DRAWING_VERSION, lesson.subjectId, lesson.title, slides, clips];
+  return `${computeHash(JSON.stringify(inputs))}.mp4`;
+}
