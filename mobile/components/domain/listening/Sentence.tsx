@@ -1,4 +1,4 @@
-import type { LayoutSentence, LayoutWord } from '@sunbula/core';
+import { toArabicIndicDigits, type LayoutSentence, type LayoutWord, type TextDirection } from '@sunbula/core';
 import IconMessageCircleFilled from '@tabler/icons-react-native/IconMessageCircleFilled';
 import clsx from 'clsx';
 import { memo, useCallback, useState, type RefCallback } from 'react';
@@ -13,7 +13,13 @@ import { ContentText } from '../lesson/content/ContentText';
 import { TranslationButton } from './TranslationButton';
 import { Word } from './Word';
 
-const WORD_ROW_CLASSES = 'min-h-touch flex-1 flex-row flex-wrap content-center items-center p-1';
+/** The start padding lies under the sentence number, so a tap on the number plays the sentence. */
+const WORD_ROW_CLASSES = 'min-h-touch flex-1 flex-row flex-wrap content-center items-center py-1 ps-7';
+
+/** Hints cite sentences by this number. */
+function formatSentenceNumber(index: number, direction: TextDirection): string {
+  return direction === 'rtl' ? toArabicIndicDigits(String(index + 1)) : String(index + 1);
+}
 
 interface SentenceWordsProps {
   sentence: LayoutSentence;
@@ -70,7 +76,7 @@ function SentenceWords({ sentence, index, testID, revealView }: SentenceWordsPro
   return (
     <Touchable
       {...rowProps}
-      aria-label={formatText(sentence.text)}
+      aria-label={`${formatSentenceNumber(index, sentence.direction)}. ${formatText(sentence.text)}`}
       onPress={() => reader.playFromSentence(index)}
     />
   );
@@ -81,7 +87,6 @@ export const Sentence = memo(function Sentence({
   isNewSpeaker,
   ...props
 }: SentenceWordsProps & { isNewSpeaker: boolean }) {
-  const { t } = useTranslation();
   const { index, sentence } = props;
   const { speaker, translation, direction } = sentence;
   const formatText = useTextFormatter();
@@ -96,7 +101,7 @@ export const Sentence = memo(function Sentence({
       className={clsx('rounded-md', isCurrent && 'bg-gold-background')}
     >
       {speaker && isNewSpeaker ? (
-        <View testID="sentence-speaker" className="-mb-2 flex-row items-center gap-1 px-2 pt-1">
+        <View testID="sentence-speaker" className="-mb-2 flex-row items-center gap-2 px-1.5 pt-1">
           <Icon icon={IconMessageCircleFilled} color="accent-text" size={18} isDirectional />
           <Text variant={direction === 'rtl' ? 'arabic' : 'label'} color="accent-text" className="shrink">
             {formatText(speaker)}
@@ -104,6 +109,11 @@ export const Sentence = memo(function Sentence({
         </View>
       ) : null}
       <View className="flex-row items-start">
+        <View aria-hidden className="pointer-events-none absolute start-0 h-touch min-w-7 justify-center">
+          <Text color={isCurrent ? 'gold-text' : 'muted'} isCentered maxFontSizeMultiplier={1.3}>
+            {formatSentenceNumber(index, direction)}
+          </Text>
+        </View>
         <SentenceWords {...props} />
         {translation ? (
           <TranslationButton
