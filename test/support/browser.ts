@@ -1,17 +1,19 @@
 import { test as base, expect } from '@playwright/test';
 import type { TestFamily } from './api-client';
+import { openLesson, signIn } from './chromium';
 import type { TemporaryDatabase } from './database';
 import { insertLesson } from './lessons';
 import { startTestServer, type TestServer } from './server';
 
-export { expect };
-export { openLesson, signIn } from './chromium';
+export { expect, openLesson, signIn };
 
 interface TestFixtures {
   /** A new family without children. */
   family: TestFamily;
   /** Publishes a lesson until the test ends, so that it does not lock other tests' lessons. */
   insertLesson: (lesson?: object) => ReturnType<typeof insertLesson>;
+  /** Publishes a lesson and opens it as a new child of its grade. */
+  startLesson: (lesson?: object) => ReturnType<typeof insertLesson>;
   /** The uncaught errors of the test's pages. The test fails unless it is empty at the end. */
   pageErrors: string[];
 }
@@ -43,6 +45,15 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     });
     await database.query('UPDATE lessons SET published = false WHERE id = ANY($1)', [lessonIds]);
   },
+
+  startLesson: ({ page, family, insertLesson }, use) =>
+    use(async (definition) => {
+      const lesson = await insertLesson(definition);
+      const child = await family.createChild({ grade: lesson.grade });
+      await signIn(page, family, child);
+      await openLesson(page, lesson);
+      return { ...lesson, child };
+    }),
 
   pageErrors: [
     async ({ context }, use) => {

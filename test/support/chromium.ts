@@ -27,7 +27,7 @@ export async function signIn(
   await page.getByTestId('sign-in-email').fill(family.email);
   await page.getByTestId('sign-in-password').fill(family.password);
   await page.getByTestId('sign-in-submit').click();
-  await page.getByTestId('profile-parent').waitFor();
+  await page.getByTestId('add-child').waitFor();
   if (!child) return;
   await page.getByTestId(`profile-${child.id}`).click();
   await page.getByTestId('subject-arabic').waitFor();
