@@ -1,34 +1,26 @@
 import pg from 'pg';
 import { ContentError } from './finding';
 
-const UNDEFINED_TABLE_CODE = '42P01';
+const CONNECTION_TIMEOUT_MS = 10_000;
+const UNDEFINED_TABLE = '42P01';
 
-async function connectClient(databaseUrl: string): Promise<pg.Client> {
-  try {
-    const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
-    await client.connect();
-    return client;
-  } catch (error) {
-    const cause: unknown = error instanceof AggregateError ? error.errors[0] : error;
-    const reason = cause instanceof Error ? cause.message : String(cause);
-    throw new ContentError(`Cannot connect to PostgreSQL: ${reason}. Check DATABASE_URL.`, { cause });
-  }
-}
-
-/** Runs `action` on a new connection; closing it after a failure rolls the transaction back. */
-export async function runInTransaction<Result>(
+/** Runs `action` on a new connection. Closing it rolls back a transaction that `action` left open. */
+export async function runWithDatabase<Result>(
   databaseUrl: string,
-  action: (client: pg.ClientBase) => Promise<Result>,
+  action: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
-  const client = await connectClient(databaseUrl);
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new ContentError(`Cannot connect to DATABASE_URL: ${error.message || error.code}.`);
+  });
   try {
-    await client.query('BEGIN');
-    const result = await action(client);
-    await client.query('COMMIT');
-    return result;
+    return await action(client);
   } catch (error) {
-    if (!(error instanceof pg.DatabaseError) || error.code !== UNDEFINED_TABLE_CODE) throw error;
-    throw new ContentError(`The database is not migrated (${error.message}). Run "npm run migrate".`);
+    if (!(error instanceof pg.DatabaseError && error.code === UNDEFINED_TABLE)) throw error;
+    throw new ContentError(`The database is not migrated: ${error.message}. Run npm run migrate.`);
   } finally {
     await client.end();
   }

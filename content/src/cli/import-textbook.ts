@@ -1,8 +1,9 @@
 import path from 'node:path';
+import { runWithDatabase } from '../database';
 import { formatReport, parseImportArguments, USAGE } from '../textbook-import/command-line';
 import { importTextbook } from '../textbook-import/import-textbook';
 import { runCommand } from './run-command';
-import { readMediaDirectory, runWithDatabase } from './settings';
+import { readDatabaseUrl, readMediaDirectory } from './settings';
 
 const LOGGED_PAGE_INTERVAL = 10;
 
@@ -19,7 +20,7 @@ await runCommand(async () => {
   // npm runs a script in the project's root; INIT_CWD is where the command was typed.
   const filePath = path.resolve(process.env.INIT_CWD ?? '', options.filePath);
   const mediaDirectory = readMediaDirectory();
-  const report = await runWithDatabase((client) =>
+  const report = await runWithDatabase(readDatabaseUrl(), (client) =>
     importTextbook(client, { ...options, filePath, mediaDirectory, onProgress: printProgress }),
   );
   console.log(formatReport(report, options.pageOffset));

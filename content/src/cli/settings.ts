@@ -1,14 +1,8 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import dotenv from 'dotenv';
-import pg from 'pg';
 import { ContentError } from '../finding';
-import { STARTER_MEDIA_DIRECTORY } from '../paths';
-
-const PROJECT_DIRECTORY = fileURLToPath(new URL('../../..', import.meta.url));
-const CONNECTION_TIMEOUT_MS = 10_000;
-const UNDEFINED_TABLE = '42P01';
+import { PROJECT_DIRECTORY, STARTER_MEDIA_DIRECTORY } from '../paths';
 
 /** Reads the environment and `.env`, in that order of precedence. An empty value counts as unset. */
 function readSetting(name: string): string | undefined {
@@ -26,22 +20,8 @@ export function readMediaDirectory(): string {
   return directory;
 }
 
-/** Runs `action` with a connection to DATABASE_URL. */
-export async function runWithDatabase<Result>(
-  action: (client: pg.Client) => Promise<Result>,
-): Promise<Result> {
-  const connectionString = readSetting('DATABASE_URL');
-  if (!connectionString) throw new ContentError('DATABASE_URL must be set in the environment or in .env.');
-  const client = new pg.Client({ connectionString, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS });
-  await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new ContentError(`Cannot connect to DATABASE_URL: ${error.message || error.code}.`);
-  });
-  try {
-    return await action(client);
-  } catch (error) {
-    if (!(error instanceof pg.DatabaseError && error.code === UNDEFINED_TABLE)) throw error;
-    throw new ContentError(`The database is not migrated: ${error.message}. Run npm run migrate.`);
-  } finally {
-    await client.end();
-  }
+export function readDatabaseUrl(): string {
+  const databaseUrl = readSetting('DATABASE_URL');
+  if (!databaseUrl) throw new ContentError('DATABASE_URL must be set in the environment or in .env.');
+  return databaseUrl;
 }

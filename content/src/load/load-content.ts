@@ -5,7 +5,7 @@ import { checkLessonIntegrity } from '../check/check-files';
 import { compileLesson, type CompiledLesson, type SkillRow } from '../compile/compile-lesson';
 import { createMediaResolver } from '../compile/generated-media';
 import { getSkillId } from '../compile/ids';
-import { runInTransaction } from '../database';
+import { runWithDatabase } from '../database';
 import { ContentError, formatFinding } from '../finding';
 import { readValidLessonFiles } from '../lesson-file/read-lesson-files';
 import { LESSON_DIRECTORY, STARTER_MEDIA_DIRECTORY } from '../paths';
@@ -99,5 +99,10 @@ export async function loadContent(
   }
   const media = createMediaResolver(STARTER_MEDIA_DIRECTORY);
   const lessons = lessonFiles.map((lesson) => compileLesson(lesson, media));
-  return runInTransaction(databaseUrl, (client) => synchronizeLessons(client, lessons));
+  return runWithDatabase(databaseUrl, async (client) => {
+    await client.query('BEGIN');
+    const report = await synchronizeLessons(client, lessons);
+    await client.query('COMMIT');
+    return report;
+  });
 }

@@ -105,5 +105,5 @@ export function drawEmojiGroups(
     }
     top += rowSize.height + rowGap;
   }
-  return { width: width * cellSize, height: (top - rowGap) * cellSize, elements };
+  return { width: width * cellSize, height: (top - rowGap) * cellSize, elements, initialElementCount: 1 };
 }

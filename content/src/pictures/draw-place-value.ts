@@ -81,7 +81,7 @@ export function drawBlocks({ digits }: PictureOf<'blocks'>): Drawing {
     }
     left += rowLength * cellWidth + PLACE_GAP;
   }
-  return { width: left - PLACE_GAP, height, elements };
+  return { width: left - PLACE_GAP, height, elements, initialElementCount: 1 };
 }
 
 const PLACE_NAMES = {
@@ -170,9 +170,10 @@ export function drawColumnOperation(
     height,
     elements: [
       ...backgrounds,
-      ...digitElements,
       drawOperator(operator, operatorX, 1.5 * rowHeight, 56, language),
       drawPath(`M4 ${operands.length * rowHeight}H${width - 4}`, 6),
+      ...digitElements,
     ],
+    initialElementCount: backgrounds.length + 2 + operands.join('').length,
   };
 }

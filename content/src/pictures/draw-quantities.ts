@@ -39,6 +39,7 @@ export function drawNumberLine(
   return {
     width,
     height: 190,
+    initialElementCount: 1 + tickElements.length,
     elements: [
       drawPath(`M6 ${axisY}H${width - 6}m-16-14l16 14l-16 14M22 ${axisY - 14}l-16 14l16 14`, 5),
       ...tickElements,

@@ -7,6 +7,8 @@ export interface Drawing {
   width: number;
   height: number;
   elements: string[];
+  /** A video starts with this many elements and adds the others in order. The default is all. */
+  initialElementCount?: number;
 }
 
 export const COLORS = { text: '#1d2a22', grid: '#c5ccc2', surface: '#ffffff', accent: '#d9480f' };

@@ -55,3 +55,19 @@ export async function runInBrowser(
 export async function setBodyHtml(page: Page, html: string): Promise<void> {
   await page.evaluate((markup) => void (document.body.innerHTML = markup), html);
 }
+
+/** Gives the element the largest font size at which its content fits; returns false if none does. */
+export function fitFontSize(
+  page: Page,
+  selector: string,
+  range: { min: number; max: number },
+): Promise<boolean> {
+  return page.locator(selector).evaluate((element, { min, max }) => {
+    for (let fontSize = max; fontSize >= min; fontSize--) {
+      element.style.fontSize = `${fontSize}px`;
+      if (element.scrollHeight <= element.clientHeight && element.scrollWidth <= element.clientWidth)
+        return true;
+    }
+    return false;
+  }, range);
+}

@@ -2,12 +2,12 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import { createPlaceholder } from '../rendering/placeholder';
 import type { PdfFile } from './pdf-file';
 
 /** PDFium renders on the main thread while sharp encodes on others. This also bounds the live bitmaps. */
 const CONCURRENT_PAGE_COUNT = 3;
 const WEBP_OPTIONS = { quality: 80, effort: 2 };
-const PLACEHOLDER_SIDE_PIXELS = 48;
 
 export interface PageImage {
   fileName: string;
@@ -37,11 +37,7 @@ async function writePageImage(
   const fileName = `${String(pageIndex + 1).padStart(4, '0')}.webp`;
   const image = sharp(await readOrRenderPage(pdfFile, pageIndex, path.join(outputDirectory, fileName)));
   const { width, height } = await image.metadata();
-  const thumbnail = await image
-    .resize(PLACEHOLDER_SIDE_PIXELS, PLACEHOLDER_SIDE_PIXELS, { fit: 'inside' })
-    .webp()
-    .toBuffer();
-  return { fileName, width, height, placeholder: `data:image/webp;base64,${thumbnail.toString('base64')}` };
+  return { fileName, width, height, placeholder: await createPlaceholder(image) };
 }
 
 /** Writes one image per PDF page. It settles only after every write has ended. */
