@@ -4,14 +4,16 @@ export interface Finding {
   location: string;
   /** Counts from 1. */
   stepNumber?: number;
+  stepId?: string;
   field?: string;
   message: string;
 }
 
 export type FieldFinding = Pick<Finding, 'field' | 'message'>;
 
-export function formatFinding({ location, stepNumber, field, message }: Finding): string {
-  return [location, stepNumber && `step ${stepNumber}`, field, message].filter(Boolean).join(': ');
+export function formatFinding({ location, stepNumber, stepId, field, message }: Finding): string {
+  const step = stepNumber && `step ${stepNumber}${stepId ? ` (steps ${stepId})` : ''}`;
+  return [location, step, field, message].filter(Boolean).join(': ');
 }
 
 /** An error that the user can fix; commands print its message without a stack trace. */
