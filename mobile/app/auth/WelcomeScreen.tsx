@@ -48,7 +48,7 @@ function WelcomeHeader() {
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const signIn = useSignIn();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(signInRequestSchema),
     defaultValues: { email: '', password: '' },
   });
@@ -89,6 +89,12 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
         variant="gold"
         label={t('auth.signUp')}
         onPress={() => navigation.navigate('SignUp')}
+      />
+      <Button
+        testID="reset-link"
+        variant="link"
+        label={t('reset.link')}
+        onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
       />
     </Screen>
   );

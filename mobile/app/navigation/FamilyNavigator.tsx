@@ -2,14 +2,17 @@ import { NotoNaskhArabic_500Medium } from '@expo-google-fonts/noto-naskh-arabic/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useFonts } from 'expo-font';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FirstNameBoundary } from '@/components/domain/challenges/FirstNameBoundary';
 import { ActiveChildProvider } from '@/components/domain/children/ActiveChildProvider';
 import { SyncBanner } from '@/components/layout/SyncBanner';
 import { useAudioSession } from '@/lib/audio/hooks';
 import { pauseAudio } from '@/lib/audio/audio-focus';
+import { ResetPasswordScreen } from '../auth/ResetPasswordScreen';
 import { AddChildScreen } from '../parent/AddChildScreen';
 import { LessonScreen } from '../pupil/LessonScreen';
 import { ProfilePickerScreen } from '../pupil/ProfilePickerScreen';
 import { SubjectScreen } from '../pupil/SubjectScreen';
+import { ParentNavigator } from './ParentNavigator';
 import { PupilTabs } from './PupilTabs';
 import type { FamilyRoutes } from './routes';
 
@@ -26,8 +29,14 @@ export default function FamilyNavigator({ isNewFamily }: { isNewFamily: boolean 
         screenOptions={{ headerShown: false }}
         screenListeners={{ beforeRemove: pauseAudio }}
       >
-        <Stack.Screen name="ProfilePicker" component={ProfilePickerScreen} />
+        <Stack.Screen
+          name="ProfilePicker"
+          component={ProfilePickerScreen}
+          layout={({ children }) => <FirstNameBoundary>{children}</FirstNameBoundary>}
+        />
         <Stack.Screen name="AddChild" component={AddChildScreen} />
+        <Stack.Screen name="Parent" component={ParentNavigator} />
+        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
         <Stack.Group screenLayout={({ children }) => <ActiveChildProvider>{children}</ActiveChildProvider>}>
           <Stack.Screen name="Pupil" component={PupilTabs} />
           <Stack.Screen name="Subject" component={SubjectScreen} />

@@ -1,18 +1,25 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import IconHome from '@tabler/icons-react-native/IconHome';
+import IconHomeHeart from '@tabler/icons-react-native/IconHomeHeart';
+import IconTrophy from '@tabler/icons-react-native/IconTrophy';
 import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { FirstNameBoundary } from '@/components/domain/challenges/FirstNameBoundary';
 import { Icon, type TablerIcon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { ChallengesScreen } from '../pupil/ChallengesScreen';
 import { HomeScreen } from '../pupil/HomeScreen';
+import { HomeTasksScreen } from '../pupil/HomeTasksScreen';
 import type { PupilTabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<PupilTabRoutes>();
 
 const TAB_ICONS: Record<keyof PupilTabRoutes, TablerIcon> = {
   Home: IconHome,
+  Challenges: IconTrophy,
+  HomeTasks: IconHomeHeart,
 };
 
 /** Unlike the library's bar, this one grows with its labels. */
@@ -52,7 +59,18 @@ export function PupilTabs() {
   const { t } = useTranslation();
   return (
     <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-      <Tabs.Screen name="Home" component={HomeScreen} options={{ title: t('home.tab') }} />
+      <Tabs.Screen
+        name="Home"
+        component={HomeScreen}
+        options={{ title: t('home.tab') }}
+        layout={({ children }) => <FirstNameBoundary>{children}</FirstNameBoundary>}
+      />
+      <Tabs.Screen
+        name="Challenges"
+        component={ChallengesScreen}
+        options={{ title: t('challenges.title') }}
+      />
+      <Tabs.Screen name="HomeTasks" component={HomeTasksScreen} options={{ title: t('homeTasks.title') }} />
     </Tabs.Navigator>
   );
 }

@@ -8,6 +8,7 @@ import { useBackHandler } from '@/lib/hooks/use-back-handler';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 import { useSession } from '@/lib/store/session';
+import { ResetPasswordScreen } from '../auth/ResetPasswordScreen';
 import { SignUpScreen } from '../auth/SignUpScreen';
 import { WelcomeScreen } from '../auth/WelcomeScreen';
 import type { AuthRoutes } from './routes';
@@ -59,6 +60,7 @@ export function RootNavigator() {
         >
           <AuthStack.Screen name="Welcome" component={WelcomeScreen} />
           <AuthStack.Screen name="SignUp" component={SignUpScreen} />
+          <AuthStack.Screen name="ResetPassword" component={ResetPasswordScreen} />
         </AuthStack.Navigator>
       )}
     </NavigationContainer>

@@ -1,13 +1,19 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
-export type AuthRoutes = {
+export type ResetRoutes = {
+  ResetPassword: { email: string };
+};
+
+export type AuthRoutes = ResetRoutes & {
   Welcome: undefined;
   SignUp: undefined;
 };
 
-export type FamilyRoutes = {
+export type FamilyRoutes = ResetRoutes & {
   ProfilePicker: undefined;
   AddChild: undefined;
+  Parent: undefined;
   Pupil: undefined;
   Subject: { subjectId: string };
   Lesson: { lessonId: string };
@@ -15,8 +21,23 @@ export type FamilyRoutes = {
 
 export type PupilTabRoutes = {
   Home: undefined;
+  Challenges: undefined;
+  HomeTasks: undefined;
+};
+
+export type ParentRoutes = {
+  Dashboard: undefined;
+  ChildSettings: { childId: string };
+  NewChild: undefined;
+  AccountSettings: { isPinChanged: boolean } | undefined;
+  ChangePin: undefined;
 };
 
 export type AuthScreenProps<Name extends keyof AuthRoutes> = NativeStackScreenProps<AuthRoutes, Name>;
 export type FamilyScreenProps<Name extends keyof FamilyRoutes> = NativeStackScreenProps<FamilyRoutes, Name>;
+export type ParentScreenProps<Name extends keyof ParentRoutes> = NativeStackScreenProps<ParentRoutes, Name>;
+export type PupilTabScreenProps<Name extends keyof PupilTabRoutes> = BottomTabScreenProps<
+  PupilTabRoutes,
+  Name
+>;
 export type FamilyNavigation = NativeStackNavigationProp<FamilyRoutes>;

@@ -1,26 +1,45 @@
 import { AVATAR_IDS } from '@sunbula/core';
 import { useTranslation } from 'react-i18next';
 import { ChildForm } from '@/components/domain/children/ChildForm';
+import { ParentAccessProvider } from '@/components/domain/parent/pin/ParentAccessProvider';
+import { PinGate } from '@/components/domain/parent/pin/PinGate';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useChildren, useCreateChild } from '@/lib/queries/children';
-import type { FamilyScreenProps } from '../navigation/routes';
+import { useSession } from '@/lib/store/session';
+import type { FamilyScreenProps, ParentScreenProps } from '../navigation/routes';
 
-export function AddChildScreen({ navigation }: FamilyScreenProps<'AddChild'>) {
+function AddChildPage({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const createChild = useCreateChild();
   const siblings = useChildren().data ?? [];
   // Pupils who cannot read find their profile by its avatar, so siblings start with different ones.
   const avatarId =
     AVATAR_IDS.find((id) => !siblings.some((sibling) => sibling.avatarId === id)) ?? AVATAR_IDS[0];
-  const openPicker = () => navigation.popTo('ProfilePicker');
 
   return (
-    <Screen header={<ScreenHeader title={t('children.add')} onBack={openPicker} />}>
+    <Screen header={<ScreenHeader title={t('children.add')} onBack={onClose} />}>
       <ChildForm
         defaultValues={{ avatarId }}
-        onSubmit={(child) => createChild.mutateAsync(child).then(openPicker)}
+        onSubmit={(child) => createChild.mutateAsync(child).then(onClose)}
       />
     </Screen>
   );
+}
+
+/** Opens from sign-up and the Profile picker, behind the PIN once the family has one. */
+export function AddChildScreen({ navigation }: FamilyScreenProps<'AddChild'>) {
+  const hasPin = useSession(({ family }) => Boolean(family?.pinHash));
+  return (
+    <ParentAccessProvider>
+      <PinGate isEnabled={hasPin}>
+        <AddChildPage onClose={() => navigation.popTo('ProfilePicker')} />
+      </PinGate>
+    </ParentAccessProvider>
+  );
+}
+
+/** Opens inside the parent area. */
+export function NewChildScreen({ navigation }: ParentScreenProps<'NewChild'>) {
+  return <AddChildPage onClose={() => navigation.isFocused() && navigation.goBack()} />;
 }

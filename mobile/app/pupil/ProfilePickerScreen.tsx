@@ -81,6 +81,13 @@ export function ProfilePickerScreen({ navigation }: FamilyScreenProps<'ProfilePi
             >
               <Icon icon={IconPlus} color="primary-text" size={44} />
             </ProfileTile>
+            <ProfileTile
+              testID="profile-parent"
+              title={t('children.parent')}
+              onPress={() => navigation.navigate('Parent')}
+            >
+              <Illustration name="lock" size={56} />
+            </ProfileTile>
           </Grid>
         )}
       </QueryState>

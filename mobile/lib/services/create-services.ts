@@ -4,6 +4,7 @@ import { checkHealth, createApiClient, type ApiClient } from '../api';
 import type { FileCache } from '../offline/file-cache';
 import { createLessonCache } from '../offline/lesson-cache';
 import { updateChildList } from '../queries/options';
+import { createPinLock } from '../pin/pin-lock';
 import { createSessionStore } from '../store/session-store';
 import { createSync } from '../sync/create-sync';
 import { createPrefetcher } from './prefetch';
@@ -95,10 +96,12 @@ export function createServices({ storage, fileCache, apiUrl, httpAdapter }: Serv
     sync,
     lessonCache,
     media: lessonCache.media,
+    pinLock: createPinLock(storage),
     reachability: reachability.store,
     /** Resolves once the stored state is in memory. It never waits for the network. */
     hydration,
     prefetchFamilyData: prefetcher.prefetchFamilyData,
+    refreshFamily: prefetcher.refreshFamily,
     endSession,
     removeChildData,
 

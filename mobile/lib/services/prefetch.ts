@@ -60,6 +60,7 @@ export function createPrefetcher({ api, queryClient, session, sync, removeChildD
         ...children.map(({ grade }) => runOnce(`grade/${grade}`, () => prefetchGrade(grade))),
       ]);
     },
+    refreshFamily,
     resetTasks: () => startedTaskIds.clear(),
   };
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/forms/ChoiceField';
+import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { FormError } from '@/components/forms/FormError';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
@@ -28,6 +29,7 @@ export function ChildForm({ defaultValues, onSubmit }: ChildFormProps) {
     resolver: zodResolver(childRequestSchema),
     defaultValues: { firstName: '', nickname: '', ...defaultValues },
   });
+  const { isDirty, isSubmitting } = formState;
   const firstName = useWatch({ control, name: 'firstName' });
 
   const submitForm = handleSubmit(async (child) => {
@@ -93,10 +95,11 @@ export function ChildForm({ defaultValues, onSubmit }: ChildFormProps) {
       <Button
         testID="child-submit"
         label={t('common.save')}
-        isLoading={formState.isSubmitting}
+        isLoading={isSubmitting}
         onPress={submitForm}
         className="mt-2"
       />
+      <DiscardGuard hasUnsavedChanges={isDirty && !isSubmitting} />
     </>
   );
 }

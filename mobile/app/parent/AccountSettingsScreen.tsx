@@ -1,0 +1,75 @@
+import IconLock from '@tabler/icons-react-native/IconLock';
+import IconPlus from '@tabler/icons-react-native/IconPlus';
+import { useTranslation } from 'react-i18next';
+import { DeleteAccountButton } from '@/components/domain/parent/account/DeleteAccountButton';
+import { LanguagePicker } from '@/components/domain/parent/account/LanguagePicker';
+import { SettingsRow } from '@/components/domain/parent/account/SettingsRow';
+import { SignOutButton } from '@/components/domain/parent/account/SignOutButton';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { TitleText } from '@/components/ui/TitleText';
+import { useChildren } from '@/lib/queries/children';
+import { useSession } from '@/lib/store/session';
+import type { ParentScreenProps } from '../navigation/routes';
+
+export function AccountSettingsScreen({ navigation, route }: ParentScreenProps<'AccountSettings'>) {
+  const { t } = useTranslation();
+  const family = useSession((session) => session.family);
+  const children = useChildren().data ?? [];
+
+  function openPinForm() {
+    navigation.setParams({ isPinChanged: false });
+    navigation.navigate('ChangePin');
+  }
+
+  return (
+    <Screen header={<ScreenHeader title={t('account.title')} onBack={navigation.goBack} />}>
+      {family && (
+        <Card>
+          <TitleText text={family.displayName} />
+          <TitleText variant="caption" color="muted" text={family.email} />
+        </Card>
+      )}
+      <Text role="heading" variant="label">
+        {t('account.children')}
+      </Text>
+      {children.map(({ id, firstName, grade, avatarId }) => (
+        <SettingsRow
+          key={id}
+          testID={`edit-child-${id}`}
+          leading={<Avatar avatarId={avatarId} size={48} />}
+          title={firstName}
+          subtitle={t('common.grade', { context: String(grade) })}
+          onPress={() => navigation.navigate('ChildSettings', { childId: id })}
+        />
+      ))}
+      <SettingsRow
+        testID="settings-add-child"
+        leading={<Icon icon={IconPlus} color="primary-text" />}
+        title={t('children.add')}
+        color="primary-text"
+        onPress={() => navigation.navigate('NewChild')}
+      />
+      <LanguagePicker />
+      <Text role="heading" variant="label">
+        {t('account.account')}
+      </Text>
+      <SettingsRow
+        testID="change-pin"
+        leading={<Icon icon={IconLock} />}
+        title={t('account.changePin')}
+        onPress={openPinForm}
+      />
+      {route.params?.isPinChanged && (
+        <Notice testID="pin-changed" tone="success" message={t('account.pinChanged')} />
+      )}
+      <SignOutButton />
+      <DeleteAccountButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Challenge } from '@sunbula/core';
+import clsx from 'clsx';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Illustration } from '@/components/ui/Illustration';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { getDisplayedTime } from '@/lib/challenges/schedule';
+import { getSubjectIllustration } from '@/lib/constants/subjects';
+import { formatDateTime } from '@/lib/dates';
+import { useSubjectName } from '@/lib/hooks/use-subject-name';
+import { useSubjects } from '@/lib/queries/subjects';
+
+interface ChallengeCardProps {
+  challenge: Challenge;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+export function ChallengeCard({ challenge, isSelected, onPress }: ChallengeCardProps) {
+  const { t } = useTranslation();
+  const { id, grade, subjectId, status } = challenge;
+  const subjectName = useSubjectName(useSubjects(grade).data?.find((subject) => subject.id === subjectId));
+  return (
+    <Touchable
+      testID={`challenge-${id}`}
+      role="tab"
+      aria-selected={isSelected}
+      onPress={onPress}
+      className={clsx(
+        'flex-row items-center gap-3 rounded-xl border-2 p-3',
+        isSelected ? 'border-gold-border bg-gold-background' : 'border-card bg-card',
+      )}
+    >
+      <Illustration name={subjectId ? getSubjectIllustration(subjectId) : 'trophy'} size={44} />
+      <View className="flex-1">
+        <Text variant="label">
+          {subjectId ? t('challenges.subject', { subject: subjectName }) : t('challenges.allSubjects')}
+        </Text>
+        <Text color="muted">
+          {t(`challenges.status.${status}`, { date: formatDateTime(getDisplayedTime(challenge), t) })}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Illustration } from '@/components/ui/Illustration';
+import { Text } from '@/components/ui/Text';
+
+export function EntryPoints({ points }: { points: number }) {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-1">
+      <Illustration name="star" size={20} />
+      <Text variant="label" color="gold-text">
+        {t('common.number', { value: points })}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import type { LeaderboardEntry } from '@sunbula/core';
+import clsx from 'clsx';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Avatar } from '@/components/ui/Avatar';
+import { Text } from '@/components/ui/Text';
+import { TitleText } from '@/components/ui/TitleText';
+import { EntryPoints } from './EntryPoints';
+
+interface LeaderboardRowProps extends LeaderboardEntry {
+  testID: string;
+  isOwn: boolean;
+  caption?: string;
+}
+
+export const LeaderboardRow = memo(function LeaderboardRow({
+  testID,
+  isOwn,
+  caption,
+  ...entry
+}: LeaderboardRowProps) {
+  const { t } = useTranslation();
+  return (
+    <View
+      testID={testID}
+      accessible
+      role="img"
+      aria-label={[caption, t('challenges.entry', entry)].filter(Boolean).join('. ')}
+      className={clsx(
+        'flex-row items-center gap-2 rounded-xl border-2 px-3 py-2',
+        isOwn ? 'border-success-border bg-success-background' : 'border-card bg-card',
+      )}
+    >
+      <Text variant="heading" isCentered className="min-w-8">
+        {t('common.number', { value: entry.rank })}
+      </Text>
+      <Avatar avatarId={entry.avatarId} size={48} />
+      <View className="flex-1">
+        {caption ? <Text color="success-text">{caption}</Text> : null}
+        <TitleText text={entry.nickname} />
+      </View>
+      <EntryPoints points={entry.points} />
+    </View>
+  );
+});

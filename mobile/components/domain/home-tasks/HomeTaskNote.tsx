@@ -1,0 +1,12 @@
+import type { HomeTaskEntry } from '@sunbula/core';
+import { View } from 'react-native';
+import { TitleText } from '@/components/ui/TitleText';
+
+export function HomeTaskNote({ note }: Pick<HomeTaskEntry, 'note'>) {
+  if (!note) return null;
+  return (
+    <View className="rounded-md bg-inset px-3 py-2">
+      <TitleText testID="task-note" variant="body" text={note} />
+    </View>
+  );
+}

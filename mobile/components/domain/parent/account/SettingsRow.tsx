@@ -1,0 +1,34 @@
+import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TitleText } from '@/components/ui/TitleText';
+import { Touchable } from '@/components/ui/Touchable';
+import type { ColorName } from '@/lib/theme';
+
+interface SettingsRowProps {
+  testID: string;
+  leading: ReactNode;
+  title: string;
+  subtitle?: string;
+  color?: ColorName;
+  onPress(): void;
+}
+
+export function SettingsRow({ leading, title, subtitle, color, ...props }: SettingsRowProps) {
+  return (
+    <Touchable {...props} className="min-h-touch flex-row items-center gap-3 rounded-xl bg-card px-4 py-3">
+      {leading}
+      <View className="flex-1">
+        <TitleText text={title} color={color} />
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <Icon icon={IconChevronRight} color="muted" size={22} isDirectional />
+    </Touchable>
+  );
+}

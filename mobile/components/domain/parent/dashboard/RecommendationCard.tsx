@@ -1,0 +1,48 @@
+import type { Recommendation } from '@sunbula/core';
+import IconX from '@tabler/icons-react-native/IconX';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FormError } from '@/components/forms/FormError';
+import { IconButton } from '@/components/ui/IconButton';
+import { Illustration } from '@/components/ui/Illustration';
+import { Text } from '@/components/ui/Text';
+import { TitleText } from '@/components/ui/TitleText';
+import { useDismissRecommendation } from '@/lib/queries/dashboard';
+
+export function RecommendationCard({ recommendation }: { recommendation: Recommendation }) {
+  const { t } = useTranslation();
+  const dismissal = useDismissRecommendation(recommendation);
+  const { id, text, skillTitle, lessonTitle, parentTip } = recommendation;
+  return (
+    <View
+      testID={`recommendation-${id}`}
+      className="gap-1 rounded-xl border border-gold-border bg-gold-background px-4 pb-4 pt-2"
+    >
+      <View className="flex-row items-center gap-2">
+        <Illustration name="bulb" size={28} />
+        <Text variant="label" className="flex-1">
+          {text}
+        </Text>
+        <IconButton
+          testID={`dismiss-recommendation-${id}`}
+          variant="link"
+          icon={IconX}
+          label={t('dashboard.dismiss')}
+          disabled={dismissal.isPending}
+          onPress={() => dismissal.mutate()}
+          className="-me-3 self-start"
+        />
+      </View>
+      <Text variant="caption" color="gold-text">
+        {t('dashboard.recommendationSkill', { title: skillTitle })}
+      </Text>
+      {!text.includes(lessonTitle) && (
+        <Text variant="caption" color="gold-text">
+          {t('dashboard.recommendationLesson', { title: lessonTitle })}
+        </Text>
+      )}
+      <TitleText variant="caption" text={parentTip ?? t('dashboard.defaultTip')} />
+      <FormError error={dismissal.error} />
+    </View>
+  );
+}

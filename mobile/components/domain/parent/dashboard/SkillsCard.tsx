@@ -1,0 +1,54 @@
+import type { Dashboard, SkillSummary } from '@sunbula/core';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { TitleText } from '@/components/ui/TitleText';
+
+const GROUPS = {
+  strengths: { color: 'success-border', emptyKey: 'dashboard.noStrengths', maxPercent: 100 },
+  // A need is below 50%, so it never rounds up to it.
+  needs: { color: 'gold', emptyKey: 'dashboard.noNeeds', maxPercent: 49 },
+} as const;
+
+function SkillGroup({ name, skills }: { name: keyof typeof GROUPS; skills: SkillSummary[] }) {
+  const { t } = useTranslation();
+  const { color, emptyKey, maxPercent } = GROUPS[name];
+  return (
+    <View testID={`dashboard-${name}`} className="gap-1">
+      <Text role="heading" variant="label">
+        {t(`dashboard.${name}`)}
+      </Text>
+      {skills.length === 0 && (
+        <Text variant="caption" color="muted">
+          {t(emptyKey)}
+        </Text>
+      )}
+      {skills.map(({ skillId, title, value }) => (
+        <View key={skillId} accessible className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <TitleText variant="caption" text={title} />
+          </View>
+          <View className="w-[30%]">
+            <ProgressBar value={value} color={color} />
+          </View>
+          <View className="min-w-12 items-end">
+            <Text variant="label">
+              {t('common.percent', { value: Math.min(maxPercent, Math.round(value * 100)) })}
+            </Text>
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function SkillsCard({ strengths, needs }: Pick<Dashboard, 'strengths' | 'needs'>) {
+  return (
+    <Card className="gap-3">
+      <SkillGroup name="strengths" skills={strengths} />
+      <SkillGroup name="needs" skills={needs} />
+    </Card>
+  );
+}

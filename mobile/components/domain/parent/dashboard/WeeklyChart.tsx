@@ -1,0 +1,69 @@
+import type { Dashboard } from '@sunbula/core';
+import { parseISO } from 'date-fns/parseISO';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { formatMinutes, formatWeekday } from '@/lib/dates';
+import { useThemeColors } from '@/lib/hooks/use-theme-colors';
+
+const BAR_WIDTH = 28;
+const MIN_BAR_HEIGHT = 4;
+const MAX_BAR_HEIGHT = 80;
+/** The window width, at font scale 1, from which seven short weekday names fit side by side. */
+const MIN_SHORT_LABEL_WIDTH = 360;
+
+export function WeeklyChart({ week }: Pick<Dashboard, 'week'>) {
+  const { t } = useTranslation();
+  const colors = useThemeColors();
+  const { width, fontScale } = useWindowDimensions();
+  const labelWidth = width / fontScale >= MIN_SHORT_LABEL_WIDTH ? 'short' : 'narrow';
+  const maxMinutes = Math.max(1, ...week.map(({ minutes }) => minutes));
+  const totalMinutes = week.reduce((sum, { minutes }) => sum + minutes, 0);
+
+  return (
+    <Card testID="weekly-chart" className="gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text role="heading" variant="label">
+          {t('dashboard.week')}
+        </Text>
+        {totalMinutes > 0 && (
+          <Text variant="caption" color="muted">
+            {formatMinutes(totalMinutes, t)}
+          </Text>
+        )}
+      </View>
+      <View className="-mx-2 flex-row items-end">
+        {week.map(({ date, minutes }) => {
+          const height = MIN_BAR_HEIGHT + ((MAX_BAR_HEIGHT - MIN_BAR_HEIGHT) * minutes) / maxMinutes;
+          const value = t('common.number', { value: minutes });
+          return (
+            <View
+              key={date}
+              accessible
+              role="img"
+              aria-label={`${formatWeekday(parseISO(date), t)}: ${value}`}
+              className="grow items-center"
+            >
+              {minutes > 0 && (
+                <Text variant="caption" color="muted">
+                  {value}
+                </Text>
+              )}
+              <Svg width={BAR_WIDTH} height={height}>
+                <Rect
+                  width={BAR_WIDTH}
+                  height={height}
+                  rx={Math.min(6, height / 2)}
+                  fill={colors[minutes > 0 ? 'success-border' : 'border']}
+                />
+              </Svg>
+              <Text variant="caption">{formatWeekday(parseISO(date), t, labelWidth)}</Text>
+            </View>
+          );
+        })}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import type { LeaderboardEntry } from '@sunbula/core';
+import { io } from 'socket.io-client';
+
+interface SubscriptionOptions {
+  apiUrl: string;
+  token: string;
+  challengeId: string;
+  childId: string;
+  onEntries(entries: LeaderboardEntry[]): void;
+  onConnectionChange(isConnected: boolean): void;
+}
+
+/** Follows one challenge across reconnections. Returns the function that closes the socket. */
+export function subscribeToLeaderboard({
+  apiUrl,
+  token,
+  challengeId,
+  childId,
+  onEntries,
+  onConnectionChange,
+}: SubscriptionOptions): () => void {
+  // socket.io would read a path in `apiUrl` as a namespace.
+  const { origin, pathname } = new URL(apiUrl);
+  const socket = io(origin, {
+    path: `${pathname.replace(/\/$/, '')}/socket.io`,
+    auth: { token },
+    // HTTP long-polling would need sticky sessions between server instances.
+    transports: ['websocket'],
+    forceNew: true,
+  });
+  socket.on('connect', () => {
+    socket.emit('leaderboard:subscribe', { challengeId, childId });
+    onConnectionChange(true);
+  });
+  socket.on('disconnect', () => onConnectionChange(false));
+  socket.on('leaderboard:update', (update: { challengeId: string; entries: LeaderboardEntry[] }) => {
+    if (update.challengeId === challengeId) onEntries(update.entries);
+  });
+  return () => void socket.disconnect();
+}
