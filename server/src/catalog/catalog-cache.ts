@@ -1,4 +1,4 @@
-import { stepSchema } from '@sunbula/core';
+import { questionSchema, stepSchema } from '@sunbula/core';
 import type { Logger } from 'pino';
 import { z } from 'zod';
 import type { Database } from '../lib/database';
@@ -8,11 +8,27 @@ import {
   listSkillRows,
   listStepRows,
   listStepVersions,
+  type StepRow,
 } from '../models/curriculum.model';
 import { buildCatalog, type Catalog, type StepRecord } from './catalog';
 
 /** Bounds the memory and the event-loop time of one parsing pass. */
 const STEP_BATCH_SIZE = 500;
+
+function parseStepRow(row: StepRow, logger: Logger): StepRecord {
+  const { id, lessonId, rowVersion, isArchived } = row;
+  const { data: step, error } = stepSchema.safeParse(row);
+  if (error && !isArchived)
+    logger.warn(
+      { lessonId, stepId: id, reason: z.prettifyError(error) },
+      'Invalid step: its lesson is not listed',
+    );
+  const questionRevisions = row.earlierPayloads.flatMap(
+    (payload) => questionSchema.safeParse(payload).data ?? [],
+  );
+  if (step?.kind === 'question') questionRevisions.unshift(step.payload);
+  return { id, lessonId, rowVersion, isArchived, step, questionRevisions };
+}
 
 /** Reads and parses only the steps that changed since `previous`. */
 async function loadCatalog(database: Database, previous: Catalog, logger: Logger): Promise<Catalog> {
@@ -27,14 +43,7 @@ async function loadCatalog(database: Database, previous: Catalog, logger: Logger
   const changedRecords = new Map<string, StepRecord>();
   for (let offset = 0; offset < changedIds.length; offset += STEP_BATCH_SIZE) {
     for (const row of await listStepRows(database, changedIds.slice(offset, offset + STEP_BATCH_SIZE))) {
-      const { id, lessonId, rowVersion, isArchived } = row;
-      const { data: step, error } = stepSchema.safeParse(row);
-      if (error && !isArchived)
-        logger.warn(
-          { lessonId, stepId: id, reason: z.prettifyError(error) },
-          'Invalid step: its lesson is not listed',
-        );
-      changedRecords.set(id, { id, lessonId, rowVersion, isArchived, step });
+      changedRecords.set(row.id, parseStepRow(row, logger));
     }
   }
 

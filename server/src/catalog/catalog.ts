@@ -1,4 +1,4 @@
-import type { Lesson, LessonSkill, Step } from '@sunbula/core';
+import type { Lesson, LessonSkill, Question, Step } from '@sunbula/core';
 import type { LessonRow, SkillRow } from '../models/curriculum.model';
 
 export interface StepRecord {
@@ -8,6 +8,8 @@ export interface StepRecord {
   isArchived: boolean;
   /** Undefined if the row fails the step schema. */
   step: Step | undefined;
+  /** The valid payloads that this question has had, newest first. */
+  questionRevisions: Question[];
 }
 
 export interface CatalogLesson {

@@ -1,6 +1,8 @@
 import type { Lesson, Subject } from '@sunbula/core';
 import { queryRow, queryRows, type Database } from '../lib/database';
 
+const MAX_REVISION_COUNT = 3;
+
 export const CATALOG_VERSION_COLUMN = '(SELECT version FROM catalog_version) AS "catalogVersion"';
 
 export type LessonRow = Omit<Lesson, 'skills'>;
@@ -11,6 +13,15 @@ export interface SkillRow {
   title: string;
   prerequisiteSkillId: string | null;
   parentTip: string | null;
+}
+
+/** The row's other columns are unvalidated input for `stepSchema`. */
+export interface StepRow {
+  id: string;
+  lessonId: string;
+  rowVersion: string;
+  isArchived: boolean;
+  earlierPayloads: unknown[];
 }
 
 export async function getCatalogVersion(database: Database): Promise<number> {
@@ -55,12 +66,15 @@ export function listStepVersions(database: Database) {
 }
 
 export function listStepRows(database: Database, stepIds: string[]) {
-  return queryRows<{ id: string; lessonId: string; rowVersion: string; isArchived: boolean }>(
+  return queryRows<StepRow>(
     database,
     `SELECT id, lesson_id AS "lessonId", xmin::text AS "rowVersion", archived_at IS NOT NULL AS "isArchived",
        sort_order AS "order", kind, nullif(btrim(narration_audio), '') AS "narrationAudio",
        nullif(btrim(media_url), '') AS "mediaUrl", language, skill_id AS "skillId",
-       jsonb_strip_nulls(payload) AS payload
+       jsonb_strip_nulls(payload) AS payload, ARRAY(
+         SELECT jsonb_strip_nulls(payload) FROM question_revisions WHERE step_id = steps.id
+         ORDER BY id DESC LIMIT ${MAX_REVISION_COUNT}
+       ) AS "earlierPayloads"
      FROM steps WHERE id = ANY($1)`,
     [stepIds],
   );

@@ -29,27 +29,33 @@ export interface BatchScope {
   state: AttemptState;
 }
 
-/** Returns undefined unless `submission` is a valid try at a question of the attempt's lesson. */
+/**
+ * Grades against the newest revision of the question for which the answer is valid. Returns undefined if
+ * there is none, or if the step is not a question of the attempt's lesson.
+ */
 function gradeSubmission(
   { catalog, attemptId, state }: BatchScope,
   { id, stepId, answer, answeredAt }: AnswerSubmission,
 ): AnswerEvent | undefined {
-  const step = catalog.stepsById.get(stepId)?.step;
-  if (step?.kind !== 'question' || step.lessonId !== state.lessonId) return undefined;
-  const { status } = gradeAnswer(step.payload, answer);
-  if (status === 'invalid') return undefined;
-  return {
-    type: 'answer',
-    attemptId,
-    answer: {
-      id,
-      stepId,
-      answer: parseAnswer(step.payload, answer),
-      answeredAt,
-      isCorrect: status === 'correct',
-    },
-    skill: catalog.skillsById.get(step.skillId ?? '') ?? null,
-  };
+  const record = catalog.stepsById.get(stepId);
+  if (record?.lessonId !== state.lessonId) return undefined;
+  for (const question of record.questionRevisions) {
+    const { status } = gradeAnswer(question, answer);
+    if (status === 'invalid') continue;
+    return {
+      type: 'answer',
+      attemptId,
+      answer: {
+        id,
+        stepId,
+        answer: parseAnswer(question, answer),
+        answeredAt,
+        isCorrect: status === 'correct',
+      },
+      skill: catalog.skillsById.get(record.step?.skillId ?? '') ?? null,
+    };
+  }
+  return undefined;
 }
 
 export function gradeBatch(scope: BatchScope, items: readonly BatchItem[]) {

@@ -1,5 +1,3 @@
-import { setTimeout as delay } from 'node:timers/promises';
-
 /**
  * Returns a function that schedules `action` for a key: at once if the key is idle, otherwise once more,
  * `intervalMs` after the current run ends. `action` must not reject.
@@ -12,7 +10,7 @@ export function createCoalescer(intervalMs: number, action: (key: string) => Pro
     activeKeys.add(key);
     while (pendingKeys.delete(key)) {
       await action(key);
-      await delay(intervalMs, undefined, { ref: false });
+      await new Promise((resolve) => setTimeout(resolve, intervalMs).unref());
     }
     activeKeys.delete(key);
   }

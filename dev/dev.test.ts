@@ -1,0 +1,38 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { CommandError } from '../server/src/lib/command';
+import { assertDatabaseIsMigrated, migrateDatabase, runWithConnection } from '../server/src/lib/migrations';
+import { createEmptyDatabase } from '../test/support/database';
+import { createDatabaseIfMissing, replaceDatabaseName } from './database';
+import { findLanAddress } from './network';
+import { createTestLoginIfMissing, TEST_LOGIN } from './test-logins';
+
+test('the database, its tables and the test login are created once', async () => {
+  const database = await createEmptyDatabase();
+  onTestFinished(database.drop);
+  await expect(assertDatabaseIsMigrated(database.url)).rejects.toThrow('Run "npm run migrate"');
+  await runWithConnection(replaceDatabaseName(database.url, 'postgres'), (client) =>
+    client.query(`DROP DATABASE ${new URL(database.url).pathname.slice(1)}`),
+  );
+  const connectionError = await migrateDatabase(database.url).catch((error) => error);
+  expect(connectionError).toBeInstanceOf(CommandError);
+  expect(connectionError.message).toContain('set DATABASE_URL');
+
+  for (let runCount = 0; runCount < 2; runCount++) {
+    await createDatabaseIfMissing(database.url);
+    await migrateDatabase(database.url);
+    await createTestLoginIfMissing(database.url);
+  }
+
+  expect(await database.query('SELECT email FROM parent_users')).toEqual([{ email: TEST_LOGIN.email }]);
+});
+
+test('the network address skips loopback and virtual interfaces, and falls back to localhost', () => {
+  const lo = [{ family: 'IPv4', address: '127.0.0.1', internal: true }];
+  const docker0 = [{ family: 'IPv4', address: '172.17.0.1', internal: false }];
+  const wlan0 = [
+    { family: 'IPv6', address: 'fe80::1', internal: false },
+    { family: 'IPv4', address: '192.168.1.20', internal: false },
+  ];
+  expect(findLanAddress({ lo, docker0, wlan0 })).toBe('192.168.1.20');
+  expect(findLanAddress({ lo, docker0 })).toBe('localhost');
+});

@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import { afterEach, describe, expect, test } from 'vitest';
+import { buildAnswer, buildAttemptRequest } from '../support/api-client';
+import { CORRECT_ANSWER, INCORRECT_ANSWER, insertLesson, insertRow } from '../support/lessons';
+import { createScenario, startFileServer } from './fixture';
+
+const { server, database, clock } = await startFileServer();
+afterEach(() => delete clock.now);
+
+describe('POST /answers', () => {
+  test('a bad answer does not fail the others, and the server does its own grading', async () => {
+    const { attempt, stepIds, getProgress } = await createScenario(server);
+    const otherLesson = await insertLesson(database);
+    const incorrect = buildAnswer(stepIds[0], { ...INCORRECT_ANSWER, extra: 1 }, { isCorrect: true });
+    const invalidAnswers = [
+      { id: 'not-a-uuid' },
+      buildAnswer(randomUUID(), CORRECT_ANSWER),
+      buildAnswer(otherLesson.steps[0].id, CORRECT_ANSWER),
+      buildAnswer(stepIds[1], { optionId: 'unknown' }),
+      buildAnswer(stepIds[1], CORRECT_ANSWER, { answeredAt: 'yesterday' }),
+    ];
+
+    const statuses = await attempt.sendAnswers([
+      incorrect,
+      ...invalidAnswers,
+      incorrect,
+      buildAnswer(stepIds[0], CORRECT_ANSWER),
+    ]);
+
+    expect(statuses).toEqual(['stored', ...invalidAnswers.map(() => 'rejected'), 'duplicate', 'stored']);
+    const { points, unfinishedAttempts } = await getProgress();
+    expect(points).toBe(5);
+    expect(unfinishedAttempts[0].answers[0]).toEqual({
+      ...incorrect,
+      answer: INCORRECT_ANSWER,
+      isCorrect: false,
+    });
+  });
+
+  test('corrects timestamps by sentAt and clamps them to now', async () => {
+    const { attempt, stepIds, getProgress } = await createScenario(server);
+    clock.now = new Date('2027-03-01T12:00:00Z');
+    const buildAnswerAt = (answeredAt) => buildAnswer(stepIds[0], CORRECT_ANSWER, { answeredAt });
+    await attempt.sendAnswers([buildAnswerAt('2001-01-01T09:00:00Z')], '2001-01-01T10:00:00Z');
+    await attempt.sendAnswers([buildAnswerAt('2099-01-01T00:00:00Z')]);
+
+    expect((await getProgress()).unfinishedAttempts[0].answers).toMatchObject([
+      { answeredAt: '2027-03-01T11:00:00.000Z' },
+      { answeredAt: '2027-03-01T12:00:00.000Z' },
+    ]);
+  });
+
+  test('stores queued answers after an editor changes, shortens and unpublishes the lesson', async () => {
+    const { attempt, lesson, stepIds } = await createScenario(server, { questionCount: 4 });
+    await attempt.sendAnswers([buildAnswer(stepIds[0], INCORRECT_ANSWER)]);
+    await database.query('DELETE FROM steps WHERE id = ANY($1)', [stepIds.slice(0, 2)]);
+    await database.query(
+      `UPDATE steps SET payload = replace(payload::text, '"a"', '"z"')::jsonb WHERE id = $1`,
+      [stepIds[2]],
+    );
+    await database.query('UPDATE lessons SET published = false WHERE id = $1', [lesson.id]);
+
+    const statuses = await attempt.sendAnswers(stepIds.map((stepId) => buildAnswer(stepId, CORRECT_ANSWER)));
+
+    // The first step had an answer and was archived; the second had none and was deleted.
+    expect(statuses).toEqual(['stored', 'rejected', 'stored', 'stored']);
+    expect(await attempt.complete()).toMatchObject({ correct: 2, total: 2, score: 1 });
+  });
+
+  test('counts an answer that arrives after another device completed the attempt', async () => {
+    const { attempt, stepIds, lesson, getProgress } = await createScenario(server, { questionCount: 1 });
+    await attempt.complete();
+    await attempt.sendAnswers([buildAnswer(stepIds[0], CORRECT_ANSWER)]);
+    expect(await getProgress()).toMatchObject({
+      points: 10,
+      passedLessonIds: [lesson.id],
+      unfinishedAttempts: [],
+    });
+  });
+});
+
+describe('attempts', () => {
+  test('a completed attempt is final', async () => {
+    const { attempt } = await createScenario(server);
+    const completed = await attempt.complete({ currentStep: 3, minutes: 7, score: 1 });
+    expect(completed).toMatchObject({ status: 'completed', score: 0, finishedAt: expect.any(String) });
+    expect(await attempt.update({ currentStep: 2 })).toEqual(completed);
+  });
+
+  test('an attempt cannot move to a sibling', async () => {
+    const { api, family, attempt, lesson } = await createScenario(server);
+    const request = buildAttemptRequest((await family.createChild()).id, lesson.id);
+    expect((await api.sendRequest('PUT', `/attempts/${attempt.id}`, request)).status).toBe(409);
+  });
+
+  test('pages list each attempt once, newest first, when start times are equal', async () => {
+    const { api, child, lesson, attempt } = await createScenario(server);
+    for (let index = 0; index < 24; index++)
+      await insertRow(database, 'attempts', {
+        childId: child.id,
+        lessonId: lesson.id,
+        startedAt: '2020-01-01',
+      });
+
+    const firstPage = await api.get(`/attempts?childId=${child.id}`);
+    const secondPage = await api.get(`/attempts?childId=${child.id}&beforeAttemptId=${firstPage.at(-1).id}`);
+
+    expect(firstPage[0]).toMatchObject({ id: attempt.id, lessonTitle: lesson.title });
+    expect([firstPage.length, secondPage.length]).toEqual([20, 5]);
+    expect(new Set([...firstPage, ...secondPage].map(({ id }) => id)).size).toBe(25);
+  });
+});

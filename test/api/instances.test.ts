@@ -1,0 +1,87 @@
+import { once } from 'node:events';
+import { request as createRequest } from 'node:http';
+import { afterAll, expect, test } from 'vitest';
+import { MAX_PASSWORD_FAILURE_COUNT } from '../../server/src/lib/rate-limits';
+import { createLogger } from '../../server/src/lib/logger';
+import { buildAnswer, createApiClient } from '../support/api-client';
+import { CORRECT_ANSWER } from '../support/lessons';
+import { SERVER_SOURCE_ARGUMENTS, spawnServer } from '../support/server-process';
+import { createScenario, startFileServer } from './fixture';
+import { connectSocket, SOCKET_POLL_OPTIONS } from './socket-client';
+
+const { server, database } = await startFileServer({ logger: createLogger('silent') });
+const settings = { DATABASE_URL: database.url, SMTP_URL: server.smtp.url };
+const secondInstance = await spawnServer(SERVER_SOURCE_ARGUMENTS, settings);
+const secondApi = createApiClient(secondInstance.url);
+afterAll(() => secondInstance.stop());
+
+async function subscribeOnSecondInstance({ api, family, child }) {
+  const [challenge] = await api.get(`/challenges?childId=${child.id}`);
+  const { updates, subscribe } = await connectSocket(secondInstance.url, family.token);
+  await subscribe({ challengeId: challenge.id, childId: child.id });
+  return updates;
+}
+
+test('an answer sent to one instance updates a leaderboard open on the other', async () => {
+  const scenario = await createScenario(server);
+  const updates = await subscribeOnSecondInstance(scenario);
+  await scenario.attempt.sendAnswers([buildAnswer(scenario.stepIds[0], CORRECT_ANSWER)]);
+  await expect.poll(() => updates.at(-1)?.entries, SOCKET_POLL_OPTIONS).toMatchObject([{ points: 10 }]);
+});
+
+test('the rate limit counts the failures of both instances', async () => {
+  const { email, password } = await server.createFamily();
+  const clients = [server.api, secondApi];
+  for (let count = 0; count < MAX_PASSWORD_FAILURE_COUNT; count++)
+    await clients[count % 2].sendRequest('POST', '/auth/signin', { email, password: 'incorrect' });
+  for (const client of clients)
+    expect((await client.sendRequest('POST', '/auth/signin', { email, password })).status).toBe(429);
+});
+
+test('updates between instances resume each time the database connections are dropped', async () => {
+  const scenario = await createScenario(server, { grade: 3 });
+  await scenario.attempt.sendAnswers([buildAnswer(scenario.stepIds[0], CORRECT_ANSWER)]);
+  const updates = await subscribeOnSecondInstance(scenario);
+
+  for (const avatarId of ['avatar-2', 'avatar-3']) {
+    await database.query(
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = current_database() AND application_name = 'sunbula'`,
+    );
+    await expect
+      .poll(
+        async () => {
+          await scenario.api.sendRequest('PATCH', `/children/${scenario.child.id}`, { avatarId });
+          return updates.at(-1)?.entries;
+        },
+        { ...SOCKET_POLL_OPTIONS, interval: 250 },
+      )
+      .toMatchObject([{ avatarId }]);
+  }
+});
+
+test('SIGTERM lets a request in progress finish', async () => {
+  const { email, password } = await server.createFamily();
+  const headers = { 'Content-Type': 'application/json', Expect: '100-continue' };
+  const request = createRequest(`${secondInstance.url}/auth/signin`, { method: 'POST', headers });
+  await once(request, 'continue');
+
+  const exitCode = secondInstance.stop('SIGTERM');
+  await expect
+    .poll(() => secondApi.get('/health').catch(() => 'refused'), SOCKET_POLL_OPTIONS)
+    .toBe('refused');
+  const [response] = await once(request.end(JSON.stringify({ email, password })), 'response');
+
+  expect(response.resume().statusCode).toBe(200);
+  expect(await exitCode).toBe(0);
+});
+
+test('the server names each missing setting, without a stack trace', async () => {
+  const failure = await spawnServer(SERVER_SOURCE_ARGUMENTS, {
+    ...settings,
+    SMTP_URL: '',
+    MAIL_FROM: '',
+  }).catch(String);
+  expect(failure).toMatch(/code 1.*SMTP_URL: must be set.*MAIL_FROM: must be set/s);
+  expect(failure).not.toMatch(/^\s+at /m);
+});

@@ -1,0 +1,39 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { PROJECT_DIRECTORY } from '../../server/src/config/paths';
+
+export const SERVER_SOURCE_ARGUMENTS = ['--import', 'tsx', 'server/src/server.ts'];
+
+export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
+
+/** Runs Node with `nodeArguments` and waits for the JSON log line that reports its port. */
+export async function spawnServer(nodeArguments: string[], settings: Record<string, string>) {
+  const child = spawn(process.execPath, nodeArguments, {
+    cwd: PROJECT_DIRECTORY,
+    env: { ...process.env, PORT: '0', LOG_LEVEL: 'info', MAIL_FROM: 'no-reply@example.test', ...settings },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  let errorOutput = '';
+  child.stderr.on('data', (chunk) => (errorOutput += chunk));
+  const closed = once(child, 'close');
+
+  let port: number | undefined;
+  for await (const line of createInterface(child.stdout)) {
+    port = JSON.parse(line).port;
+    if (port) break;
+  }
+  child.stdout.resume();
+  if (!port) throw new Error(`The server exited with code ${(await closed)[0]}:\n${errorOutput}`);
+
+  return {
+    port,
+    pid: child.pid,
+    url: `http://127.0.0.1:${port}`,
+    /** Resolves with the exit code, which is null after SIGKILL. */
+    async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
+      child.kill(signal);
+      return (await closed)[0];
+    },
+  };
+}
