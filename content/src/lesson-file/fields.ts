@@ -12,7 +12,7 @@ export interface Item {
 }
 
 const MAX_SCALAR_LENGTH = 2000;
-const AUDIO_MARKER = '🔊';
+const AUDIO_MARKER_PATTERN = /(?<=.)🔊\uFE0F?\p{Cf}*$/u;
 
 /** The reader uses YAML's failsafe schema, so every scalar is a string, exactly as typed. */
 export const scalarSchema = z
@@ -62,14 +62,11 @@ function splitLeadingPicture(source: string): [pictureSource: string, text: stri
 }
 
 export function parseItem(source: string): Item {
-  const hasAudio = source.endsWith(AUDIO_MARKER) && source !== AUDIO_MARKER;
-  const [pictureSource, textSource] = splitLeadingPicture(
-    hasAudio ? source.slice(0, -AUDIO_MARKER.length) : source,
-  );
+  const hasAudio = AUDIO_MARKER_PATTERN.test(source);
+  const [pictureSource, textSource] = splitLeadingPicture(source.replace(AUDIO_MARKER_PATTERN, ''));
   // A citation would not fit on a card, and its verse number would reveal the order of verses.
   const text = parseRichText(textSource, { hasCitation: false });
-  if (hasAudio && !hasSpokenWords(text))
-    throw new ContentError(`"${source}" has ${AUDIO_MARKER} but no spoken text`);
+  if (hasAudio && !hasSpokenWords(text)) throw new ContentError(`"${source}" has 🔊 but no spoken text`);
   return { picture: pictureSource ? parsePicture(pictureSource) : undefined, text, hasAudio };
 }
 

@@ -20,7 +20,7 @@ const questionShape = {
   text: richTextSchema,
   hint: richTextSchema,
   solution: richTextSchema,
-  skill: scalarSchema.optional(),
+  skill: scalarSchema.transform(normalizeNumberText).optional(),
   sentence: positiveIntegerSchema.optional(),
   exercise: positiveIntegerSchema.default(1),
 };
