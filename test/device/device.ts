@@ -136,6 +136,6 @@ export async function createScenario(lessonCount = 3) {
     device,
     familyId: session.family.id as string,
     childIds: children.map(({ id }) => id as string),
-    listStoredAnswerIds: (childId: string) => standIn.state.children.get(childId).answers.map(({ id }) => id),
+    listStoredAnswerIds: (childId: string) => [...standIn.state.children.get(childId).answers.keys()],
   };
 }

@@ -26,6 +26,8 @@ export function createNetwork(standIn: StandIn, callServer: StandIn['handleReque
     mediaFaults: new Map<string, string>(),
     requests: [] as StandInRequest[],
     mediaPaths: [] as string[],
+    listWriteBodies: () =>
+      network.requests.filter(({ method }) => method !== 'GET').map(({ bodyText }) => JSON.parse(bodyText)),
     createHttpAdapter,
     fetchMedia,
   };

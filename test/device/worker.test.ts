@@ -7,19 +7,13 @@ import { playFloor, playStep, playSteps } from './pupil';
 
 installDeviceEnvironment();
 
-function listWrites({ network }) {
-  return network.requests
-    .filter(({ method }) => method !== 'GET')
-    .map(({ bodyText }) => JSON.parse(bodyText));
-}
-
 test('sends an offline attempt as its first update, one batch of answers and its last update', async () => {
   const { device, lessons, childIds } = await createScenario();
   device.setOffline(true);
   const answerIds = playSteps(device, childIds[0], lessons[0], 4);
   device.setOffline(false);
   await flushTasks();
-  expect(listWrites(device)).toMatchObject([
+  expect(device.network.listWriteBodies()).toMatchObject([
     { currentStep: 1 },
     { answers: answerIds.map((id) => ({ id })) },
     { currentStep: 5 },
@@ -30,7 +24,7 @@ test('sends at most 100 answers in a request', async () => {
   const { device, lessons, childIds } = await createScenario();
   for (let index = 0; index < 130; index++) playStep(device, childIds[0], lessons[0], false);
   await flushTasks();
-  expect(listWrites(device).flatMap(({ answers }) => answers?.length ?? [])).toEqual([100, 30]);
+  expect(device.network.listWriteBodies().flatMap(({ answers }) => answers?.length ?? [])).toEqual([100, 30]);
 });
 
 test.each(FAULTS.filter((fault) => fault !== 'slowResponse'))(
@@ -55,8 +49,8 @@ test('backs off with jitter up to 30 s', async () => {
   standIn.switches.getRefusalStatus = () => 503;
   playFloor(device, childIds[0]);
   await advanceTime(10 * MAX_RETRY_DELAY_MS);
-  expect(listWrites(device).length).toBeGreaterThanOrEqual(10);
-  expect(listWrites(device).length).toBeLessThanOrEqual(25);
+  expect(device.network.listWriteBodies().length).toBeGreaterThanOrEqual(10);
+  expect(device.network.listWriteBodies().length).toBeLessThanOrEqual(25);
   expect(device.getStatus().hasUnsentItems).toBe(true);
 });
 
@@ -118,7 +112,9 @@ test('sends the device clock, so that the server corrects the timestamps', async
   await advanceTime(60_000);
   device.setOffline(false);
   await flushTasks();
-  expect(standIn.state.children.get(childIds[0]).answers).toMatchObject([{ answeredAt: expectedTimestamp }]);
+  expect([...standIn.state.children.get(childIds[0]).answers.values()]).toMatchObject([
+    { answeredAt: expectedTimestamp },
+  ]);
 });
 
 test('detects that the server is back without a queued item or a network event', async () => {

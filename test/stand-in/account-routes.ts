@@ -112,7 +112,8 @@ export const accountRoutes: RouteTable = {
     state.children.set(child.id, {
       child,
       attempts: new Map(),
-      answers: [],
+      answers: new Map(),
+      answersByAttemptId: new Map(),
       mastery: new Map(),
       recommendations: new Map(),
       passedLessonIds: new Set(),

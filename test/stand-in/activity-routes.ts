@@ -13,7 +13,7 @@ const DAY_MS = 86_400_000;
 
 /** A step counts once, with the first points that it earned in the challenge's window. */
 function sumChallengePoints({ answers }: ChildRecord, { startsAt, endsAt }: Challenge): number {
-  return answers
+  return [...answers.values()]
     .filter(({ points, answeredAt }) => points > 0 && startsAt <= answeredAt && answeredAt < endsAt)
     .filter(
       (answer, _index, scoringAnswers) =>
@@ -56,8 +56,8 @@ export const activityRoutes: RouteTable = {
       lessonTitle: lesson.title,
       subjectId: lesson.subjectId,
     };
-    if (HOME_TASK_STATES.indexOf(state) >= HOME_TASK_STATES.indexOf(entry.state))
-      Object.assign(entry, { state, note: note ?? entry.note });
+    if (HOME_TASK_STATES.indexOf(state) >= HOME_TASK_STATES.indexOf(entry.state)) entry.state = state;
+    entry.note = note ?? entry.note;
     homeTasks.set(stepId, entry);
     return entry;
   },

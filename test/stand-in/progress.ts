@@ -20,9 +20,7 @@ export function correctTimestamp(timestamp: string, sentAt: string | undefined):
 }
 
 export function listAttemptAnswers(record: ChildRecord, attemptId: string) {
-  return record.answers
-    .filter((answer) => answer.attemptId === attemptId)
-    .map(({ attemptId, points, ...answer }) => answer);
+  return record.answersByAttemptId.get(attemptId) ?? [];
 }
 
 export function buildSnapshot(state: State, record: ChildRecord): ProgressSnapshot {
@@ -111,7 +109,7 @@ export function storeAnswer(
 ) {
   const submission = answerSubmissionSchema.safeParse(input).data;
   if (!submission) return 'rejected';
-  if (record.answers.some(({ id }) => id === submission.id)) return 'duplicate';
+  if (record.answers.has(submission.id)) return 'duplicate';
   const content = state.lessons.get(attempt.lessonId);
   const step = content?.steps.find(({ id }) => id === submission.stepId);
   if (step?.kind !== 'question') return 'rejected';
@@ -121,8 +119,9 @@ export function storeAnswer(
   const isCorrect = status === 'correct';
   const previousOutcome = getStepOutcome(listAttemptAnswers(record, attempt.id), step.id);
   const points = computePoints(previousOutcome, isCorrect);
-  const answeredAt = correctTimestamp(submission.answeredAt, sentAt);
-  record.answers.push({ ...submission, attemptId: attempt.id, isCorrect, points, answeredAt });
+  const answer = { ...submission, isCorrect, answeredAt: correctTimestamp(submission.answeredAt, sentAt) };
+  record.answers.set(answer.id, { ...answer, points });
+  record.answersByAttemptId.set(attempt.id, [...listAttemptAnswers(record, attempt.id), answer]);
   record.child.points += points;
   const skill = content?.lesson.skills.find(({ id }) => id === step.skillId);
   if (skill && previousOutcome === 'unanswered') updateSkill(state, record, attempt, skill, isCorrect);

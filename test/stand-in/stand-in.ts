@@ -12,6 +12,7 @@ const ROUTES = {
   ...attemptRoutes,
   ...activityRoutes,
 };
+const CREATION_ROUTES = ['POST /auth/signup', 'POST /children'];
 const UUID_PATTERN = /[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}/;
 
 export interface StandInRequest {
@@ -70,7 +71,8 @@ export function createStandIn() {
         new HttpError(refusalStatus, refusalStatus >= 500 ? 'internal' : 'invalidRequest'),
       );
     try {
-      return { status: 200, bodyText: JSON.stringify({ data: routeRequest(request) ?? null }) };
+      const status = CREATION_ROUTES.includes(`${request.method} ${request.url}`) ? 201 : 200;
+      return { status, bodyText: JSON.stringify({ data: routeRequest(request) ?? null }) };
     } catch (error) {
       if (error instanceof HttpError) return toErrorResponse(error);
       if (error instanceof ZodError || error instanceof SyntaxError)

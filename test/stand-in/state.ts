@@ -24,7 +24,6 @@ export interface StoredAttempt extends Omit<AttemptRequest, 'sentAt'> {
 }
 
 export interface StoredAnswer extends StepAnswer {
-  attemptId: string;
   points: number;
 }
 
@@ -33,8 +32,9 @@ export interface ChildRecord {
   child: Child;
   /** Least recently updated first. */
   attempts: Map<string, StoredAttempt>;
-  /** In stored order. */
-  answers: StoredAnswer[];
+  /** By id, in stored order. */
+  answers: Map<string, StoredAnswer>;
+  answersByAttemptId: Map<string, StepAnswer[]>;
   mastery: Map<string, Mastery>;
   /** The open recommendation of each skill. */
   recommendations: Map<string, Recommendation>;

@@ -24,6 +24,8 @@ export const downloads = {
     failed: 'توقّف التنزيل. تأكّد من الاتصال ومن وجود مساحة فارغة على الجهاز.',
     cancel: 'إلغاء التنزيل',
     remove: 'حذف من الجهاز',
+    removeAll: 'حذف الدروس المنزّلة',
+    removeAllWarning: 'يوفّر ذلك {{size}}. يبقى تقدّم الأطفال محفوظاً، وتحتاج الدروس إلى إنترنت من جديد.',
   },
   en: {
     unit: {
@@ -50,5 +52,8 @@ export const downloads = {
     failed: 'The download stopped. Check the connection and the free space on this device.',
     cancel: 'Cancel download',
     remove: 'Remove from this device',
+    removeAll: 'Remove downloaded lessons',
+    removeAllWarning:
+      'This frees {{size}}. Your children keep their progress, and the lessons need internet again.',
   },
 };

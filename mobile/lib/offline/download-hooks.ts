@@ -36,3 +36,13 @@ export function useDownloadActions(lessonIds: readonly string[]) {
     removeDownload: () => void removeLessons(({ lessonId }) => lessonIds.includes(lessonId)),
   };
 }
+
+/** The size in bytes of the media of every lesson on the device, or undefined if it holds no lesson. */
+export function useStoredByteSize(): number | undefined {
+  return useStore(useServices().lessonCache.index.store, ({ entries }) => {
+    const files = entries.flatMap(({ fileSizes }) =>
+      Object.entries(fileSizes).map(([url, byteSize]) => ({ url, byteSize })),
+    );
+    return entries.length > 0 ? sumByteSizes(files) : undefined;
+  });
+}

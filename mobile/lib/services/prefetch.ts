@@ -38,7 +38,7 @@ export function createPrefetcher({ api, queryClient, session, sync, removeChildD
     return children;
   }
 
-  /** The list can be a cached one, and unsent results are removed only on the server's own 404. */
+  /** A cancelled query resolves with an older list, so unsent results are removed only after a 404. */
   async function confirmDeletion(childId: string): Promise<void> {
     await sync.progress.refreshState(childId).catch(async (error: unknown) => {
       if (isNotFound(error)) await removeChildData(childId);

@@ -58,7 +58,7 @@ export function createProjection<State>({
    * response. Otherwise it is unknown which of the queued results the response includes.
    */
   async function refreshState(childId: string): Promise<void> {
-    const request = { childId, overlapsQueue: queue.listChildItems(childId).length > 0 };
+    const request = { childId, overlapsQueue: queue.hasChildItems(childId) };
     openRequests.add(request);
     try {
       const fetchedState = await fetchState(childId);
@@ -84,7 +84,7 @@ export function createProjection<State>({
   }
 
   function refreshIfStale(childId: string): void {
-    if (!staleChildIds.has(childId) || queue.listChildItems(childId).length > 0) return;
+    if (!staleChildIds.has(childId) || queue.hasChildItems(childId)) return;
     staleChildIds.delete(childId);
     refreshState(childId).catch(() => {
       if (store.getState()[childId]) staleChildIds.add(childId);

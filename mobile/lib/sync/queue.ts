@@ -38,6 +38,11 @@ export function createQueue(storage: KeyValueStorage, onUnsavedChange: (hasUnsav
     return isWritten;
   }
 
+  function hasMatchingItem(isMatch: (item: QueueItem) => boolean): boolean {
+    for (const item of items) if (isMatch(item)) return true;
+    return false;
+  }
+
   return {
     items: items as ReadonlySet<QueueItem>,
 
@@ -86,10 +91,8 @@ export function createQueue(storage: KeyValueStorage, onUnsavedChange: (hasUnsav
     listFamilyItems: (familyId: string | undefined) =>
       [...items].filter((item) => item.familyId === familyId),
     listChildItems: (childId: string) => [...items].filter((item) => item.childId === childId),
-    hasFamilyItems(familyId: string | undefined): boolean {
-      for (const item of items) if (item.familyId === familyId) return true;
-      return false;
-    },
+    hasFamilyItems: (familyId: string | undefined) => hasMatchingItem((item) => item.familyId === familyId),
+    hasChildItems: (childId: string) => hasMatchingItem((item) => item.childId === childId),
     isSaved: (item: QueueItem) => !writingItems.has(item) && !unsavedItems.has(item),
     getLastSequence: () => lastSequence,
   };

@@ -19,10 +19,11 @@ export function reduceGameResults(results: GameResult[], event: QueueEvent): Gam
 /** A new entry goes first. An existing entry never moves back, and a null note keeps its note. */
 export function reduceHomeTasks(entries: HomeTaskEntry[], event: QueueEvent): HomeTaskEntry[] {
   if (event.type !== 'homeTask') return entries;
-  const { stepId, state, note } = event.entry;
+  const { stepId, state: newState, note } = event.entry;
   const currentEntry = entries.find((entry) => entry.stepId === stepId);
   if (!currentEntry) return [event.entry, ...entries];
-  if (HOME_TASK_STATES.indexOf(state) < HOME_TASK_STATES.indexOf(currentEntry.state)) return entries;
+  const isAdvance = HOME_TASK_STATES.indexOf(newState) > HOME_TASK_STATES.indexOf(currentEntry.state);
+  const state = isAdvance ? newState : currentEntry.state;
   return entries.map((entry) =>
     entry === currentEntry ? { ...entry, state, note: note ?? entry.note } : entry,
   );

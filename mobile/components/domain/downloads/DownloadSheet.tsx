@@ -2,7 +2,6 @@ import IconDownload from '@tabler/icons-react-native/IconDownload';
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import IconX from '@tabler/icons-react-native/IconX';
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
@@ -12,13 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useDownloadActions, useDownloadSize } from '@/lib/offline/download-hooks';
 import type { DownloadState } from '@/lib/offline/download-state';
 import { useSyncStatus } from '@/lib/sync/hooks';
-
-function formatByteSize(byteSize: number, t: TFunction): string {
-  const kilobytes = Math.max(1, Math.round(byteSize / 1000));
-  if (kilobytes < 1000) return t('downloads.kilobytes', { value: kilobytes });
-  const [whole, tenths] = (kilobytes / 1000).toFixed(1).split('.');
-  return t('downloads.megabytes', { whole, tenths });
-}
+import { formatByteSize } from './format-byte-size';
 
 interface DownloadSheetProps {
   title: string;
