@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { insertRow } from '../support/lessons';
 import { startTestServer } from '../support/server';
 import { listenOnLoopback } from './http-server';
@@ -13,11 +15,11 @@ async function startStandInBackend() {
 }
 
 async function startRealBackend() {
-  const { url, close, database, addMediaFile } = await startTestServer();
+  const { url, close, database, mediaDirectory } = await startTestServer();
   const state = createState();
   const lessons = publishSampleLessons(state, LESSON_COUNT);
   for (const [mediaUrl, contents] of state.media)
-    await addMediaFile(mediaUrl.replace('/media/', ''), contents);
+    await writeFile(path.join(mediaDirectory, path.basename(mediaUrl)), contents);
   for (const { lesson, steps } of lessons) {
     const { id, subjectId, grade, unit, order, title, published } = lesson;
     const [skill, prerequisiteSkill] = lesson.skills;
