@@ -15,6 +15,8 @@ const cleanText = stringify(buildLessonDocument());
 test.each([
   ['a BOM', `\uFEFF${cleanText}`],
   ['CRLF', cleanText.replaceAll('\n', '\r\n')],
+  ['CR', cleanText.replaceAll('\n', '\r')],
+  ['no-break spaces', cleanText.replaceAll(' ', '\u00A0')],
   ['Arabic-Indic digits', toArabicIndicDigits(cleanText)],
   ['Persian digits', cleanText.replace(/\d/g, (digit) => String.fromCharCode(0x6f0 + Number(digit)))],
   ['unquoted numbers', cleanText.replace(/"(\d+)"/g, '$1')],
@@ -52,6 +54,8 @@ test.each([
   [buildLessonDocument({}, { explain: { image: 'array 9999 2' } }), 'step 1: image: the row count must be'],
   [buildLessonDocument({ steps: [{ speak: 'x' }] }), 'step 1: must have one of the keys explain'],
   [buildLessonDocument({ unit: 'one' }), 'unit: must be an integer from 1 to 9999, got "one"'],
+  ['', 'is empty'],
+  ['title: a\nitems: [٠,٥, ١]', 'line 2: the comma in "٠,٥" separates two values'],
   ['title: a\ntitle: b', 'Map keys must be unique at line 2'],
   [Buffer.from(`\uFEFF${cleanText}`, 'utf16le'), 'is not valid UTF-8'],
   ['#'.repeat(100_001), 'has 100001 bytes; the limit is 100000'],

@@ -1,19 +1,16 @@
-import { isUtf8 } from 'node:buffer';
-import { readdirSync, readFileSync, statSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { SUBJECT_IDS } from '@sunbula/core';
-import { parse } from 'yaml';
 import type { z } from 'zod';
 import { ContentError, formatFinding, type Finding } from '../finding';
 import { LESSON_DIRECTORY } from '../paths';
 import { lessonFileSchema, type LessonFile } from './lesson-schema';
+import { readYamlFile } from './read-yaml-file';
 
 export interface ReadResult {
   lessons: LessonFile[];
   findings: Finding[];
 }
-
-const MAX_FILE_BYTE_SIZE = 100_000;
 
 function toFinding(location: string, { path: keys, message }: z.core.$ZodIssue): Finding {
   const [firstKey, stepIndex] = keys;
@@ -23,15 +20,6 @@ function toFinding(location: string, { path: keys, message }: z.core.$ZodIssue):
     .map((key) => (typeof key === 'number' ? key + 1 : String(key)))
     .join('.');
   return { location, stepNumber: isInStep ? stepIndex + 1 : undefined, field, message };
-}
-
-function readYamlFile(filePath: string): unknown {
-  const { size } = statSync(filePath);
-  if (size > MAX_FILE_BYTE_SIZE)
-    throw new ContentError(`has ${size} bytes; the limit is ${MAX_FILE_BYTE_SIZE}`);
-  const bytes = readFileSync(filePath);
-  if (!isUtf8(bytes)) throw new ContentError('is not valid UTF-8; save the file with the UTF-8 encoding');
-  return parse(new TextDecoder().decode(bytes), { schema: 'failsafe', logLevel: 'error' }) ?? {};
 }
 
 function readLessonFile(lessonDirectory: string, lessonPath: string): ReadResult {
