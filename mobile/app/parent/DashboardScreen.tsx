@@ -12,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
 import { useChildren } from '@/lib/queries/children';
+import { useFamilyLanguageSync } from '@/lib/queries/family';
 import { useSession } from '@/lib/store/session';
 import type { ParentScreenProps } from '../navigation/routes';
 
@@ -21,6 +22,8 @@ export function DashboardScreen({ navigation }: ParentScreenProps<'Dashboard'>) 
   const children = childrenQuery.data ?? [];
   const [selectedChildId, setSelectedChildId] = useState(useSession((session) => session.activeChildId));
   const child = children.find(({ id }) => id === selectedChildId) ?? children[0];
+  // This screen stays mounted under every other screen of the parent area.
+  useFamilyLanguageSync();
 
   const header = (
     <ScreenHeader

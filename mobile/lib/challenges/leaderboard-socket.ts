@@ -1,4 +1,4 @@
-import type { LeaderboardEntry } from '@sunbula/core';
+import type { ApiFailure, LeaderboardEntry } from '@sunbula/core';
 import { io } from 'socket.io-client';
 
 interface SubscriptionOptions {
@@ -7,7 +7,7 @@ interface SubscriptionOptions {
   challengeId: string;
   childId: string;
   onEntries(entries: LeaderboardEntry[]): void;
-  onConnectionChange(isConnected: boolean): void;
+  onSubscriptionChange(isSubscribed: boolean): void;
 }
 
 /** Follows one challenge across reconnections. Returns the function that closes the socket. */
@@ -17,7 +17,7 @@ export function subscribeToLeaderboard({
   challengeId,
   childId,
   onEntries,
-  onConnectionChange,
+  onSubscriptionChange,
 }: SubscriptionOptions): () => void {
   // socket.io would read a path in `apiUrl` as a namespace.
   const { origin, pathname } = new URL(apiUrl);
@@ -29,10 +29,11 @@ export function subscribeToLeaderboard({
     forceNew: true,
   });
   socket.on('connect', () => {
-    socket.emit('leaderboard:subscribe', { challengeId, childId });
-    onConnectionChange(true);
+    socket.emit('leaderboard:subscribe', { challengeId, childId }, ({ error }: Partial<ApiFailure>) =>
+      onSubscriptionChange(!error),
+    );
   });
-  socket.on('disconnect', () => onConnectionChange(false));
+  socket.on('disconnect', () => onSubscriptionChange(false));
   socket.on('leaderboard:update', (update: { challengeId: string; entries: LeaderboardEntry[] }) => {
     if (update.challengeId === challengeId) onEntries(update.entries);
   });

@@ -3,13 +3,6 @@ import type { Challenge } from '@sunbula/core';
 export const POLL_INTERVAL_MS = 30_000;
 const MAX_REFRESH_DELAY_MS = 10 * 60_000;
 const CLOCK_TOLERANCE_MS = 1000;
-const STATUS_ORDER: Challenge['status'][] = ['active', 'upcoming', 'closed'];
-
-export function sortChallenges(challenges: Challenge[]): Challenge[] {
-  return [...challenges].sort(
-    (left, right) => STATUS_ORDER.indexOf(left.status) - STATUS_ORDER.indexOf(right.status),
-  );
-}
 
 /** Returns the delay until a status is due to change. The server's clock decides, so an overdue change is polled. */
 export function computeStatusRefreshDelay(challenges: Challenge[], now: number): number {

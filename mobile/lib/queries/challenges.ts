@@ -3,7 +3,7 @@ import { queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { ApiClient } from '../api';
 import { subscribeToLeaderboard } from '../challenges/leaderboard-socket';
-import { computeStatusRefreshDelay, POLL_INTERVAL_MS, sortChallenges } from '../challenges/schedule';
+import { computeStatusRefreshDelay, POLL_INTERVAL_MS } from '../challenges/schedule';
 import { useServices } from '../services/context';
 import { useSession } from '../store/session';
 
@@ -21,7 +21,7 @@ export function useChallenges({ id: childId, grade }: Child) {
   const { api } = useServices();
   return useQuery({
     queryKey: ['challenges', childId, grade],
-    queryFn: () => api.get<Challenge[]>('/challenges', { childId }).then(sortChallenges),
+    queryFn: () => api.get<Challenge[]>('/challenges', { childId }),
     refetchInterval: ({ state }) => computeStatusRefreshDelay(state.data ?? [], Date.now()),
     meta: { isPersisted: false },
   });
@@ -31,7 +31,7 @@ export function useChallenges({ id: childId, grade }: Child) {
 export function useLiveLeaderboard(challengeId: string, { id: childId, nickname }: Child) {
   const { api, apiUrl, queryClient } = useServices();
   const token = useSession((session) => session.token);
-  const [isConnected, setIsConnected] = useState(false);
+  const [isSubscribed, setIsSubscribed] = useState(false);
 
   useEffect(() => {
     if (!token) return;
@@ -47,9 +47,9 @@ export function useLiveLeaderboard(challengeId: string, { id: childId, nickname 
       token,
       challengeId,
       childId,
-      onConnectionChange(isNowConnected) {
-        setIsConnected(isNowConnected);
-        if (isNowConnected) refetchLeaderboard();
+      onSubscriptionChange(isNowSubscribed) {
+        setIsSubscribed(isNowSubscribed);
+        if (isNowSubscribed) refetchLeaderboard();
       },
       onEntries(entries) {
         const ownEntry = entries.find((entry) => entry.nickname === nickname);
@@ -71,6 +71,6 @@ export function useLiveLeaderboard(challengeId: string, { id: childId, nickname 
 
   return useQuery({
     ...getLeaderboardOptions(api, challengeId, childId),
-    refetchInterval: isConnected ? false : POLL_INTERVAL_MS,
+    refetchInterval: isSubscribed ? false : POLL_INTERVAL_MS,
   });
 }

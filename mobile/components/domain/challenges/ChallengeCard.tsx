@@ -21,6 +21,8 @@ export function ChallengeCard({ challenge, isSelected, onPress }: ChallengeCardP
   const { t } = useTranslation();
   const { id, grade, subjectId, status } = challenge;
   const subjectName = useSubjectName(useSubjects(grade).data?.find((subject) => subject.id === subjectId));
+  // Last week's challenge is always listed, and must not push the leaderboard off a small screen.
+  const isCompact = status !== 'active' && !isSelected;
   return (
     <Touchable
       testID={`challenge-${id}`}
@@ -32,15 +34,21 @@ export function ChallengeCard({ challenge, isSelected, onPress }: ChallengeCardP
         isSelected ? 'border-gold-border bg-gold-background' : 'border-card bg-card',
       )}
     >
-      <Illustration name={subjectId ? getSubjectIllustration(subjectId) : 'trophy'} size={44} />
+      <Illustration
+        name={subjectId ? getSubjectIllustration(subjectId) : 'trophy'}
+        size={isCompact ? 30 : 44}
+      />
       <View className="flex-1">
         <Text variant="label">
           {subjectId ? t('challenges.subject', { subject: subjectName }) : t('challenges.allSubjects')}
         </Text>
-        <Text color="muted">
-          {t(`challenges.status.${status}`, { date: formatDateTime(getDisplayedTime(challenge), t) })}
-        </Text>
+        {!isCompact && (
+          <Text color="muted">
+            {t(`challenges.status.${status}`, { date: formatDateTime(getDisplayedTime(challenge), t) })}
+          </Text>
+        )}
       </View>
+      {isCompact && <Text color="muted">{t(`challenges.shortStatus.${status}`)}</Text>}
     </Touchable>
   );
 }

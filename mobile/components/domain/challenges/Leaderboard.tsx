@@ -28,7 +28,6 @@ export function Leaderboard({ challenge, onOpenLessons }: { challenge: Challenge
           </EmptyState>
         ) : (
           <View testID="leaderboard" className="gap-2">
-            <Podium entries={entries} />
             {ownEntry && (
               <LeaderboardRow
                 testID="leaderboard-own-entry"
@@ -38,6 +37,7 @@ export function Leaderboard({ challenge, onOpenLessons }: { challenge: Challenge
               />
             )}
             {!ownEntry && isActive && <Notice tone="gold" message={t('challenges.noOwnEntry')} />}
+            <Podium entries={entries} />
             {entries.slice(PODIUM_SIZE).map((entry) => (
               <LeaderboardRow
                 key={entry.nickname}

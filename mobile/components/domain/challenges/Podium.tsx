@@ -1,4 +1,4 @@
-import type { LeaderboardEntry } from '@sunbula/core';
+import { detectTextDirection, type LeaderboardEntry } from '@sunbula/core';
 import clsx from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -26,7 +26,12 @@ function PodiumColumn({ entry }: { entry: LeaderboardEntry }) {
       <View className={clsx('rounded-full border-2', isFirst ? 'border-gold' : 'border-border')}>
         <Avatar avatarId={avatarId} size={isFirst ? 72 : 56} />
       </View>
-      <Text variant="label" isCentered className="self-stretch">
+      <Text
+        variant="label"
+        direction={detectTextDirection(nickname, 'ltr')}
+        isCentered
+        className="self-stretch"
+      >
         {nickname}
       </Text>
       <EntryPoints points={points} />
@@ -47,7 +52,10 @@ function PodiumColumn({ entry }: { entry: LeaderboardEntry }) {
 
 export function Podium({ entries }: { entries: LeaderboardEntry[] }) {
   return (
-    <View testID="leaderboard-podium" className="flex-row items-end gap-2 rounded-xl bg-card px-4 pt-4">
+    <View
+      testID="leaderboard-podium"
+      className="flex-row items-end gap-1 overflow-hidden rounded-xl bg-card px-2 pt-4"
+    >
       {COLUMN_ORDER.map((index) => (
         <View key={index} className="flex-1">
           {entries[index] && <PodiumColumn entry={entries[index]} />}

@@ -3,6 +3,7 @@ import { homeTaskRequestSchema, MAX_NOTE_LENGTH, type HomeTaskEntry } from '@sun
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { useRecorder } from '@/lib/sync/hooks';
@@ -13,7 +14,7 @@ const noteFormSchema = homeTaskRequestSchema.pick({ note: true });
 export function HomeTaskForm({ entry, onSaved }: { entry: HomeTaskEntry; onSaved(): void }) {
   const { t } = useTranslation();
   const recorder = useRecorder();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(noteFormSchema),
     defaultValues: { note: entry.note ?? '' },
     mode: 'onChange',
@@ -47,6 +48,7 @@ export function HomeTaskForm({ entry, onSaved }: { entry: HomeTaskEntry; onSaved
         label={t(entry.state === 'todo' ? 'homeTasks.markDone' : 'common.save')}
         onPress={submitForm}
       />
+      <DiscardGuard hasUnsavedChanges={formState.isDirty} />
     </>
   );
 }

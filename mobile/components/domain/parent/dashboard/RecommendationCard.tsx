@@ -1,4 +1,4 @@
-import type { Recommendation } from '@sunbula/core';
+import { detectTextDirection, type Recommendation } from '@sunbula/core';
 import IconX from '@tabler/icons-react-native/IconX';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,12 +7,26 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
+import { useDirection } from '@/lib/hooks/use-direction';
 import { useDismissRecommendation } from '@/lib/queries/dashboard';
+
+function LabelledTitle({ label, title }: { label: string; title: string }) {
+  return (
+    <View className="flex-row flex-wrap gap-x-1">
+      <Text variant="caption" color="gold-text">
+        {label}
+      </Text>
+      <TitleText variant="caption" color="gold-text" text={title} />
+    </View>
+  );
+}
 
 export function RecommendationCard({ recommendation }: { recommendation: Recommendation }) {
   const { t } = useTranslation();
   const dismissal = useDismissRecommendation(recommendation);
   const { id, text, skillTitle, lessonTitle, parentTip } = recommendation;
+  // The quoted title may be in another language than the sentence.
+  const direction = detectTextDirection(text.replace(lessonTitle, ''), useDirection());
   return (
     <View
       testID={`recommendation-${id}`}
@@ -20,7 +34,7 @@ export function RecommendationCard({ recommendation }: { recommendation: Recomme
     >
       <View className="flex-row items-center gap-2">
         <Illustration name="bulb" size={28} />
-        <Text variant="label" className="flex-1">
+        <Text variant="label" direction={direction} className="flex-1">
           {text}
         </Text>
         <IconButton
@@ -33,14 +47,8 @@ export function RecommendationCard({ recommendation }: { recommendation: Recomme
           className="-me-3 self-start"
         />
       </View>
-      <Text variant="caption" color="gold-text">
-        {t('dashboard.recommendationSkill', { title: skillTitle })}
-      </Text>
-      {!text.includes(lessonTitle) && (
-        <Text variant="caption" color="gold-text">
-          {t('dashboard.recommendationLesson', { title: lessonTitle })}
-        </Text>
-      )}
+      <LabelledTitle label={t('dashboard.skill')} title={skillTitle} />
+      {!text.includes(lessonTitle) && <LabelledTitle label={t('dashboard.lesson')} title={lessonTitle} />}
       <TitleText variant="caption" text={parentTip ?? t('dashboard.defaultTip')} />
       <FormError error={dismissal.error} />
     </View>

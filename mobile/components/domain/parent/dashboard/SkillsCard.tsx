@@ -16,7 +16,7 @@ function SkillGroup({ name, skills }: { name: keyof typeof GROUPS; skills: Skill
   const { t } = useTranslation();
   const { color, emptyKey, maxPercent } = GROUPS[name];
   return (
-    <View testID={`dashboard-${name}`} className="gap-1">
+    <View testID={`dashboard-${name}`} className="gap-2">
       <Text role="heading" variant="label">
         {t(`dashboard.${name}`)}
       </Text>
@@ -26,17 +26,19 @@ function SkillGroup({ name, skills }: { name: keyof typeof GROUPS; skills: Skill
         </Text>
       )}
       {skills.map(({ skillId, title, value }) => (
-        <View key={skillId} accessible className="flex-row items-center gap-2">
-          <View className="flex-1">
+        <View key={skillId} accessible className="flex-row flex-wrap items-center gap-x-2">
+          <View className="grow-[9] basis-[11rem]">
             <TitleText variant="caption" text={title} />
           </View>
-          <View className="w-[30%]">
-            <ProgressBar value={value} color={color} />
-          </View>
-          <View className="min-w-12 items-end">
-            <Text variant="label">
-              {t('common.percent', { value: Math.min(maxPercent, Math.round(value * 100)) })}
-            </Text>
+          <View className="grow basis-[7.5rem] flex-row items-center gap-1">
+            <View className="flex-1">
+              <ProgressBar value={value} color={color} />
+            </View>
+            <View className="min-w-12 items-end">
+              <Text variant="label">
+                {t('common.percent', { value: Math.min(maxPercent, Math.round(value * 100)) })}
+              </Text>
+            </View>
           </View>
         </View>
       ))}

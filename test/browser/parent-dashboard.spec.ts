@@ -1,0 +1,156 @@
+import { expect, openLesson, signIn, test } from '../support/browser';
+import { buildHomeTaskStep, buildQuestionStep, insertRow, insertSkill } from '../support/lessons';
+import { leaveResult, openDashboard, setPin, tapVisible } from '../support/parent';
+import { getStep, passSteps, tapItems } from '../support/player';
+
+test.beforeEach(({ family }) => setPin(family));
+
+test('acceptance check 7: a finished lesson shows its result and enters the parent history', async ({
+  page,
+  database,
+  startLesson,
+}) => {
+  const { steps, child, title } = await startLesson({ steps: [buildQuestionStep(), buildQuestionStep()] });
+  await tapItems(getStep(page, steps[0]), ['b']);
+  await passSteps(page, steps);
+  await expect(page.getByTestId('result-score')).toContainText('٥٠٪');
+  await expect(page.getByTestId('result-points')).toContainText('١٥');
+  const readAttempts = () =>
+    database.query('SELECT id, status FROM attempts WHERE child_id = $1', [child.id]);
+  await expect.poll(readAttempts).toMatchObject([{ status: 'completed' }]);
+
+  await leaveResult(page);
+  await page.getByTestId('switch-profile').tap();
+  await openDashboard(page);
+  const [attempt] = await readAttempts();
+  await expect(page.getByTestId(`history-${attempt.id}`)).toContainText(new RegExp(`${title}.*دقيق.*٥٠٪`));
+});
+
+test('acceptance check 8: low mastery recommends the prerequisite lesson to pupil and parent', async ({
+  page,
+  family,
+  database,
+  insertLesson,
+}) => {
+  const child = await family.createChild();
+  const prerequisite = await insertSkill(database, { title: 'العدّ' });
+  const skill = await insertSkill(database, {
+    title: 'الجمع ضمن ٩',
+    prerequisiteSkillId: prerequisite.id,
+    parentTip: 'اجمعوا حبّات الزيتون معاً.',
+  });
+  const prerequisiteLesson = await insertLesson({
+    title: 'الأعداد حتى ٩',
+    steps: [buildQuestionStep({ skillId: prerequisite.id })],
+  });
+  const lesson = await insertLesson({ semester: 2, steps: [buildQuestionStep({ skillId: skill.id })] });
+  await signIn(page, family, child);
+  await openLesson(page, lesson);
+  await tapItems(getStep(page, lesson.steps[0]), ['b']);
+  await page.getByTestId('player-close').tap();
+  await expect(page.getByTestId(`lesson-${prerequisiteLesson.id}`)).toContainText('ننصحك بهذا الدرس');
+  const readRecommendations = () =>
+    database.query('SELECT id, dismissed FROM recommendations WHERE child_id = $1', [child.id]);
+  await expect.poll(readRecommendations).toHaveLength(1);
+
+  await tapVisible(page, 'back-button');
+  await page.getByTestId('switch-profile').tap();
+  await openDashboard(page);
+  const [{ id }] = await readRecommendations();
+  const card = page.getByTestId(`recommendation-${id}`);
+  for (const text of [prerequisiteLesson.title, skill.title, skill.parent_tip])
+    await expect(card).toContainText(text);
+  await expect(page.getByTestId('dashboard-needs')).toContainText(`${skill.title}٣٥٪`);
+  await expect(page.getByTestId('dashboard-strengths')).not.toContainText(skill.title);
+
+  await card.getByRole('button', { name: 'إخفاء التوصية' }).tap();
+  await expect(card).toHaveCount(0);
+  expect(await readRecommendations()).toEqual([{ id, dismissed: true }]);
+});
+
+test('the dashboard pages the history, separates siblings and shows dated data offline', async ({
+  page,
+  context,
+  family,
+  database,
+  insertLesson,
+}) => {
+  const child = await family.createChild();
+  const sibling = await family.createChild({ firstName: 'يوسف' });
+  const lesson = await insertLesson();
+  await database.query(
+    `INSERT INTO attempts (child_id, lesson_id, status, score, minutes, started_at)
+     SELECT $1, $2, 'completed', 0.8, 8, make_timestamptz(2024, 1, day, 11, 0, 0, 'UTC') FROM generate_series(1, 25) day`,
+    [child.id, lesson.id],
+  );
+  for (const value of [0.6, 0.9, 0.7, 0.8, 0.499]) {
+    const skill = await insertSkill(database, { title: 'مهارة' });
+    await insertRow(database, 'mastery', { childId: child.id, skillId: skill.id, value });
+  }
+  const historyRows = page.getByTestId(/^history-/);
+  await signIn(page, family);
+  await openDashboard(page);
+  await expect(page.getByTestId('dashboard-strengths')).toHaveText('نقاط القوةمهارة٩٠٪مهارة٨٠٪مهارة٧٠٪');
+  await expect(page.getByTestId('dashboard-needs')).toContainText('٤٩٪');
+  await expect(page.getByTestId('weekly-chart').getByRole('img').first()).toHaveAccessibleName('السبت: ٠');
+  await expect(historyRows).toHaveCount(20);
+  await expect(historyRows.first()).toContainText('٢٥ كانون الثاني ٢٠٢٤، ٨ دقائق');
+  await historyRows.last().scrollIntoViewIfNeeded();
+  await expect(historyRows).toHaveCount(25);
+
+  await page.getByRole('tab', { name: sibling.firstName }).tap();
+  await expect(page.getByTestId('dashboard-empty')).toContainText(sibling.firstName);
+  await expect(historyRows).toHaveCount(0);
+  await page.getByTestId('open-lessons').tap();
+  await page.getByTestId('switch-profile').tap();
+
+  await context.setOffline(true);
+  await openDashboard(page);
+  await page.getByRole('tab', { name: child.firstName }).tap();
+  await expect(page.getByTestId('dashboard-last-updated')).toContainText(/آخر تحديث: .*[٠-٩]:[٠-٩]{2}/);
+  await expect(page.getByTestId('dashboard-strengths')).toContainText('٩٠٪');
+  await expect(historyRows.first()).toContainText('٨٠٪');
+});
+
+test('a pupil completes a home task offline and the parent confirms it', async ({
+  page,
+  context,
+  database,
+  startLesson,
+}) => {
+  const note = '<b>١٢٠ سم</b>';
+  const { steps, child } = await startLesson({ steps: [buildHomeTaskStep()] });
+  const readEntries = () =>
+    database.query('SELECT state, note FROM home_task_entries WHERE child_id = $1', [child.id]);
+  const card = page.getByTestId(`task-card-${steps[0].id}`);
+  await context.setOffline(true);
+  await passSteps(page, steps);
+  await leaveResult(page);
+  await page.getByTestId('tab-HomeTasks').tap();
+  await expect(card).toContainText(steps[0].payload.instruction);
+  await card.getByTestId('task-note-input').fill('م'.repeat(301));
+  await card.getByTestId('task-submit').tap();
+  await expect(card.getByRole('alert')).toHaveText('الملاحظة لا تزيد على ٣٠٠ حرف');
+  await card.getByTestId('task-note-input').fill(note);
+  await page.getByTestId('tab-Home').tap();
+  await page.getByTestId('switch-profile').tap();
+  await page.getByTestId('dialog-cancel').tap();
+  await page.getByTestId('tab-HomeTasks').tap();
+  await card.getByTestId('task-submit').tap();
+  await expect(card.getByTestId('task-state-done')).toBeVisible();
+  expect(await readEntries()).toEqual([]);
+  await context.setOffline(false);
+  await expect.poll(readEntries).toEqual([{ state: 'done', note }]);
+
+  await page.getByTestId('tab-Home').tap();
+  await page.getByTestId('switch-profile').tap();
+  await openDashboard(page);
+  await expect(page.getByTestId('task-note')).toHaveText(note);
+  await page.getByTestId('task-confirm').tap();
+  await expect.poll(readEntries).toEqual([{ state: 'confirmed', note }]);
+
+  await tapVisible(page, 'back-button');
+  await page.getByTestId(`profile-${child.id}`).tap();
+  await page.getByTestId('tab-HomeTasks').tap();
+  await expect(card.getByTestId('task-state-confirmed')).toBeVisible();
+});

@@ -1,0 +1,50 @@
+import { expect, type Page } from '@playwright/test';
+import { hash } from 'bcryptjs';
+import type { TestFamily } from './api-client';
+
+export const TEST_PIN = '0427';
+
+export async function setPin(family: TestFamily, pin = TEST_PIN): Promise<void> {
+  await family.api.put('/family/pin', { pinHash: await hash(pin, 4), password: family.password });
+}
+
+/** Opens the dashboard from the Profile picker. */
+export async function openDashboard(page: Page, pin = TEST_PIN): Promise<void> {
+  await page.getByTestId('profile-parent').tap();
+  await page.getByTestId('pin-input').fill(pin);
+  await expect(page.getByTestId('parent-dashboard')).toBeVisible();
+}
+
+export async function submitPinForm(
+  page: Page,
+  pin: string,
+  password: string,
+  repeatedPin = pin,
+): Promise<void> {
+  await page.getByTestId('pin-new').fill(pin);
+  await page.getByTestId('pin-repeat').fill(repeatedPin);
+  await page.getByTestId('pin-password').fill(password);
+  await page.getByTestId('pin-submit').tap();
+}
+
+/** Screens under the top one keep their elements in the DOM. */
+export function tapVisible(page: Page, testId: string): Promise<void> {
+  return page.getByTestId(testId).filter({ visible: true }).tap();
+}
+
+/** Goes back from the Result summary, through Subject, to Home. */
+export async function leaveResult(page: Page): Promise<void> {
+  await page.getByTestId('result-summary').getByTestId('back-button').tap();
+  await expect(page.getByTestId('result-summary')).toHaveCount(0);
+  await tapVisible(page, 'back-button');
+}
+
+/** Backgrounds the app and returns to it. A headless page never changes its visibility itself. */
+export async function cycleVisibility(page: Page): Promise<void> {
+  for (const visibilityState of ['hidden', 'visible']) {
+    await page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+    }, visibilityState);
+  }
+}
