@@ -48,7 +48,7 @@ export async function encodeVideo(
     ['-loglevel', 'error', '-f', 'concat', '-i', listPath],
     ...clips.map(({ filePath }) => ['-i', filePath]),
     ['-filter_complex', buildFilterGraph(clips), '-map', '[video]', '-map', '[audio]'],
-    ['-c:v', 'libx264', '-profile:v', 'main', '-preset', 'faster', '-crf', '30'],
+    ['-c:v', 'libx264', '-profile:v', 'main', '-preset', 'faster', '-crf', '30', '-colorspace', 'smpte170m'],
     ['-c:a', 'aac', '-b:a', '40k', '-ac', '1'],
     ['-t', String(durationMs / 1000), '-movflags', '+faststart', outputPath],
   ].flat();

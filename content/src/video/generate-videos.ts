@@ -12,7 +12,7 @@ import { encodeVideo, type TimedFile } from './encode-video';
 import { listFrames, SLIDE_STYLE_SHEET, VIDEO_SIZE } from './slide-frames';
 import { getVideoFileName, type VideoRequest } from './video-file-name';
 
-const CAPTION_FONT_SIZE_RANGE = { min: 30, max: 76 };
+const CAPTION_FONT_SIZE_RANGE = { min: 30, max: 96 };
 
 export interface VideoSummary extends GenerationSummary {
   /** The lessons whose video lacks a narration clip. */
