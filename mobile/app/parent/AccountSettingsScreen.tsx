@@ -1,6 +1,7 @@
 import IconLock from '@tabler/icons-react-native/IconLock';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useTranslation } from 'react-i18next';
+import { RemoveDownloadsButton } from '@/components/domain/downloads/RemoveDownloadsButton';
 import { DeleteAccountButton } from '@/components/domain/parent/account/DeleteAccountButton';
 import { LanguagePicker } from '@/components/domain/parent/account/LanguagePicker';
 import { SettingsRow } from '@/components/domain/parent/account/SettingsRow';
@@ -68,6 +69,7 @@ export function AccountSettingsScreen({ navigation, route }: ParentScreenProps<'
       {route.params?.isPinChanged && (
         <Notice testID="pin-changed" tone="success" message={t('account.pinChanged')} />
       )}
+      <RemoveDownloadsButton />
       <SignOutButton />
       <DeleteAccountButton />
     </Screen>
