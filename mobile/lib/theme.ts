@@ -89,6 +89,7 @@ export const FONT_SIZES = {
   title: ['1.5rem', '2.5rem'],
   display: ['2rem', '3.25rem'],
   figure: ['18px', '26px'],
+  glyph: ['44px', '72px'],
   reading: ['1.5rem', '2.875rem'],
   'reading-large': ['2rem', '3.625rem'],
 };

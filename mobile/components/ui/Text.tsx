@@ -16,6 +16,8 @@ const VARIANT_CLASSES = {
   figure: 'font-regular text-figure',
   arabic: 'font-naskh text-reading',
   arabicLarge: 'font-naskh text-reading-large',
+  /** A single letter, syllable or number. */
+  glyph: 'font-naskh text-glyph',
   latin: 'font-regular text-title',
 };
 
@@ -48,7 +50,7 @@ export function Text({
   return (
     <NativeText
       textBreakStrategy="simple"
-      allowFontScaling={variant !== 'figure'}
+      allowFontScaling={variant !== 'figure' && variant !== 'glyph'}
       {...props}
       className={classes}
       style={[

@@ -52,7 +52,14 @@ export function LessonRow({ lesson }: { lesson: ChildLesson }) {
         onPress={openLesson}
         className="flex-1 flex-row items-center gap-3 rounded-xl p-3"
       >
-        <LessonRing lesson={lesson} mastery={lesson.mastery} />
+        <View>
+          <LessonRing lesson={lesson} mastery={lesson.mastery} />
+          {(lesson.isLocked || needsInternet) && (
+            <View className="absolute -bottom-1 -end-1 rounded-full bg-viewer-control p-1.5">
+              <Icon icon={lesson.isLocked ? IconLock : IconWifiOff} color="white" size={22} />
+            </View>
+          )}
+        </View>
         <View className="flex-1">
           <TitleText text={lesson.title} />
           <View className="flex-row flex-wrap gap-x-2">
@@ -68,9 +75,6 @@ export function LessonRow({ lesson }: { lesson: ChildLesson }) {
             </Text>
           </View>
         </View>
-        {(lesson.isLocked || needsInternet) && (
-          <Icon icon={lesson.isLocked ? IconLock : IconWifiOff} color="muted" />
-        )}
       </Touchable>
       <LessonDownloadButton lesson={lesson} />
     </View>

@@ -1,9 +1,17 @@
-import { detectTextDirection, isolateLatinPhrases, parseMathText, toTextbookNotation } from '@sunbula/core';
+import {
+  detectTextDirection,
+  isolateLatinPhrases,
+  parseMathText,
+  stripTashkeel,
+  toTextbookNotation,
+} from '@sunbula/core';
 import { memo, useContext } from 'react';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { TextbookNotationContext } from './content-context';
 import { MathText } from './MathText';
+
+const MAX_GLYPH_TEXT_LENGTH = 2;
 
 interface ContentTextProps extends Pick<TextProps, 'color' | 'isCentered' | 'className' | 'testID'> {
   text: string;
@@ -15,7 +23,8 @@ export const ContentText = memo(function ContentText({ text, isLarge, ...props }
   const direction = detectTextDirection(text, useDirection());
   const isArabic = direction === 'rtl';
   const displayText = useContext(TextbookNotationContext) && isArabic ? toTextbookNotation(text) : text;
-  const arabicVariant = isLarge ? 'arabicLarge' : 'arabic';
+  const largeVariant = stripTashkeel(text).length <= MAX_GLYPH_TEXT_LENGTH ? 'glyph' : 'arabicLarge';
+  const arabicVariant = isLarge ? largeVariant : 'arabic';
   const textProps = {
     ...props,
     direction,

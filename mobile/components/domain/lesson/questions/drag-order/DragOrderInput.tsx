@@ -89,7 +89,9 @@ function DragOrderInput({
   return (
     <>
       <DirectionView direction={direction} className={clsx('gap-1', !isRow && 'flex-row')}>
-        <Icon icon={isRow ? IconArrowRight : IconArrowDown} color="accent-text" size={30} isDirectional />
+        <View className="self-start">
+          <Icon icon={isRow ? IconArrowRight : IconArrowDown} color="accent-text" size={30} isDirectional />
+        </View>
         <View className={clsx('gap-2', isRow ? 'flex-row flex-wrap' : 'flex-1')}>
           {selectItems(question.items, order).map((item, index) => {
             const position = numberedItems.indexOf(item) + 1;
@@ -98,7 +100,7 @@ function DragOrderInput({
                 key={item.id}
                 ref={(slot) => void slotsRef.current.set(item.id, slot)}
                 collapsable={false}
-                className={clsx('max-w-full', item.image && 'grow', item.id === draggedId ? 'z-10' : 'z-0')}
+                className={clsx('max-w-full grow', item.id === draggedId ? 'z-10' : 'z-0')}
                 {...{ onKeyDown: (event: KeyboardEvent) => handleKeyDown(event, index) }}
               >
                 <Draggable

@@ -48,7 +48,7 @@ export const Keypad = memo(function Keypad({
               className="min-h-16 flex-1 justify-center rounded-md border-2 border-b-4 border-border bg-card"
             >
               <Text
-                variant={id === 'mixedNumber' ? 'label' : 'display'}
+                variant={id === 'mixedNumber' ? 'label' : isArabic ? 'glyph' : 'display'}
                 isCentered
                 maxFontSizeMultiplier={1.4}
               >

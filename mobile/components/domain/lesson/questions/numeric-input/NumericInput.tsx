@@ -60,7 +60,10 @@ function NumericInput({
             blurOnSubmit={false}
             onChangeText={(value) => onChange({ value })}
             onSubmitEditing={() => onSubmit(draft)}
-            className="min-h-16 min-w-0 flex-1 rounded-lg px-3 py-0 font-strong text-display text-foreground web:outline-none"
+            className={clsx(
+              'min-h-16 min-w-0 flex-1 rounded-lg px-3 py-0 text-foreground web:outline-none',
+              direction === 'rtl' ? 'font-naskh text-glyph' : 'font-strong text-display',
+            )}
             style={{ textAlign: 'center', writingDirection: direction }}
           />
           {/\p{Nd}\/\p{Nd}/u.test(draft.value) && <ContentText text={draft.value} className="shrink px-8" />}
