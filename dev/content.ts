@@ -5,7 +5,7 @@ import { CommandError } from '../server/src/lib/command';
 
 /** Runs the loader and returns its report. */
 export async function loadStarterContent(databaseUrl: string, mediaDirectory: string): Promise<string> {
-  const { stdout } = await promisify(exec)('npm run --silent --if-present content:load', {
+  const { stdout } = await promisify(exec)('npm run --silent content:load', {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory },
   }).catch((error: Error & { stdout: string }) => {

@@ -37,10 +37,11 @@ CREATE INDEX ON challenge_entries (challenge_id, points DESC, child_id);
 CREATE TABLE challenge_credits (
   child_id uuid NOT NULL,
   challenge_id uuid NOT NULL,
-  step_id uuid NOT NULL,
-  PRIMARY KEY (child_id, challenge_id, step_id),
+  lesson_id uuid NOT NULL,
+  step_ids uuid[] NOT NULL,
+  PRIMARY KEY (child_id, challenge_id, lesson_id),
   FOREIGN KEY (child_id, challenge_id) REFERENCES challenge_entries ON DELETE CASCADE
-);
+) WITH (fillfactor = 85);
 
 CREATE TABLE home_task_entries (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

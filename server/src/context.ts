@@ -7,6 +7,7 @@ import type { ChallengeScheduler } from './lib/challenge-scheduler';
 import type { Mailer } from './lib/mailer';
 import type { RankCache } from './lib/rank-cache';
 import type { RateLimits } from './lib/rate-limits';
+import type { ProgressBatcher } from './progress/progress-batcher';
 
 export interface Dependencies {
   pool: pg.Pool;
@@ -15,6 +16,7 @@ export interface Dependencies {
   getCurrentTime(): Date;
   catalogCache: CatalogCache;
   challengeScheduler: ChallengeScheduler;
+  progressBatcher: ProgressBatcher;
   rankCache: RankCache;
   rateLimits: RateLimits;
   notifyLeaderboardChange(challengeIds: readonly string[]): void;

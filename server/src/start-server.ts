@@ -12,6 +12,7 @@ import { createRankCache } from './lib/rank-cache';
 import { createRateLimits } from './lib/rate-limits';
 import { getCatalogVersion } from './models/curriculum.model';
 import { deleteExpiredRows } from './models/maintenance.model';
+import { createProgressBatcher } from './progress/progress-batcher';
 import { createLeaderboardServer } from './realtime/leaderboard-socket';
 
 const MAINTENANCE_INTERVAL_MS = 60_000;
@@ -59,6 +60,7 @@ export async function startServer({
     pool,
     catalogCache: createCatalogCache(pool, logger),
     challengeScheduler: createChallengeScheduler(pool),
+    progressBatcher: createProgressBatcher(pool),
     rankCache: createRankCache(pool),
     rateLimits: createRateLimits(pool),
     notifyLeaderboardChange: leaderboardServer.notifyChange,

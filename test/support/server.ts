@@ -25,9 +25,13 @@ async function linkStarterMedia(mediaDirectory: string): Promise<void> {
 /** Starts the real server in this process, with a temporary database, media directory and SMTP server. */
 export async function startTestServer({
   hasStarterContent = false,
+  createDatabase = createTemporaryDatabase,
   ...overrides
-}: Partial<ServerOptions> & { hasStarterContent?: boolean } = {}) {
-  const database = await createTemporaryDatabase();
+}: Partial<ServerOptions> & {
+  hasStarterContent?: boolean;
+  createDatabase?: typeof createTemporaryDatabase;
+} = {}) {
+  const database = await createDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'sunbula-media-'));
   const smtp = await startSmtpServer();
   const releaseResources = () =>

@@ -2,12 +2,12 @@ import { answerSubmissionSchema, type answerBatchRequestSchema, type AnswerBatch
 import type { z } from 'zod';
 import type { TokenContext } from '../context';
 import { requireAuthenticated, requireFound } from '../lib/api-error';
-import { isForeignKeyViolation, isUniqueViolation, runInTransaction, type Database } from '../lib/database';
+import { runInTransaction } from '../lib/database';
 import { correctTimestamp } from '../lib/time';
 import { lockChild } from '../models/child.model';
 import { getCatalogVersion } from '../models/curriculum.model';
-import { writeProgressChanges } from '../models/progress-write.model';
-import { findAnswerState } from '../models/progress.model';
+import { writeProgress, type ProgressWrite, type ProgressWriteResult } from '../models/progress-write.model';
+import { findAnswerStates, type AnswerState } from '../models/progress.model';
 import { computeBatchChanges, gradeBatch, type BatchItem, type BatchScope } from '../progress/answer-batch';
 
 type AnswerBatchRequest = z.infer<typeof answerBatchRequestSchema>;
@@ -21,51 +21,63 @@ function parseItems({ answers, sentAt }: AnswerBatchRequest, now: Date): BatchIt
   });
 }
 
+function requireAttemptState(answerState: AnswerState | undefined) {
+  const { attempt, familyId, language, catalogVersion } = requireAuthenticated(answerState);
+  return { state: requireFound(attempt, 'Attempt'), familyId, language, catalogVersion };
+}
+
+/** Returns undefined if `applyWrite` did not apply the changes. */
+async function storeBatch(
+  scope: BatchScope,
+  items: readonly BatchItem[],
+  now: Date,
+  applyWrite: (write: ProgressWrite) => Promise<ProgressWriteResult | undefined>,
+) {
+  const { results, events } = gradeBatch(scope, items);
+  if (events.length === 0) return { results, changedChallengeIds: [] };
+  const { childId, progressVersion } = scope.state;
+  const written = await applyWrite({
+    childId,
+    progressVersion,
+    changes: computeBatchChanges(scope, events),
+    now,
+  });
+  return written && { results, changedChallengeIds: written.changedChallengeIds ?? [] };
+}
+
 /**
- * Stores a batch with one read and one write under an optimistic lock. If a concurrent request or edit
- * interferes, it repeats both under the child's row lock.
+ * Stores a batch with one read and one write under an optimistic lock, both shared with concurrent
+ * requests. If the write is not applied, it repeats both alone, under the child's row lock.
  */
 export async function storeAnswers(
   { dependencies, pool, now, tokenHash }: TokenContext,
   request: AnswerBatchRequest,
 ): Promise<AnswerBatchResult> {
+  const { catalogCache, challengeScheduler, progressBatcher, logger } = dependencies;
   const { attemptId } = request;
   const items = parseItems(request, now);
-  const answerIds = items.flatMap(({ submission }) => submission?.id ?? []);
+  const key = { tokenHash, attemptId, answerIds: items.flatMap(({ submission }) => submission?.id ?? []) };
 
-  async function readState(database: Database) {
-    const session = requireAuthenticated(await findAnswerState(database, tokenHash, attemptId, answerIds));
-    return { session, state: requireFound(session.attempt, 'Attempt') };
-  }
+  const { state, familyId, language, catalogVersion } = requireAttemptState(
+    await progressBatcher.reader.load(key),
+  );
+  const scope = { catalog: await catalogCache.getCatalog(catalogVersion), language, attemptId, state };
+  await challengeScheduler.ensureCurrentWeek(now);
 
-  async function writeBatch(database: Database, scope: BatchScope) {
-    const { results, events } = gradeBatch(scope, items);
-    if (events.length === 0) return { results, changedChallengeIds: [] };
-    const written = await writeProgressChanges(
-      database,
-      scope.state,
-      computeBatchChanges(scope, events),
-      now,
-    );
-    return written && { results, changedChallengeIds: written.changedChallengeIds ?? [] };
-  }
-
-  const { session, state } = await readState(pool);
-  const { familyId, language, catalogVersion } = session;
-  const catalog = await dependencies.catalogCache.getCatalog(catalogVersion);
-  await dependencies.challengeScheduler.ensureCurrentWeek(now);
-
-  let outcome = await writeBatch(pool, { catalog, language, attemptId, state }).catch((error: unknown) => {
-    if (isUniqueViolation(error) || isForeignKeyViolation(error)) return undefined;
-    throw error;
-  });
+  let outcome = await storeBatch(scope, items, now, (write) =>
+    // The cause may be another request's rows.
+    progressBatcher.writer
+      .load(write)
+      .catch((error: unknown) => void logger.warn({ error }, 'Shared write failed')),
+  );
   if (!outcome) {
     // Loaded before the transaction, because a load needs a second connection.
-    const catalog = await dependencies.catalogCache.getCatalog(await getCatalogVersion(pool));
+    scope.catalog = await catalogCache.getCatalog(await getCatalogVersion(pool));
     outcome = await runInTransaction(pool, async (transaction) => {
       await lockChild(transaction, familyId, state.childId);
-      const scope = { catalog, language, attemptId, state: (await readState(transaction)).state };
-      return requireFound(await writeBatch(transaction, scope), 'Child');
+      scope.state = requireAttemptState((await findAnswerStates(transaction, [key]))[0]).state;
+      const applyWrite = async (write: ProgressWrite) => (await writeProgress(transaction, [write]))[0];
+      return requireFound(await storeBatch(scope, items, now, applyWrite), 'Child');
     });
   }
   dependencies.notifyLeaderboardChange(outcome.changedChallengeIds);

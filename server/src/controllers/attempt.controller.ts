@@ -12,7 +12,7 @@ import {
   type AttemptRow,
 } from '../models/attempt.model';
 import { findChild, lockChild } from '../models/child.model';
-import { writeProgressChanges } from '../models/progress-write.model';
+import { writeProgress } from '../models/progress-write.model';
 import { findProgress } from '../models/progress.model';
 import { buildBaseSnapshot, listCompletionChanges, scoreAttempt } from '../progress/snapshot';
 import { requireChild } from './child.controller';
@@ -42,12 +42,9 @@ async function recordCompletion(
     attempt,
     skillIds: listLessonSkillIds(catalog, attempt.lessonId),
   });
-  await writeProgressChanges(
-    transaction,
-    progress,
-    { completions: listCompletionChanges(progress, reduced) },
-    now,
-  );
+  const { childId, progressVersion } = progress;
+  const changes = { completions: listCompletionChanges(progress, reduced) };
+  await writeProgress(transaction, [{ childId, progressVersion, changes, now }]);
 }
 
 export async function saveAttempt(

@@ -15,6 +15,8 @@ export function createPool(databaseUrl: string, maxConnectionCount: number, logg
     application_name: 'sunbula',
     max: maxConnectionCount,
     keepAlive: true,
+    // Every statement is short, and compiling one would take longer than running it.
+    options: '-c jit=off',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,

@@ -1,4 +1,7 @@
-import { pino, type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+import pino, { type DestinationStream, type LevelWithSilent, type Logger } from 'pino';
+
+/** Saves a system call per request. pino flushes the buffer when the process exits. */
+const BUFFER_OPTIONS = { sync: false, minLength: 4096, periodicFlush: 200 };
 
 /** Omits the other properties, because pg's `detail` and `where` quote row values. */
 function serializeError(error: unknown): unknown {
@@ -10,6 +13,9 @@ function serializeError(error: unknown): unknown {
   };
 }
 
-export function createLogger(level: LevelWithSilent, destination?: DestinationStream): Logger {
+export function createLogger(
+  level: LevelWithSilent,
+  destination: DestinationStream = pino.destination(BUFFER_OPTIONS),
+): Logger {
   return pino({ level, serializers: { error: serializeError } }, destination);
 }

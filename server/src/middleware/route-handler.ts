@@ -45,7 +45,13 @@ export function createRouteHandler(route: Route, dependencies: Dependencies): Re
       ...(route.query && parseInput(route.query, request.query, 'query')),
       ...(route.params && parseInput(route.params, request.params, 'path')),
     });
-    response.setHeader('Cache-Control', route.isCacheable ? 'private, no-cache' : 'no-store');
-    response.status(route.successStatus ?? 200).json({ data });
+    response.status(route.successStatus ?? 200);
+    if (route.isCacheable)
+      return void response.setHeader('Cache-Control', 'private, no-cache').json({ data });
+    // `response.json` would hash the body for an ETag that no client may use.
+    response
+      .setHeader('Cache-Control', 'no-store')
+      .setHeader('Content-Type', 'application/json; charset=utf-8');
+    response.end(JSON.stringify({ data }));
   };
 }

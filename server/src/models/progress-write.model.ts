@@ -1,7 +1,7 @@
 import type { OpenRecommendation, StepAnswer } from '@sunbula/core';
-import { queryRow, type Database } from '../lib/database';
-import type { ProgressRow } from './progress.model';
+import { queryRows, type Database } from '../lib/database';
 
+/** The rows of one child that an attempt event or a batch of answers changes. */
 export interface ProgressChanges {
   answers: (StepAnswer & { attemptId: string })[];
   scores: { attemptId: string; correct: number; total: number; score: number }[];
@@ -9,92 +9,140 @@ export interface ProgressChanges {
   completions: { lessonId: string; isPassed: boolean }[];
   closedRecommendations: { skillId: string }[];
   openedRecommendations: (OpenRecommendation & { text: string })[];
-  earnings: { stepId: string; subjectId: string; points: number; earnedAt: string }[];
+  earnings: { stepId: string; lessonId: string; subjectId: string; points: number; earnedAt: string }[];
 }
 
+export interface ProgressWrite {
+  childId: string;
+  /** The version of the progress from which `changes` were computed. */
+  progressVersion: number;
+  changes: Partial<ProgressChanges>;
+  now: Date;
+}
+
+/** SKIP LOCKED: a statement for many children must not wait for one of them, or deadlock. */
+const CHILD_CLAUSE = `writes AS (
+    SELECT * FROM json_to_recordset($1) AS change ("childId" uuid, version integer, points integer, now timestamptz)
+  ), child AS (
+    UPDATE children SET points = children.points + writes.points, progress_version = version + 1 FROM writes
+    WHERE id = "childId" AND progress_version = version AND id = ANY(ARRAY(
+      SELECT id FROM children WHERE id = ANY(ARRAY(SELECT "childId" FROM writes)) FOR NO KEY UPDATE SKIP LOCKED))
+    RETURNING "childId", grade, now)`;
+
 /**
- * The common table expressions of each kind of change, given its JSON parameter. Each reads `child`,
- * which is empty when the optimistic lock fails.
+ * The common table expressions of each kind of change, given its rows. Each joins `child`, which holds
+ * only the children whose optimistic lock succeeded.
  */
 const CLAUSE_BUILDERS: Record<keyof ProgressChanges, (rows: string) => string> = {
+  // A filter, unlike a join, keeps the order of the rows for sequence_number.
   answers: (rows) => `answers AS (
     INSERT INTO step_answers (id, attempt_id, step_id, answer, is_correct, answered_at)
-    SELECT change.* FROM json_to_recordset(${rows})
-      AS change (id uuid, "attemptId" uuid, "stepId" uuid, answer jsonb, "isCorrect" boolean, "answeredAt" timestamptz)
-    WHERE EXISTS (SELECT FROM child))`,
+    SELECT id, "attemptId", "stepId", answer, "isCorrect", "answeredAt"
+    FROM ${rows} AS change ("childId" uuid, id uuid, "attemptId" uuid, "stepId" uuid, answer jsonb,
+      "isCorrect" boolean, "answeredAt" timestamptz)
+    WHERE "childId" = ANY(ARRAY(SELECT "childId" FROM child)))`,
 
-  scores: (rows) => `scores AS (
+  scores: (rows) => `new_scores AS (
+    SELECT * FROM child JOIN ${rows}
+      AS change ("childId" uuid, "attemptId" uuid, correct integer, total integer, score double precision)
+      USING ("childId")
+  ), scores AS (
     UPDATE attempts SET correct = change.correct, total = change.total, score = change.score
-    FROM child, json_to_record(${rows}::json -> 0)
-      AS change ("attemptId" uuid, correct integer, total integer, score double precision)
-    WHERE attempts.id = "attemptId")`,
+    FROM new_scores change WHERE id = "attemptId" AND id = ANY(ARRAY(SELECT "attemptId" FROM new_scores)))`,
 
   mastery: (rows) => `skills AS (
     INSERT INTO mastery (child_id, skill_id, value, last_updated)
-    SELECT child.id, "skillId", value, child.now
-    FROM child, json_to_recordset(${rows}) AS change ("skillId" uuid, value double precision)
+    SELECT "childId", "skillId", value, now
+    FROM child JOIN ${rows} AS change ("childId" uuid, "skillId" uuid, value double precision) USING ("childId")
     ON CONFLICT (child_id, skill_id) DO UPDATE SET value = excluded.value, last_updated = excluded.last_updated)`,
 
   completions: (rows) => `completions AS (
     INSERT INTO lesson_completions (child_id, lesson_id, is_passed)
-    SELECT child.id, change.* FROM child, json_to_recordset(${rows}) AS change ("lessonId" uuid, "isPassed" boolean)
+    SELECT "childId", "lessonId", "isPassed"
+    FROM child JOIN ${rows} AS change ("childId" uuid, "lessonId" uuid, "isPassed" boolean) USING ("childId")
     ON CONFLICT (child_id, lesson_id) DO UPDATE SET is_passed = true WHERE excluded.is_passed)`,
 
   closedRecommendations: (rows) => `closed AS (
-    UPDATE recommendations SET closed_at = child.now
-    FROM child, json_to_recordset(${rows}) AS change ("skillId" uuid)
-    WHERE child_id = $1 AND skill_id = "skillId" AND closed_at IS NULL)`,
+    UPDATE recommendations SET closed_at = now
+    FROM child JOIN ${rows} AS change ("childId" uuid, "skillId" uuid) USING ("childId")
+    WHERE child_id = "childId" AND skill_id = "skillId" AND closed_at IS NULL)`,
 
   // A conflict is a recommendation that closed and opened again within the batch.
   openedRecommendations: (rows) => `opened AS (
-    INSERT INTO recommendations (child_id, created_at, skill_id, lesson_id, source_lesson_id, text)
-    SELECT child.id, child.now, change.*
-    FROM child, json_to_recordset(${rows}) AS change ("skillId" uuid, "lessonId" uuid, "sourceLessonId" uuid, text text)
+    INSERT INTO recommendations (child_id, skill_id, lesson_id, source_lesson_id, text, created_at)
+    SELECT change.*, (SELECT now FROM child WHERE "childId" = change."childId")
+    FROM ${rows} AS change ("childId" uuid, "skillId" uuid, "lessonId" uuid, "sourceLessonId" uuid, text text)
+    WHERE "childId" = ANY(ARRAY(SELECT "childId" FROM child))
     ON CONFLICT (child_id, skill_id) WHERE closed_at IS NULL DO UPDATE SET
-      sequence_number = DEFAULT, dismissed = false, created_at = excluded.created_at, text = excluded.text,
-      lesson_id = excluded.lesson_id, source_lesson_id = excluded.source_lesson_id)`,
+      sequence_number = DEFAULT, dismissed = false, created_at = excluded.created_at,
+      text = excluded.text, lesson_id = excluded.lesson_id, source_lesson_id = excluded.source_lesson_id)`,
 
   earnings: (rows) => `earnings AS (
-    SELECT * FROM json_to_recordset(${rows})
-      AS change ("stepId" uuid, "subjectId" text, points integer, "earnedAt" timestamptz)
+    SELECT "childId", challenges.id AS challenge_id, "lessonId", array_agg("stepId") AS step_ids,
+      array_agg(points) AS step_points
+    FROM child JOIN challenges USING (grade) JOIN ${rows}
+      AS change ("childId" uuid, "stepId" uuid, "lessonId" uuid, "subjectId" text, points integer, "earnedAt" timestamptz)
+      USING ("childId")
+    WHERE starts_at <= "earnedAt" AND now < ends_at AND coalesce(subject_id, "subjectId") = "subjectId"
+    GROUP BY 1, 2, 3
+  ), uncredited AS (
+    SELECT "childId", challenge_id, "lessonId", new_steps.* FROM earnings, LATERAL (
+      SELECT array_agg(step_id) AS step_ids, sum(points) AS points
+      FROM unnest(step_ids, step_points) AS step (step_id, points)
+      WHERE step_id <> ALL(coalesce((
+        SELECT step_ids FROM challenge_credits
+        WHERE (child_id, challenge_id, lesson_id) = ("childId", earnings.challenge_id, "lessonId")), '{}'))
+      HAVING count(*) > 0
+    ) new_steps
   ), credits AS (
-    INSERT INTO challenge_credits (child_id, challenge_id, step_id)
-    SELECT child.id, challenges.id, "stepId" FROM child JOIN challenges USING (grade), earnings
-    WHERE starts_at <= "earnedAt" AND child.now < ends_at AND coalesce(subject_id, "subjectId") = "subjectId"
-    ON CONFLICT DO NOTHING RETURNING challenge_id, step_id
+    INSERT INTO challenge_credits AS credit (child_id, challenge_id, lesson_id, step_ids)
+    SELECT "childId", challenge_id, "lessonId", step_ids FROM uncredited
+    ON CONFLICT (child_id, challenge_id, lesson_id) DO UPDATE SET step_ids = credit.step_ids || excluded.step_ids
   ), entries AS (
-    INSERT INTO challenge_entries (child_id, challenge_id, points)
-    SELECT $1, challenge_id, sum(points) FROM credits JOIN earnings ON "stepId" = step_id GROUP BY challenge_id
-    ON CONFLICT (child_id, challenge_id) DO UPDATE SET points = challenge_entries.points + excluded.points
-    RETURNING challenge_id)`,
+    INSERT INTO challenge_entries AS entry (child_id, challenge_id, points)
+    SELECT "childId", challenge_id, points FROM uncredited
+    ON CONFLICT (child_id, challenge_id) DO UPDATE SET points = entry.points + excluded.points)`,
 };
 const CHANGE_KINDS = Object.keys(CLAUSE_BUILDERS) as (keyof ProgressChanges)[];
 
-/**
- * Writes `changes` atomically, in one statement that names only the tables that change. Returns undefined,
- * having written nothing, if the child's progress changed after `progress` was read.
- */
-export function writeProgressChanges(
-  database: Database,
-  progress: Pick<ProgressRow, 'childId' | 'progressVersion'>,
-  changes: Partial<ProgressChanges>,
-  now: Date,
-) {
-  const kinds = CHANGE_KINDS.filter((kind) => changes[kind]?.length);
-  const earnedPoints = changes.earnings?.reduce((sum, { points }) => sum + points, 0) ?? 0;
-  const values = [progress.childId, progress.progressVersion, earnedPoints, now.toISOString()];
-  const clauses = [
-    `child AS (
-      UPDATE children SET points = points + $3, progress_version = progress_version + 1
-      WHERE id = $1 AND progress_version = $2 RETURNING id, grade, $4::timestamptz AS now)`,
-    ...kinds.map((kind, index) => CLAUSE_BUILDERS[kind](`$${values.length + index + 1}`)),
-  ];
+export interface ProgressWriteResult {
+  childId: string;
+  changedChallengeIds: string[] | null;
+}
+
+function buildStatement(kinds: readonly (keyof ProgressChanges)[]): string {
+  const clauses = kinds.map((kind, index) => CLAUSE_BUILDERS[kind](`json_to_recordset($${index + 2})`));
   const challengeIdsSql = kinds.includes('earnings')
-    ? '(SELECT json_agg(challenge_id) FROM entries)'
+    ? '(SELECT json_agg(challenge_id) FROM uncredited WHERE "childId" = child."childId")'
     : 'NULL';
-  return queryRow<{ changedChallengeIds: string[] | null }>(
-    database,
-    `WITH ${clauses.join(', ')} SELECT ${challengeIdsSql} AS "changedChallengeIds" FROM child`,
-    [...values, ...kinds.map((kind) => JSON.stringify(changes[kind]))],
+  return `WITH ${[CHILD_CLAUSE, ...clauses].join(', ')}
+    SELECT "childId", ${challengeIdsSql} AS "changedChallengeIds" FROM child`;
+}
+
+/**
+ * Applies `writes` in one statement that names only the tables that change. A write has no effect, and
+ * its result is undefined, if its child is locked elsewhere, has changed since `progressVersion`, or has an
+ * earlier write in `writes`.
+ */
+export async function writeProgress(
+  database: Database,
+  writes: readonly ProgressWrite[],
+): Promise<(ProgressWriteResult | undefined)[]> {
+  const firstWrites = writes.filter(
+    (write) => write === writes.find(({ childId }) => childId === write.childId),
+  );
+  const childRows = firstWrites.map(({ childId, progressVersion: version, changes, now }) => {
+    const points = changes.earnings?.reduce((sum, earning) => sum + earning.points, 0) ?? 0;
+    return { childId, version, points, now };
+  });
+  const kinds = CHANGE_KINDS.filter((kind) => firstWrites.some(({ changes }) => changes[kind]?.length));
+  const rowsByKind = kinds.map((kind) =>
+    firstWrites.flatMap(({ childId, changes }) => changes[kind]?.map((row) => ({ childId, ...row })) ?? []),
+  );
+
+  const values = [childRows, ...rowsByKind].map((rows) => JSON.stringify(rows));
+  const results = await queryRows<ProgressWriteResult>(database, buildStatement(kinds), values);
+  return writes.map((write) =>
+    firstWrites.includes(write) ? results.find(({ childId }) => childId === write.childId) : undefined,
   );
 }

@@ -1,5 +1,5 @@
 import type { ProgressSnapshot, StepAnswer, UnfinishedAttempt } from '@sunbula/core';
-import { formatIsoSql, queryRow, type Database } from '../lib/database';
+import { formatIsoSql, queryRow, queryRows, type Database } from '../lib/database';
 import { CATALOG_VERSION_COLUMN } from './curriculum.model';
 import type { SessionRow } from './session.model';
 
@@ -71,32 +71,38 @@ export interface AttemptState extends ProgressRow {
   attemptIdByAnswerId: Record<string, string>;
 }
 
-const ANSWER_STATE_SQL = `
-  SELECT family_id AS "familyId", language, ${CATALOG_VERSION_COLUMN}, (
-    SELECT row_to_json(state) FROM (
-      SELECT attempts.lesson_id AS "lessonId", ${PROGRESS_COLUMNS},
-        (SELECT coalesce(json_agg(try), '[]') FROM (${selectDistinctTriesSql('$2')}) try) AS tries,
-        (SELECT coalesce(json_object_agg(id, attempt_id), '{}') FROM step_answers
-         WHERE id = ANY((SELECT $3::uuid[])::uuid[])) AS "attemptIdByAnswerId"
-      FROM attempts JOIN children ON children.id = attempts.child_id
-      WHERE attempts.id = $2 AND children.family_id = sessions.family_id
-    ) state
-  ) AS attempt
-  FROM sessions JOIN families ON families.id = family_id WHERE token_hash = $1`;
+export interface AnswerStateKey {
+  tokenHash: Buffer;
+  attemptId: string;
+  answerIds: string[];
+}
 
-/**
- * Reads the session and everything that grading a batch needs in one round trip. The subquery around $3
- * hides the array's length from the planner, which would otherwise plan every execution anew.
- */
-export function findAnswerState(
-  database: Database,
-  tokenHash: Buffer,
-  attemptId: string,
-  answerIds: string[],
-) {
-  return queryRow<SessionRow & { attempt: AttemptState | null }>(database, ANSWER_STATE_SQL, [
-    tokenHash,
-    attemptId,
-    answerIds,
+/** `attempt` is null unless the attempt belongs to the session's family. */
+export type AnswerState = SessionRow & { attempt: AttemptState | null };
+
+const ANSWER_STATES_SQL = `
+  SELECT (
+    SELECT row_to_json(session) FROM (
+      SELECT family_id AS "familyId", language, ${CATALOG_VERSION_COLUMN}, (
+        SELECT row_to_json(attempt) FROM (
+          SELECT attempts.lesson_id AS "lessonId", ${PROGRESS_COLUMNS},
+            (SELECT coalesce(json_agg(try), '[]') FROM (${selectDistinctTriesSql('attempts.id')}) try) AS tries,
+            (SELECT coalesce(json_object_agg(id, attempt_id), '{}') FROM step_answers
+             WHERE id = ANY("answerIds")) AS "attemptIdByAnswerId"
+          FROM attempts JOIN children ON children.id = attempts.child_id
+          WHERE attempts.id = "attemptId" AND children.family_id = sessions.family_id
+        ) attempt
+      ) AS attempt
+      FROM sessions JOIN families ON families.id = family_id WHERE token_hash = decode("tokenHash", 'hex')
+    ) session
+  ) AS state
+  FROM json_to_recordset($1) AS key ("tokenHash" text, "attemptId" uuid, "answerIds" uuid[])`;
+
+/** Reads the session and all that grading needs for each key. The result is undefined for an unknown token. */
+export async function findAnswerStates(database: Database, keys: readonly AnswerStateKey[]) {
+  const keyRows = keys.map((key) => ({ ...key, tokenHash: key.tokenHash.toString('hex') }));
+  const rows = await queryRows<{ state: AnswerState | null }>(database, ANSWER_STATES_SQL, [
+    JSON.stringify(keyRows),
   ]);
+  return rows.map(({ state }) => state ?? undefined);
 }

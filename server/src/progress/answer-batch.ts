@@ -101,7 +101,8 @@ export function computeBatchChanges(scope: BatchScope, events: readonly AnswerEv
     const next = reduceProgress(previous, event);
     const { stepId, answeredAt: earnedAt } = event.answer;
     const points = next.points - previous.points;
-    if (points > 0) earnings.push({ stepId, subjectId: lesson.subjectId, points, earnedAt });
+    if (points > 0)
+      earnings.push({ stepId, lessonId: lesson.id, subjectId: lesson.subjectId, points, earnedAt });
     return next;
   }, initial);
 

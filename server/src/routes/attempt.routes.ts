@@ -1,8 +1,10 @@
 import {
   answerBatchRequestSchema,
   answerBatchResultSchema,
+  answerSubmissionSchema,
   attemptRequestSchema,
   attemptSchema,
+  MAX_ANSWER_BATCH_SIZE,
   uuidSchema,
 } from '@sunbula/core';
 import { z } from 'zod';
@@ -17,6 +19,9 @@ export const attemptRoutes = [
     summary: 'Grade and store answers; a repeated id is ignored',
     access: 'token',
     body: answerBatchRequestSchema,
+    documentedBody: answerBatchRequestSchema.extend({
+      answers: z.array(answerSubmissionSchema).min(1).max(MAX_ANSWER_BATCH_SIZE),
+    }),
     response: answerBatchResultSchema,
     errors: ['notFound'],
     handle: storeAnswers,

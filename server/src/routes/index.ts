@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { getCatalogVersion } from '../models/curriculum.model';
+import { checkHealth } from '../controllers/health.controller';
 import { activityRoutes } from './activity.routes';
 import { attemptRoutes } from './attempt.routes';
 import { authRoutes } from './auth.routes';
@@ -15,10 +15,7 @@ const healthRoute = defineRoute({
   summary: 'Succeed while the database answers',
   access: 'public',
   response: z.object({ status: z.string() }),
-  async handle({ pool }) {
-    await getCatalogVersion(pool);
-    return { status: 'ok' };
-  },
+  handle: checkHealth,
 });
 
 /** The router matches in order, so the most frequent requests come first. */

@@ -14,9 +14,11 @@ interface RouteDefinition<RouteAccess extends Access, Params, Query, Body, Data>
   path: string;
   summary: string;
   access: RouteAccess;
-  params?: z.ZodType<Params>;
-  query?: z.ZodType<Query>;
+  params?: z.ZodType<Params, Record<string, unknown>>;
+  query?: z.ZodType<Query, Record<string, unknown>>;
   body?: z.ZodType<Body>;
+  /** The body in the OpenAPI document, where the controller validates more than `body` does. */
+  documentedBody?: z.ZodType;
   /** The schema of `data` in a successful response. */
   response: z.ZodType<Data>;
   /** Defaults to 200. */
