@@ -50,7 +50,7 @@ export type ChildLesson = z.infer<typeof childLessonSchema>;
 
 const textbookPageSchema = z.object({
   imageUrl: z.string(),
-  /** Null for front matter and for sample pages. */
+  /** Null for front matter. A sample has the printed page of its lesson. */
   printedPage: z.int().nullable(),
   width: z.int(),
   height: z.int(),
