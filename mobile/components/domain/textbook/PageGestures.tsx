@@ -4,7 +4,13 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { TIMING_CONFIG, type PageZoom } from './use-page-zoom';
-import { clampTransform, WHOLE_PAGE_TRANSFORM, zoomTransform, type Geometry } from './zoom-geometry';
+import {
+  clampTransform,
+  WHOLE_PAGE_TRANSFORM,
+  zoomTransform,
+  type Geometry,
+  type Point,
+} from './zoom-geometry';
 
 const DOUBLE_TAP_SCALE = 2.5;
 /** From this scale on, a double tap zooms out. */
@@ -42,16 +48,20 @@ export const PageGestures = memo(function PageGestures({
 }: PageGesturesProps) {
   const swipeOffset = useSharedValue(0);
   const hasPinched = useSharedValue(false);
+  const focalPoint = useSharedValue<Point | undefined>(undefined);
 
   const gesture = useMemo(() => {
     const { position, stride, pageCount, goToPage } = paging;
     const { page, viewport } = geometry;
 
+    // In the browser, `focalX` and `focalY` are window coordinates. Touches are view coordinates everywhere.
     const pinch = Gesture.Pinch()
+      .onTouchesMove(({ allTouches: [first, second] }) => {
+        if (first && second) focalPoint.set({ x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 });
+      })
       .onChange((event) => {
         hasPinched.set(true);
-        const focalPoint = { x: event.focalX, y: event.focalY };
-        zoom.setTransform(zoomTransform(geometry, zoom.getTransform(), event.scaleChange, focalPoint));
+        zoom.setTransform(zoomTransform(geometry, zoom.getTransform(), event.scaleChange, focalPoint.get()));
       })
       .onEnd(() => zoom.reportLevel(zoom.getTransform().scale));
 
@@ -100,7 +110,7 @@ export const PageGestures = memo(function PageGestures({
       });
 
     return Gesture.Race(Gesture.Simultaneous(pinch, pan), doubleTap);
-  }, [pageIndex, paging, geometry, zoom, swipeOffset, hasPinched]);
+  }, [pageIndex, paging, geometry, zoom, swipeOffset, hasPinched, focalPoint]);
 
   return (
     <GestureDetector gesture={gesture}>

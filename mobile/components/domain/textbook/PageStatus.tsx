@@ -50,7 +50,7 @@ export function PageError({ onRetry }: { onRetry(): void }) {
   }, [isOnline, onRetry]);
 
   return (
-    <DirectionView testID="textbook-error" direction={direction} className="absolute inset-0 bg-viewer">
+    <DirectionView testID="textbook-error" direction={direction} className="absolute inset-0">
       <ScrollView contentContainerClassName="grow items-center justify-center gap-3 p-4">
         <Icon icon={isOnline ? IconBookOff : IconWifiOff} color="highlight" size={56} />
         <Text role="alert" variant="heading" color="white" isCentered>

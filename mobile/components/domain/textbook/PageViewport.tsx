@@ -1,5 +1,5 @@
 import type { TextbookView, TextDirection } from '@sunbula/core';
-import { useCallback, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 import { clamp, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 import { DirectionView } from '@/components/layout/DirectionView';
@@ -10,8 +10,6 @@ import type { Size } from './zoom-geometry';
 import { ZoomablePage } from './ZoomablePage';
 
 const PAGE_GAP = 16;
-/** Neighbours mount after this delay, so that they do not compete with the first page for the decoder. */
-const NEIGHBOUR_DELAY_MS = 400;
 
 function useViewportSize() {
   const viewportRef = useRef<View>(null);
@@ -55,12 +53,7 @@ export function PageViewport({ view, viewer, bookDirection, pageLabel }: PageVie
     );
   }, [position, pageIndex]);
 
-  const [neighbourCount, setNeighbourCount] = useState(0);
-  useEffect(() => {
-    const timer = setTimeout(() => setNeighbourCount(1), NEIGHBOUR_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-
+  const neighbourCount = useDeferredValue(viewer.isReady) ? 1 : 0;
   const stride = ((viewport?.width ?? 0) + PAGE_GAP) * (bookDirection === 'rtl' ? -1 : 1);
   const pageCount = view.pages.length;
   const paging = useMemo(
@@ -94,6 +87,7 @@ export function PageViewport({ view, viewer, bookDirection, pageLabel }: PageVie
                 paging={paging}
                 zoomRef={isActive ? zoomRef : undefined}
                 onLevelChange={setZoomLevel}
+                onDisplay={viewer.markReady}
               />
             );
           })}

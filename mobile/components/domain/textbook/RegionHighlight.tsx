@@ -6,7 +6,7 @@ import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 
 const BORDER_WIDTH = 3;
 const BORDER_RADIUS = 10;
-const TINT_ALPHA_HEX = '2E';
+const TINT_ALPHA_HEX = '20';
 
 interface RegionHighlightProps {
   region: TextbookRegion;

@@ -5,8 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from '@/components/ui/Overlay';
+import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useSubjectName } from '@/lib/hooks/use-subject-name';
-import { useSubjects } from '@/lib/queries/subjects';
+import { getSubjectsOptions } from '@/lib/queries/options';
+import { useServices } from '@/lib/services';
 import { PageViewport } from './PageViewport';
 import { useViewer } from './use-viewer';
 import { ViewerHeader } from './ViewerHeader';
@@ -25,9 +27,10 @@ function TextbookViewer({ lesson, view, onClose }: TextbookOverlayProps) {
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
   const viewer = useViewer(view);
-  const subjectName = useSubjectName(
-    useSubjects(lesson.grade).data?.find(({ id }) => id === lesson.subjectId),
-  );
+  const { api, queryClient } = useServices();
+  // The lesson screen has loaded the subjects. Another observer would refetch them on every opening.
+  const subjects = queryClient.getQueryData(getSubjectsOptions(api, useActiveChild().grade).queryKey);
+  const subjectName = useSubjectName(subjects?.find(({ id }) => id === lesson.subjectId));
 
   const page = view.pages[viewer.pageIndex];
   if (!page) throw new RangeError(`pageIndex ${viewer.pageIndex} is outside view.pages`);

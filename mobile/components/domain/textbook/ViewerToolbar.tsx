@@ -18,21 +18,14 @@ interface ViewerToolbarProps {
   isVertical: boolean;
 }
 
-/** Follows the book's direction, whatever the interface language: "next" is on the side of the next page. */
-export function ViewerToolbar({ view, viewer, bookDirection, isVertical }: ViewerToolbarProps) {
+function ToolbarButtons({ view, viewer }: Pick<ViewerToolbarProps, 'view' | 'viewer'>) {
   const { t } = useTranslation();
   const { pageIndex, zoomLevel } = viewer;
   const hasNeighbours = view.pages.length > 1;
   const canReturn = pageIndex !== view.stepPageIndex || (view.region !== undefined && zoomLevel !== 'region');
   const returnLabel = t(view.region ? 'textbook.showRegion' : 'textbook.showStepPage');
   return (
-    <DirectionView
-      direction={bookDirection}
-      className={clsx(
-        'items-center justify-evenly self-center',
-        isVertical ? 'h-full max-h-[360px]' : 'w-full max-w-[380px] flex-row py-1',
-      )}
-    >
+    <>
       {hasNeighbours && (
         <IconButton
           testID="textbook-previous"
@@ -79,6 +72,21 @@ export function ViewerToolbar({ view, viewer, bookDirection, isVertical }: Viewe
           onPress={viewer.goToNextPage}
         />
       )}
+    </>
+  );
+}
+
+/** Follows the book's direction, whatever the interface language: "next" is on the side of the next page. */
+export function ViewerToolbar({ view, viewer, bookDirection, isVertical }: ViewerToolbarProps) {
+  return (
+    <DirectionView
+      direction={bookDirection}
+      className={clsx(
+        'items-center justify-evenly self-center',
+        isVertical ? 'h-full max-h-[360px] w-touch' : 'h-16 w-full max-w-[380px] flex-row',
+      )}
+    >
+      {viewer.isReady && <ToolbarButtons view={view} viewer={viewer} />}
     </DirectionView>
   );
 }

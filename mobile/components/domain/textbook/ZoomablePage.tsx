@@ -45,6 +45,7 @@ interface ZoomablePageProps {
   paging: Paging;
   zoomRef: Ref<PageZoom> | undefined;
   onLevelChange(level: ZoomLevel): void;
+  onDisplay(): void;
 }
 
 export const ZoomablePage = memo(function ZoomablePage({
@@ -57,6 +58,7 @@ export const ZoomablePage = memo(function ZoomablePage({
   paging,
   zoomRef,
   onLevelChange,
+  onDisplay,
 }: ZoomablePageProps) {
   const colors = useThemeColors();
   const { size, status, retryCount, handleLoad, handleError, retryLoad } = usePageImage(page);
@@ -96,6 +98,7 @@ export const ZoomablePage = memo(function ZoomablePage({
               width,
               height,
               backgroundColor: colors.white,
+              opacity: status === 'failed' ? 0 : 1,
             },
             pageStyle,
           ]}
@@ -107,6 +110,7 @@ export const ZoomablePage = memo(function ZoomablePage({
             placeholderContentFit="fill"
             accessibilityLabel={label}
             onLoad={handleLoad}
+            onDisplay={onDisplay}
             onError={handleError}
           />
           {visibleRegion && (

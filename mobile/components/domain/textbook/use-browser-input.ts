@@ -67,7 +67,7 @@ export function useBrowserInput(
 
   // A focused button that becomes disabled would drop the focus out of the dialog.
   useEffect(() => {
-    if (Platform.OS === 'web' && document.activeElement?.matches('[aria-modal] :disabled'))
+    if (Platform.OS === 'web' && document.activeElement?.matches('body, :disabled'))
       viewportRef.current?.focus();
   }, [viewportRef, viewer.pageIndex, viewer.zoomLevel]);
 }

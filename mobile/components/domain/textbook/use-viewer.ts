@@ -1,8 +1,10 @@
 import type { TextbookView } from '@sunbula/core';
-import { useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useStableCallback } from '@/lib/hooks/use-stable-callback';
 import { ZOOM_STEP_FACTOR, type PageZoom, type ZoomLevel } from './use-page-zoom';
 import { WHOLE_PAGE_TRANSFORM } from './zoom-geometry';
+
+const FIRST_PAINT_TIMEOUT_MS = 400;
 
 /** The displayed page and its zoom level, with the commands that buttons, keys and swipes share. */
 export function useViewer({ pages, stepPageIndex, region }: TextbookView) {
@@ -10,6 +12,14 @@ export function useViewer({ pages, stepPageIndex, region }: TextbookView) {
   const [pageIndex, setPageIndex] = useState(stepPageIndex);
   const [zoomLevel, setZoomLevel] = useState<ZoomLevel>(getInitialLevel(stepPageIndex));
   const zoomRef = useRef<PageZoom>(null);
+
+  // The toolbar and the neighbouring pages mount after the first page is painted, so they do not delay it.
+  const [isReady, setIsReady] = useState(false);
+  const markReady = useCallback(() => setIsReady(true), []);
+  useEffect(() => {
+    const timer = setTimeout(markReady, FIRST_PAINT_TIMEOUT_MS);
+    return () => clearTimeout(timer);
+  }, [markReady]);
 
   const goToPage = useStableCallback((index: number) => {
     if (!pages[index]) return;
@@ -23,6 +33,8 @@ export function useViewer({ pages, stepPageIndex, region }: TextbookView) {
     zoomLevel,
     zoomRef,
     setZoomLevel,
+    isReady,
+    markReady,
     goToPage,
     goToPreviousPage: useStableCallback(() => goToPage(pageIndex - 1)),
     goToNextPage: useStableCallback(() => goToPage(pageIndex + 1)),
