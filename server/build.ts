@@ -9,7 +9,6 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  sourcemap: true,
   // `core` is TypeScript source, so it is bundled; the other dependencies load from node_modules.
   external: Object.keys(manifest.dependencies).filter((name) => name !== '@sunbula/core'),
 });

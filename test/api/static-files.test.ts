@@ -34,9 +34,9 @@ describe('/media', async () => {
   });
 
   test.each([
-    ['0123456789abcdef.mp3', 'public, max-age=31536000, immutable'],
-    ['lesson-1.mp3', 'public, no-cache'],
-    ['IMG-20270107223000123.jpg', 'public, no-cache'],
+    ['audio/0123456789ab.mp3', 'public, max-age=31536000, immutable'],
+    ['audio/lesson-1.mp3', 'public, no-cache'],
+    ['photos/202701072230.jpg', 'public, no-cache'],
   ])('%s has Cache-Control "%s"', async (fileName, expected) => {
     const response = await fetchPath(await server.addMediaFile(fileName, 'content'));
     expect(response.headers.get('Cache-Control')).toBe(expected);

@@ -72,8 +72,9 @@ export async function startTestServer({
 
     /** Writes a temporary media file and returns its URL path. */
     async addMediaFile(fileName: string, content: Uint8Array | string): Promise<string> {
-      await mkdir(path.join(mediaDirectory, 'test'), { recursive: true });
-      await writeFile(path.join(mediaDirectory, 'test', fileName), content);
+      const filePath = path.join(mediaDirectory, 'test', fileName);
+      await mkdir(path.dirname(filePath), { recursive: true });
+      await writeFile(filePath, content);
       return `/media/test/${fileName}`;
     },
 

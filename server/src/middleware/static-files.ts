@@ -1,18 +1,20 @@
 import type { ServerResponse } from 'node:http';
-import path from 'node:path';
 import express, { type RequestHandler } from 'express';
 import expressStaticGzip from 'express-static-gzip';
 import helmet from 'helmet';
 
-/** A generated file has a hash in its name. A run of digits alone is more likely a camera's timestamp. */
-const HASHED_NAME_PATTERN = /(^|[.-])(?!\d+[.@])[0-9a-f]{16,}[.@]/;
+/** The content tools name a file by a hash. An editor's file can be replaced under the same name. */
+const GENERATED_MEDIA_PATTERN = /[\\/](audio|images|pages|videos)[\\/][0-9a-f]{12}\.\w+$/;
+const HASHED_ASSET_PATTERN = /[.-][0-9a-f]{32}[.@][^\\/]*$/;
 
-function setCacheControl(response: ServerResponse, filePath: string): void {
-  const isImmutable = HASHED_NAME_PATTERN.test(path.basename(filePath));
-  response.setHeader(
-    'Cache-Control',
-    isImmutable ? 'public, max-age=31536000, immutable' : 'public, no-cache',
-  );
+function createCacheControlSetter(immutablePathPattern: RegExp) {
+  return (response: ServerResponse, filePath: string): void => {
+    const isImmutable = immutablePathPattern.test(filePath);
+    response.setHeader(
+      'Cache-Control',
+      isImmutable ? 'public, max-age=31536000, immutable' : 'public, no-cache',
+    );
+  };
 }
 
 export function createMediaHandlers(mediaDirectory: string): RequestHandler[] {
@@ -26,7 +28,11 @@ export function createMediaHandlers(mediaDirectory: string): RequestHandler[] {
       crossOriginResourcePolicy: { policy: 'cross-origin' },
       strictTransportSecurity: false,
     }),
-    express.static(mediaDirectory, { index: false, redirect: false, setHeaders: setCacheControl }),
+    express.static(mediaDirectory, {
+      index: false,
+      redirect: false,
+      setHeaders: createCacheControlSetter(GENERATED_MEDIA_PATTERN),
+    }),
   ];
 }
 
@@ -53,7 +59,7 @@ export function createWebAppHandlers(webAppDirectory: string): RequestHandler[] 
     expressStaticGzip(webAppDirectory, {
       enableBrotli: true,
       orderPreference: ['br'],
-      serveStatic: { setHeaders: setCacheControl },
+      serveStatic: { setHeaders: createCacheControlSetter(HASHED_ASSET_PATTERN) },
     }),
   ];
 }
