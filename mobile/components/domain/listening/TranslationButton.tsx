@@ -7,7 +7,7 @@ import { BUTTON_VARIANTS } from '@/components/ui/button-variants';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
-const SCRIPT_LETTERS = { rtl: 'ع', ltr: 'A' };
+const LANGUAGE_NAMES = { rtl: 'عربي', ltr: 'EN' };
 
 interface TranslationButtonProps {
   sentenceIndex: number;
@@ -16,7 +16,7 @@ interface TranslationButtonProps {
   onPress(): void;
 }
 
-/** A small badge with a letter of the translation's script, inside a full-size touch target. */
+/** A small badge with the translation's language, inside a full-size touch target. */
 export const TranslationButton = memo(function TranslationButton({
   sentenceIndex,
   translation,
@@ -34,12 +34,12 @@ export const TranslationButton = memo(function TranslationButton({
     >
       <View
         className={clsx(
-          'min-w-10 rounded-md border pb-2',
+          'min-w-10 rounded-md border px-1 pb-1',
           BUTTON_VARIANTS[isExpanded ? 'accent' : 'outline'].className,
         )}
       >
         <Text variant="label" color={isExpanded ? 'white' : 'accent-text'} isCentered>
-          {SCRIPT_LETTERS[detectTextDirection(translation, 'rtl')]}
+          {LANGUAGE_NAMES[detectTextDirection(translation, 'rtl')]}
         </Text>
       </View>
     </Touchable>

@@ -4,7 +4,7 @@ import IconVolumeOff from '@tabler/icons-react-native/IconVolumeOff';
 import { useTranslation } from 'react-i18next';
 import { IconButton, type IconButtonProps } from '@/components/ui/IconButton';
 import { usePlaybackStatus } from '@/lib/audio/hooks';
-import type { Playback } from '@/lib/audio/playback';
+import { isRunning, type Playback } from '@/lib/audio/playback';
 
 /** Plays a short clip from its start, or stops it. */
 export function SpeakerButton({
@@ -14,7 +14,7 @@ export function SpeakerButton({
 }: Partial<IconButtonProps> & { playback: Playback }) {
   const { t } = useTranslation();
   const status = usePlaybackStatus(playback);
-  const isPlaying = status === 'playing' || status === 'loading';
+  const isPlaying = isRunning(status);
   const idleIcon = status === 'failed' ? IconVolumeOff : IconVolume;
   return (
     <IconButton

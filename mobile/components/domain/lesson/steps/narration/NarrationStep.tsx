@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Illustration } from '@/components/ui/Illustration';
 import { Notice } from '@/components/ui/Notice';
 import { usePlayback, usePlaybackStatus } from '@/lib/audio/hooks';
+import { isRunning } from '@/lib/audio/playback';
 import { useLessonSession } from '@/lib/lesson/hooks';
 import { useStepActivation } from '@/lib/lesson/use-step-activation';
 import { ContentPicture } from '../../content/ContentPicture';
@@ -24,7 +25,7 @@ export function NarrationStep({ step, stepIndex }: StepViewProps<'narration'>) {
   const { transcript, image, caption } = step.payload;
   const playback = usePlayback(step.narrationAudio);
   const status = usePlaybackStatus(playback);
-  const isPlaying = status === 'playing' || status === 'loading';
+  const isPlaying = isRunning(status);
   const [isTranscriptOpen, setIsTranscriptOpen] = useState(!step.narrationAudio);
 
   function openTranscript() {
