@@ -1,3 +1,4 @@
+import { buildChildRequest } from '../support/api-client';
 import { expect, openLesson, signIn, test } from '../support/browser';
 import { buildHomeTaskStep, buildQuestionStep, insertSkill } from '../support/lessons';
 import { leaveResult, openDashboard, setPin, submitPinForm, tapVisible } from '../support/parent';
@@ -50,6 +51,21 @@ test('editing a child rejects a nickname with the first name, and a new grade ke
   await page.getByTestId('child-submit').tap();
   await expect(page.getByTestId('child-settings')).toContainText('الصف الثالث');
   await expect(page.getByTestId(`history-${attempt.id}`)).toBeVisible();
+});
+
+test('a child added in Account settings gets a dashboard tab', async ({ page, family }) => {
+  const { firstName, nickname } = buildChildRequest();
+  await signIn(page, family);
+  await openDashboard(page);
+  await page.getByTestId('account-settings').tap();
+  await page.getByTestId('settings-add-child').tap();
+  await page.getByTestId('child-first-name').fill(firstName);
+  await page.getByTestId('choice-grade-1').tap();
+  await page.getByTestId('child-nickname').fill(nickname);
+  await page.getByTestId('child-submit').tap();
+  await expect(page.getByTestId(/^edit-child-/)).toBeVisible();
+  await tapVisible(page, 'back-button');
+  await expect(page.getByRole('tab')).toHaveText([firstName]);
 });
 
 test('deleting a child, then the account, leaves nothing in the database or on the device', async ({

@@ -1,5 +1,6 @@
 import { expect, openLesson, signIn, test } from '../support/browser';
 import { buildHomeTaskStep, buildQuestionStep, insertRow, insertSkill } from '../support/lessons';
+import { restartOffline } from '../support/offline';
 import { leaveResult, openDashboard, setPin, tapVisible } from '../support/parent';
 import { getStep, passSteps, tapItems } from '../support/player';
 
@@ -70,7 +71,6 @@ test('acceptance check 8: low mastery recommends the prerequisite lesson to pupi
 
 test('the dashboard pages the history, separates siblings and shows dated data offline', async ({
   page,
-  context,
   family,
   database,
   insertLesson,
@@ -104,12 +104,14 @@ test('the dashboard pages the history, separates siblings and shows dated data o
   await page.getByTestId('open-lessons').tap();
   await page.getByTestId('switch-profile').tap();
 
-  await context.setOffline(true);
-  await openDashboard(page);
-  await page.getByRole('tab', { name: child.firstName }).tap();
-  await expect(page.getByTestId('dashboard-last-updated')).toContainText(/آخر تحديث: .*[٠-٩]:[٠-٩]{2}/);
-  await expect(page.getByTestId('dashboard-strengths')).toContainText('٩٠٪');
-  await expect(historyRows.first()).toContainText('٨٠٪');
+  const offlinePage = await restartOffline(page);
+  await openDashboard(offlinePage);
+  await offlinePage.getByRole('tab', { name: child.firstName }).tap();
+  await expect(offlinePage.getByTestId('dashboard-last-updated')).toContainText(
+    /آخر تحديث: .*[٠-٩]:[٠-٩]{2}/,
+  );
+  await expect(offlinePage.getByTestId('dashboard-strengths')).toContainText('٩٠٪');
+  await expect(offlinePage.getByTestId(/^history-/).first()).toContainText('٨٠٪');
 });
 
 test('a pupil completes a home task offline and the parent confirms it', async ({

@@ -10,6 +10,11 @@ import { TitleText } from '@/components/ui/TitleText';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useDismissRecommendation } from '@/lib/queries/dashboard';
 
+/** Keeps the final punctuation of a title such as "Hello!" at the title's own end. */
+function isolateTitle(text: string, title: string): string {
+  return /[.!?؟]$/.test(title) ? text.replace(title, '\u2068$&\u2069') : text;
+}
+
 function LabelledTitle({ label, title }: { label: string; title: string }) {
   return (
     <View className="flex-row flex-wrap gap-x-1">
@@ -35,7 +40,7 @@ export function RecommendationCard({ recommendation }: { recommendation: Recomme
       <View className="flex-row items-center gap-2">
         <Illustration name="bulb" size={28} />
         <Text variant="label" direction={direction} className="flex-1">
-          {text}
+          {isolateTitle(text, lessonTitle)}
         </Text>
         <IconButton
           testID={`dismiss-recommendation-${id}`}
