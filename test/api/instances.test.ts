@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
 import { afterAll, expect, test } from 'vitest';
+import { replaceDatabaseName } from '../../dev/database';
+import { runWithConnection } from '../../server/src/lib/migrations';
 import { MAX_PASSWORD_FAILURE_COUNT } from '../../server/src/lib/rate-limits';
 import { createLogger } from '../../server/src/lib/logger';
 import { buildAnswer, createApiClient } from '../support/api-client';
@@ -58,6 +60,30 @@ test('updates between instances resume each time the database connections are dr
       )
       .toMatchObject([{ avatarId }]);
   }
+});
+
+test('requests get 503 while the database refuses connections, and succeed afterwards', async () => {
+  const { api, attempt, stepIds } = await createScenario(server);
+  const answers = [buildAnswer(stepIds[0], CORRECT_ANSWER)];
+  const name = new URL(database.url).pathname.slice(1);
+
+  await runWithConnection(replaceDatabaseName(database.url, 'postgres'), async (client) => {
+    await client.query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS false`);
+    await client.query(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = user',
+      [name],
+    );
+    try {
+      await expect
+        .poll(async () => (await api.sendRequest('GET', '/health')).status, SOCKET_POLL_OPTIONS)
+        .toBe(503);
+      await expect(attempt.sendAnswers(answers)).rejects.toThrow('503 unavailable');
+    } finally {
+      await client.query(`ALTER DATABASE ${name} ALLOW_CONNECTIONS true`);
+    }
+  });
+
+  expect(await attempt.sendAnswers(answers)).toEqual(['stored']);
 });
 
 test('SIGTERM lets a request in progress finish', async () => {

@@ -19,6 +19,8 @@ export function createPool(databaseUrl: string, maxConnectionCount: number, logg
     options: '-c jit=off',
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    // A connection whose packets are silently dropped never reports the server's timeout.
+    query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
   });
   // Without listeners, a lost connection is an uncaught exception. The pool repeats its clients' errors.
