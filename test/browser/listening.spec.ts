@@ -233,3 +233,31 @@ test('texts with sentence timings only, or none, play to their end', async ({
   await expect(page.getByTestId('step-next')).toBeEnabled();
   expect(await getSpokenWords(), 'only the tapped words').toEqual(['ذَهَبْنَا', 'ذَهَبْنَا']);
 });
+
+test("the starter lessons' Arabic and English speech plays from a sentence to its end", async ({
+  page,
+  database,
+  openSteps,
+}) => {
+  const steps = await database.query(`
+    SELECT DISTINCT ON (language) kind, language, media_url, payload - 'listenFirst' - 'textbook' AS payload
+    FROM steps JOIN lessons ON lessons.id = steps.lesson_id
+    WHERE kind = 'listening' AND source_key IS NOT NULL
+    ORDER BY language, grade, source_key`);
+  expect(steps.map(({ language }) => language)).toEqual(['ar', 'en']);
+  await openSteps(...steps);
+
+  for (const { payload } of steps) {
+    const { text } = payload.sentences.at(-1);
+    const lastSentence = getSentence(page, payload.sentences.length - 1);
+    await expect(lastSentence).toHaveText(text);
+    const getSpokenWords = await recordSpokenWords(page);
+    await lastSentence.press('Enter');
+    await expect(page.getByTestId('step-next')).toBeEnabled();
+    await expect(page.getByTestId('listening-notice')).toBeHidden();
+    const spokenWords = await getSpokenWords();
+    expect(spokenWords[0]).toBe(splitWords(text)[0]);
+    expect(spokenWords.at(-1)).toBe(splitWords(text).at(-1));
+    await page.getByTestId('step-next').tap();
+  }
+});
