@@ -9,9 +9,12 @@ import { useAudioSession } from '@/lib/audio/hooks';
 import { pauseAudio } from '@/lib/audio/audio-focus';
 import { ResetPasswordScreen } from '../auth/ResetPasswordScreen';
 import { AddChildScreen } from '../parent/AddChildScreen';
+import { FloorScreen } from '../pupil/FloorScreen';
+import { GamesScreen } from '../pupil/GamesScreen';
 import { LessonScreen } from '../pupil/LessonScreen';
 import { ProfilePickerScreen } from '../pupil/ProfilePickerScreen';
 import { SubjectScreen } from '../pupil/SubjectScreen';
+import { TowerScreen } from '../pupil/TowerScreen';
 import { ParentNavigator } from './ParentNavigator';
 import { PupilTabs } from './PupilTabs';
 import type { FamilyRoutes } from './routes';
@@ -42,6 +45,9 @@ export default function FamilyNavigator({ isNewFamily }: { isNewFamily: boolean 
           <Stack.Screen name="Subject" component={SubjectScreen} />
           {/* The edge swipe of iOS would compete with the swipe between steps. */}
           <Stack.Screen name="Lesson" component={LessonScreen} options={{ gestureEnabled: false }} />
+          <Stack.Screen name="Games" component={GamesScreen} />
+          <Stack.Screen name="Tower" component={TowerScreen} />
+          <Stack.Screen name="Floor" component={FloorScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </GestureHandlerRootView>

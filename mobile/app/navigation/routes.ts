@@ -1,5 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { GameId } from '@sunbula/core';
 
 export type ResetRoutes = {
   ResetPassword: { email: string };
@@ -17,6 +18,9 @@ export type FamilyRoutes = ResetRoutes & {
   Pupil: undefined;
   Subject: { subjectId: string };
   Lesson: { lessonId: string };
+  Games: undefined;
+  Tower: { gameId: GameId };
+  Floor: { gameId: GameId; floor: number };
 };
 
 export type PupilTabRoutes = {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { GamesCard } from '@/components/domain/games/GamesCard';
 import { ContinueCard } from '@/components/domain/home/ContinueCard';
 import { PointsBadge } from '@/components/domain/home/PointsBadge';
 import { SubjectTile } from '@/components/domain/home/SubjectTile';
@@ -50,6 +51,7 @@ export function HomeScreen() {
           onPress={() => navigation.navigate('Lesson', { lessonId: unfinishedLessonId })}
         />
       ) : null}
+      {child.grade === 1 && <GamesCard onPress={() => navigation.navigate('Games')} />}
       <QueryState query={subjectsQuery}>
         {(subjects) =>
           subjects.length === 0 ? (

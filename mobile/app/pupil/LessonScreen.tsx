@@ -1,4 +1,6 @@
+import { memo, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { TextbookNotationContext } from '@/components/domain/lesson/content/content-context';
 import { LessonPlayer } from '@/components/domain/lesson/LessonPlayer';
 import { ResultSummary } from '@/components/domain/result/ResultSummary';
@@ -6,15 +8,15 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { AccentScope } from '@/components/layout/ThemeScope';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState, Skeleton } from '@/components/ui/QueryState';
+import { ErrorState, isUnreachableError, Skeleton } from '@/components/ui/QueryState';
+import { usePlayClips } from '@/lib/audio/hooks';
+import { getPhraseClip } from '@/lib/audio/phrases';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { LessonSessionContext } from '@/lib/lesson/hooks';
 import { useAttemptSession } from '@/lib/lesson/use-attempt-session';
 import { useLesson, useLessonBundle, type LessonBundle } from '@/lib/queries/lessons';
 import { useSubjects } from '@/lib/queries/subjects';
 import { useProgress, useProgressRefresh } from '@/lib/sync/hooks';
-import { memo } from 'react';
-import { useStore } from 'zustand';
 import type { FamilyScreenProps } from '../navigation/routes';
 
 const LessonAttempt = memo(function LessonAttempt({
@@ -44,6 +46,12 @@ export function LessonScreen({ navigation, route }: FamilyScreenProps<'Lesson'>)
   const bundle = bundleQuery.data;
   const lesson = bundle?.lesson ?? listedLesson;
   const color = useSubjects(child.grade).data?.find(({ id }) => id === lesson?.subjectId)?.colour;
+
+  const playClips = usePlayClips();
+  const needsInternet = isUnreachableError(bundleQuery.error);
+  useEffect(() => {
+    if (needsInternet) void playClips(getPhraseClip('needsInternet'));
+  }, [needsInternet, playClips]);
 
   if (bundle && bundle.steps.length > 0 && hasProgress) {
     return (

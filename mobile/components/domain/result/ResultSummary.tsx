@@ -13,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { IllustrationBadge } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { usePlayClips } from '@/lib/audio/hooks';
+import { getPhraseClip } from '@/lib/audio/phrases';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useLessonSession } from '@/lib/lesson/hooks';
 import { useLessons } from '@/lib/queries/lessons';
@@ -37,7 +38,7 @@ export function ResultSummary({ summary }: { summary: AttemptSummary }) {
   const passedOutcome = lessons && !nextLessonId ? 'subjectComplete' : 'passed';
   const outcome = isPassed ? passedOutcome : 'practise';
 
-  useEffect(() => void playClips(effectsClips.complete), [playClips]);
+  useEffect(() => void playClips(effectsClips.complete, getPhraseClip(outcome)), [playClips, outcome]);
 
   const header = (
     <ScreenHeader

@@ -10,6 +10,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
 import { Touchable } from '@/components/ui/Touchable';
+import { usePlayClips } from '@/lib/audio/hooks';
+import { getPhraseClip } from '@/lib/audio/phrases';
 import { useIsLessonAvailableOffline } from '@/lib/offline/hooks';
 import { useSyncStatus } from '@/lib/sync/hooks';
 import { LessonDownloadButton } from '../downloads/LessonDownloadButton';
@@ -29,11 +31,13 @@ function getLessonStatus(
 export function LessonRow({ lesson }: { lesson: ChildLesson }) {
   const { t } = useTranslation();
   const navigation = useNavigation<FamilyNavigation>();
+  const playClips = usePlayClips();
   const isAvailableOffline = useIsLessonAvailableOffline(lesson.id);
   const needsInternet = !useSyncStatus().isOnline && !isAvailableOffline && !lesson.isLocked;
 
   function openLesson() {
-    if (!lesson.isLocked) navigation.navigate('Lesson', { lessonId: lesson.id });
+    if (lesson.isLocked) void playClips(getPhraseClip('locked'));
+    else navigation.navigate('Lesson', { lessonId: lesson.id });
   }
 
   return (

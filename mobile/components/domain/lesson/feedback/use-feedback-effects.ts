@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { effectsClips } from '@/assets/audio/effects';
 import { usePlayClips } from '@/lib/audio/hooks';
+import { getPhraseClip } from '@/lib/audio/phrases';
 import { playHaptic } from '@/lib/haptics';
-import { describeCorrection } from '@/lib/lesson/feedback';
+import { describeCorrection, getPhraseVariant } from '@/lib/lesson/feedback';
 import { useLessonSession } from '@/lib/lesson/hooks';
 import { runAfterPaint } from '@/lib/run-after-paint';
 
@@ -16,15 +17,20 @@ export function useFeedbackEffects(): void {
     const unsubscribe = store.subscribe(({ stepIndex, stepStates }, previous) => {
       if (stepIndex !== previous.stepIndex) return cancelEffects?.();
       const step = steps[stepIndex];
-      const tries = stepStates[stepIndex]?.tries;
-      if (step?.kind !== 'question' || !tries || tries === previous.stepStates[stepIndex]?.tries) return;
+      const { tries, invalidReason } = stepStates[stepIndex] ?? {};
+      if (step?.kind !== 'question' || !tries || stepStates === previous.stepStates) return;
+      // A spoken prompt marks a lesson for pupils who cannot read the interface's messages either.
+      const isSpoken = step.narrationAudio !== null;
+      if (invalidReason && isSpoken) void playClips(getPhraseClip('incomplete'));
+      if (tries === previous.stepStates[stepIndex]?.tries) return;
 
       cancelEffects = runAfterPaint(() => {
         const correction = describeCorrection(step.payload, tries);
         playHaptic(correction ? 'incorrect' : 'correct');
         if (correction)
           return playClips(effectsClips.incorrect, correction.feedbackAudio, correction.guidanceAudio);
-        return playClips(effectsClips.correct);
+        const praiseClip = getPhraseClip(`praise${getPhraseVariant(stepIndex, tries.length)}`);
+        return playClips(effectsClips.correct, isSpoken ? praiseClip : undefined);
       });
     });
     return () => {

@@ -1,0 +1,90 @@
+import { GAME_FLOORS, scoreFloor, type GameResult } from '@sunbula/core';
+import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
+import IconRotate from '@tabler/icons-react-native/IconRotate';
+import IconTower from '@tabler/icons-react-native/IconTower';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { effectsClips } from '@/assets/audio/effects';
+import { gamesClips } from '@/assets/audio/games';
+import { FloorTasks } from '@/components/domain/games/FloorTasks';
+import { StarRating } from '@/components/domain/games/StarRating';
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { usePlayClips } from '@/lib/audio/hooks';
+import { createId } from '@/lib/create-id';
+import { useActiveChild } from '@/lib/hooks/use-active-child';
+import { useRecorder } from '@/lib/sync/hooks';
+import type { FamilyScreenProps } from '../navigation/routes';
+
+export function FloorScreen({ navigation, route }: FamilyScreenProps<'Floor'>) {
+  const { t } = useTranslation();
+  const { gameId, floor } = route.params;
+  const childId = useActiveChild().id;
+  const recorder = useRecorder();
+  const playClips = usePlayClips();
+  const [tasks] = useState(() => GAME_FLOORS[gameId][floor - 1]?.generateTasks(Math.random) ?? []);
+  const [result, setResult] = useState<GameResult>();
+
+  function finishFloor(missedCount: number) {
+    const gameResult = {
+      id: createId(),
+      childId,
+      gameId,
+      floor,
+      ...scoreFloor(tasks.length, missedCount),
+      playedAt: new Date().toISOString(),
+    };
+    recorder.recordGameResult(gameResult);
+    setResult(gameResult);
+    void playClips(effectsClips.complete, gamesClips.floorComplete);
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('games.floor', { floor })}
+          subtitle={t(`games.${gameId}`)}
+          onBack={navigation.goBack}
+        />
+      }
+    >
+      {result ? (
+        <>
+          <Card testID="stars-summary" className="grow items-center justify-center gap-4">
+            <StarRating starCount={result.stars} size={76} />
+            <Text role="heading" variant="title" isCentered>
+              {t('games.floorComplete')}
+            </Text>
+          </Card>
+          {floor < GAME_FLOORS[gameId].length && (
+            <Button
+              testID="next-floor"
+              icon={IconArrowUp}
+              label={t('games.nextFloor')}
+              onPress={() => navigation.replace('Floor', { gameId, floor: floor + 1 })}
+            />
+          )}
+          <Button
+            variant="gold"
+            icon={IconRotate}
+            label={t('games.playAgain')}
+            onPress={() => navigation.replace('Floor', { gameId, floor })}
+          />
+          <Button
+            testID="back-to-tower"
+            variant="outline"
+            icon={IconTower}
+            label={t('games.backToTower')}
+            onPress={navigation.goBack}
+          />
+        </>
+      ) : (
+        <FloorTasks tasks={tasks} onFinish={finishFloor} />
+      )}
+    </Screen>
+  );
+}

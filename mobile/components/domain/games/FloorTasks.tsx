@@ -1,0 +1,111 @@
+import { applyChoice, INITIAL_FLOOR_PLAY, toArabicIndicDigits, type GameTask } from '@sunbula/core';
+import IconVolume from '@tabler/icons-react-native/IconVolume';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { effectsClips } from '@/assets/audio/effects';
+import { gamesClips } from '@/assets/audio/games';
+import { lettersClips } from '@/assets/audio/letters';
+import { DirectionView } from '@/components/layout/DirectionView';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { usePlayClips } from '@/lib/audio/hooks';
+import { playHaptic } from '@/lib/haptics';
+import { useStableCallback } from '@/lib/hooks/use-stable-callback';
+import { GameChoice } from './GameChoice';
+import { ObjectGroups } from './ObjectGroups';
+
+const NEXT_TASK_DELAY_MS = 900;
+
+export function FloorTasks({ tasks, onFinish }: { tasks: GameTask[]; onFinish(missedCount: number): void }) {
+  const { t } = useTranslation();
+  const playClips = usePlayClips();
+  const [play, setPlay] = useState(INITIAL_FLOOR_PLAY);
+  const { taskIndex, solvedCount, incorrectChoice } = play;
+  const task = tasks[taskIndex];
+  const isSolved = solvedCount === task?.solution.length;
+  const soundClip = task?.sound && lettersClips[task.sound];
+  const instructionClip = task && gamesClips[task.instruction];
+
+  // A repeated instruction is left out when the task has a sound of its own.
+  const speakNewTask = useStableCallback(() =>
+    playClips(
+      soundClip && task?.instruction === tasks[taskIndex - 1]?.instruction ? undefined : instructionClip,
+      soundClip,
+    ),
+  );
+  useEffect(() => void speakNewTask(), [speakNewTask, taskIndex]);
+  useEffect(() => {
+    if (!isSolved) return;
+    const timer = setTimeout(
+      () => setPlay((current) => ({ ...current, taskIndex: current.taskIndex + 1, solvedCount: 0 })),
+      NEXT_TASK_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [isSolved]);
+
+  if (!task) return null;
+
+  const handleChoice = (choiceIndex: number) => {
+    const nextPlay = applyChoice(play, task, choiceIndex);
+    if (nextPlay === play) return;
+    const isCorrect = nextPlay.incorrectChoice === undefined;
+    setPlay(nextPlay);
+    playHaptic(isCorrect ? 'correct' : 'incorrect');
+    void (isCorrect
+      ? playClips(effectsClips.correct)
+      : playClips(effectsClips.incorrect, soundClip ?? instructionClip));
+    if (taskIndex === tasks.length - 1 && nextPlay.solvedCount === task.solution.length)
+      onFinish(nextPlay.missedTaskIndexes.length);
+  };
+
+  return (
+    <>
+      <ProgressBar value={(taskIndex + Number(isSolved)) / tasks.length} color="gold" />
+      <Card testID={`task-${taskIndex}`} className="gap-3">
+        <View className="flex-row items-center gap-3">
+          <IconButton
+            variant="primary"
+            icon={IconVolume}
+            label={t('player.replay')}
+            onPress={() => playClips(instructionClip, soundClip)}
+            className="h-18 w-18"
+          />
+          <Text variant="heading" aria-live="polite" className="flex-1">
+            {t(`games.instructions.${task.instruction}`)}
+          </Text>
+        </View>
+        {task.groupSizes && <ObjectGroups groupSizes={task.groupSizes} />}
+        {task.caption ? (
+          <Text variant="glyph" direction="rtl" isCentered>
+            {toArabicIndicDigits(task.caption)}
+          </Text>
+        ) : null}
+      </Card>
+      <DirectionView
+        key={taskIndex}
+        direction="rtl"
+        className="grow flex-row items-center justify-center gap-2"
+      >
+        {task.choices.map((choice, index) => (
+          <GameChoice
+            key={index}
+            index={index}
+            text={toArabicIndicDigits(choice)}
+            verdict={
+              task.solution.slice(0, solvedCount).includes(index)
+                ? 'correct'
+                : index === incorrectChoice
+                  ? 'incorrect'
+                  : undefined
+            }
+            isFloating={task.instruction === 'catchLetter'}
+            onPress={() => handleChoice(index)}
+          />
+        ))}
+      </DirectionView>
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { expect, signIn, test } from '../support/browser';
+
+const ARABIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
+
+test('only grade 1 has games, and a finished floor is saved and unlocks the next', async ({
+  page,
+  family,
+}) => {
+  const [child, sibling] = [await family.createChild({ grade: 1 }), await family.createChild({ grade: 3 })];
+  await signIn(page, family, sibling);
+  await expect(page.getByTestId('games-card')).toHaveCount(0);
+  for (const testId of ['switch-profile', `profile-${child.id}`, 'games-card', 'game-numbers', 'floor-2'])
+    await page.getByTestId(testId).tap();
+  await expect(page.getByTestId('floor-2')).toHaveAccessibleName(/يُفتح بعد/);
+
+  await page.getByTestId('floor-1').tap();
+  for (let taskIndex = 0; taskIndex < 5; taskIndex++) {
+    await page.getByTestId(`task-${taskIndex}`).waitFor();
+    const objectCount = await page.getByTestId('countable-object').count();
+    await page
+      .getByTestId(/^option-/)
+      .filter({ hasText: ARABIC_DIGITS[objectCount] })
+      .tap();
+  }
+  await expect
+    .poll(() => family.api.get(`/game-results?childId=${child.id}`))
+    .toMatchObject([{ gameId: 'numbers', floor: 1, stars: 3, score: 50 }]);
+  await page.getByTestId('back-to-tower').tap();
+  await page.getByTestId('floor-2').tap();
+  await expect(page.getByTestId('task-0')).toContainText('الأكبر');
+});
+
+test('a letters floor is played offline and its result is sent on reconnect', async ({
+  page,
+  context,
+  family,
+}) => {
+  const child = await family.createChild({ grade: 1 });
+  await signIn(page, family, child);
+  for (const testId of ['games-card', 'game-letters', 'floor-1']) await page.getByTestId(testId).tap();
+  await context.setOffline(true);
+
+  for (let taskIndex = 0; taskIndex < 8; taskIndex++) {
+    await page.getByTestId(`task-${taskIndex}`).waitFor();
+    // Trying every choice solves the task; taps after the correct one have no effect.
+    await page.getByTestId(/^option-/).evaluateAll(async (choices) => {
+      for (const choice of choices) await choice.click();
+    });
+  }
+  await expect(page.getByTestId('stars-summary')).toBeVisible();
+  await expect(page.getByTestId('offline-banner')).toBeVisible();
+  await context.setOffline(false);
+  await expect
+    .poll(() => family.api.get(`/game-results?childId=${child.id}`))
+    .toMatchObject([{ gameId: 'letters', floor: 1 }]);
+});
