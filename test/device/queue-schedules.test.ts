@@ -92,6 +92,15 @@ async function runSchedule(actions) {
     shiftClock: ({ offsetMs }) => device.shiftClock(offsetMs),
   };
 
+  const initialToken = device.services.session.getState().token;
+  function readView() {
+    const snapshots = childIds.map(device.getProgress);
+    return {
+      token: device.services.session.getState().token,
+      progress: snapshots.map((snapshot) => snapshot && normalizeProgress(snapshot)),
+    };
+  }
+
   async function restoreApp() {
     if (device.isKilled()) await device.startApp();
     if (device.services.session.getState().token) return;
@@ -101,8 +110,13 @@ async function runSchedule(actions) {
   }
 
   for (const action of actions) {
+    const previousView = readView();
     await handlers[action.type](action);
     await restoreApp();
+    // Within a session only the pupil changes progress: no restart or response undoes or repeats a result.
+    const view = readView();
+    const isInitialSession = [previousView, view].every(({ token }) => token === initialToken);
+    if (action.type !== 'play' && isInitialSession) expect(view).toEqual(previousView);
   }
 
   device.scheduleKill(Infinity);

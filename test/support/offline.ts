@@ -3,6 +3,8 @@ import sharp from 'sharp';
 import { addTimings, createToneAudio } from './listening-audio';
 import type { TestServer } from './server';
 
+export const NEEDS_INTERNET = 'يحتاج إلى إنترنت';
+
 /** Adds a clip of about half a second and a 120 px wide image to the server's media. */
 export async function addLessonMedia(server: TestServer, baseName: string) {
   const image = sharp({ create: { width: 120, height: 80, channels: 3, background: '#C9952A' } });
