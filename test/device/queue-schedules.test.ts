@@ -30,7 +30,7 @@ const actionArbitrary = fc.oneof(
   createAction(4, 'injectFaults', {
     faults: fc.array(fc.constantFrom(undefined, 'lostResponse', ...FAULTS), { minLength: 1, maxLength: 3 }),
   }),
-  createAction(2, 'refresh', { childIndex }),
+  createAction(3, 'refresh', { childIndex, isSlow: fc.boolean() }),
   createAction(1, 'restart'),
   createAction(2, 'scheduleKill', { operationCount: fc.nat(12) }),
   createAction(2, 'setOffline', { isOffline: fc.boolean() }),
@@ -80,11 +80,11 @@ async function runSchedule(actions) {
     },
     wait: ({ durationMs }) => advanceTime(durationMs),
     injectFaults: ({ faults }) => (device.network.faults = [...faults]),
-    refresh: ({ childIndex }) =>
-      void (
-        canPlay(childIndex) &&
-        device.services.sync.progress.refreshState(childIds[childIndex]).catch(() => {})
-      ),
+    refresh({ childIndex, isSlow }) {
+      if (!canPlay(childIndex)) return;
+      if (isSlow) device.network.faults = ['slowResponse'];
+      device.services.sync.progress.refreshState(childIds[childIndex]).catch(() => {});
+    },
     restart: () => device.startApp(),
     scheduleKill: ({ operationCount }) => device.scheduleKill(operationCount),
     setOffline: ({ isOffline }) => device.setOffline(isOffline),
