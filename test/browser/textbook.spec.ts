@@ -37,11 +37,11 @@ test("the textbook button opens the step's page, else the lesson's (acceptance c
   await page.getByTestId('textbook-close').click();
 
   await page.getByTestId(`step-${lesson.steps[0].id}`).getByTestId('option-a').click();
-  await expect(page.getByTestId('feedback-textbook')).toHaveCount(0);
+  await expect(page.getByTestId('see-in-book')).toHaveCount(0);
   await page.getByTestId('step-next').click();
   await page.getByTestId(`step-${lesson.steps[1].id}`).getByTestId('option-b').click();
-  await expect(page.getByTestId('feedback-textbook')).toHaveText('أراها في كتابي');
-  await openTextbook(page, 'feedback-textbook');
+  await expect(page.getByTestId('see-in-book')).toHaveText('أراها في كتابي');
+  await openTextbook(page, 'see-in-book');
   await expect(getPageImage(page)).toHaveJSProperty('naturalWidth', 900);
   await expect(page.getByTestId('textbook-region')).toBeVisible();
 
@@ -52,7 +52,7 @@ test("the textbook button opens the step's page, else the lesson's (acceptance c
   }
   await page.keyboard.press('Escape');
   await expect(page.getByTestId('feedback-incorrect')).toBeVisible();
-  await expect(page.getByTestId('feedback-textbook')).toBeFocused();
+  await expect(page.getByTestId('see-in-book')).toBeFocused();
 });
 
 test('a step without a page offers no textbook', async ({ page, server, startLesson }) => {

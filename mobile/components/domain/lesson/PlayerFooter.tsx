@@ -10,9 +10,10 @@ import { TextbookButton, useHasTextbookPage } from '@/components/domain/textbook
 import { Column } from '@/components/layout/Column';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { Notice } from '@/components/ui/Notice';
 import { useStableCallback } from '@/lib/hooks/use-stable-callback';
 import { useLessonSession, useSessionState, useStepState } from '@/lib/lesson/hooks';
-import { QuestionFeedback } from './feedback/QuestionFeedback';
+import { FeedbackPanel } from './feedback/FeedbackPanel';
 import { createInitialDraft, getQuestionView } from './questions/registry';
 
 const OUTCOME_CLASSES = {
@@ -26,7 +27,7 @@ export function PlayerFooter() {
   const insets = useSafeAreaInsets();
   const session = useLessonSession();
   const stepIndex = useSessionState((state) => state.stepIndex);
-  const { isCompleted, tries, draft } = useStepState(stepIndex);
+  const { isCompleted, tries, draft, invalidReason } = useStepState(stepIndex);
   const step = session.steps[stepIndex];
   const questionStep = step?.kind === 'question' ? step : undefined;
   const outcome = questionStep ? getStepOutcome(tries, questionStep.id) : 'unanswered';
@@ -50,11 +51,14 @@ export function PlayerFooter() {
       style={{ paddingBottom: insets.bottom }}
     >
       <Column className="gap-2 py-3">
-        {questionStep && <QuestionFeedback key={questionStep.id} step={questionStep} stepIndex={stepIndex} />}
+        <FeedbackPanel step={questionStep} stepIndex={stepIndex} tries={invalidReason ? [] : tries} />
+        {invalidReason && (
+          <Notice testID="answer-prompt" tone="gold" message={t(`player.invalid.${invalidReason}`)} />
+        )}
         <View className="flex-row flex-wrap gap-2">
           {outcome === 'incorrect' && hasTextbookPage ? (
             <TextbookButton
-              testID="feedback-textbook"
+              testID="see-in-book"
               label={t('textbook.seeInBook')}
               isIconOnly={hasCheckButton}
               className={hasCheckButton ? undefined : 'grow'}
