@@ -5,10 +5,7 @@ export function getStep(page: Page, step: { id: string }): Locator {
 }
 
 export async function readItemIds(stepView: Locator): Promise<string[]> {
-  await stepView
-    .getByTestId(/^option-/)
-    .first()
-    .waitFor();
+  await expect(stepView.getByTestId(/^option-/).first()).toBeVisible();
   return stepView
     .getByTestId(/^option-/)
     .evaluateAll((items) => items.map((item) => item.dataset.testid.slice('option-'.length)));
