@@ -6,8 +6,11 @@ export type Database = pg.Pool | pg.PoolClient;
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 15_000;
-/** SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention. */
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
+/**
+ * The SQLSTATE classes that concern the connection or the database's state, not the statement:
+ * connection, authorization, catalog name, rollback, resources, object state and operator intervention.
+ */
+const TRANSIENT_SQLSTATE_PATTERN = /^(08|28|3D|40|53|55|57)/;
 
 export function createPool(databaseUrl: string, maxConnectionCount: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({

@@ -4,7 +4,8 @@ import expressStaticGzip from 'express-static-gzip';
 import helmet from 'helmet';
 
 /** The content tools name a file by a hash. An editor's file can be replaced under the same name. */
-const GENERATED_MEDIA_PATTERN = /[\\/](audio|images|pages|videos)[\\/][0-9a-f]{12}\.\w+$/;
+const GENERATED_MEDIA_PATTERN =
+  /\/(audio|images|pages|videos)\/[0-9a-f]{12}\.\w+$|\/textbooks\/.+\/[0-9a-f]{16}\//;
 const HASHED_ASSET_PATTERN = /[.-][0-9a-f]{32}[.@][^\\/]*$/;
 
 function createCacheControlSetter(immutablePathPattern: RegExp) {
