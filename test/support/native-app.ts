@@ -1,0 +1,54 @@
+import { execFileSync } from 'node:child_process';
+import path from 'node:path';
+import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
+import { createServices } from '@/lib/services';
+import { createDisk, createMemoryFileCache, createMemoryStorage } from '../device/memory-adapters';
+import { createNetwork } from '../device/network';
+import { publishSampleLessons, SHARED_IMAGE_URL, toFixedUuid } from '../stand-in/sample-lessons';
+import { createStandIn } from '../stand-in/stand-in';
+
+export const CREDENTIALS = { email: 'parent@example.test', password: 'test-password' };
+
+/** Compiles the app's stylesheet as Metro does for a phone. Without it, Jest ignores every class name. */
+export function registerNativeStyles(platform: string): void {
+  const css = execFileSync('npx', ['tailwindcss', '--input', 'global.css'], {
+    cwd: path.join(__dirname, '../../mobile'),
+    env: { ...process.env, NATIVEWIND_OS: platform },
+    encoding: 'utf8',
+    stdio: 'pipe',
+  });
+  setupAllComponents();
+  registerCSS(css, { inlineRem: 16 });
+}
+
+/** Returns a signed-out data layer, and a stand-in with one family, one child and one lesson of `steps`. */
+export async function createAppScenario(steps: object[]) {
+  const standIn = createStandIn();
+  const [content] = publishSampleLessons(standIn.state, 1);
+  content.lesson.textbookPageImage = SHARED_IMAGE_URL;
+  content.steps = steps.map((step, index) => ({
+    ...content.steps[0],
+    id: toFixedUuid(index + 1),
+    order: index + 1,
+    ...step,
+  }));
+
+  async function postJson(url: string, body: object, authorization?: string) {
+    const request = { method: 'POST', url, authorization, bodyText: JSON.stringify(body) };
+    return JSON.parse((await standIn.handleRequest(request)).bodyText).data;
+  }
+  const { token } = await postJson('/auth/signup', { ...CREDENTIALS, displayName: 'Parent' });
+  const profile = { firstName: 'ليلى', grade: 1, nickname: 'Falcon', avatarId: 'avatar-1' };
+  const child = await postJson('/children', profile, token);
+
+  const disk = createDisk();
+  const network = createNetwork(standIn, standIn.handleRequest);
+  const runOperation = async (operation) => operation();
+  const services = createServices({
+    apiUrl: 'http://localhost',
+    storage: createMemoryStorage(disk, runOperation),
+    fileCache: createMemoryFileCache(disk, runOperation, network.fetchMedia),
+    httpAdapter: network.createHttpAdapter(runOperation),
+  });
+  return { ...content, services, child, childRecord: standIn.state.children.get(child.id) };
+}
