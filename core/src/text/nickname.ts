@@ -1,13 +1,28 @@
 import { normalizeText } from './arabic';
 
-function toWordSequence(text: string): string {
-  const words = normalizeText(text.replace(/(\p{Ll})(\p{Lu}\p{Ll})/gu, '$1 $2')).match(/\p{L}+/gu);
-  return words ? ` ${words.join(' ')} ` : '';
+/** Extends `normalizeText` to accents and to the letters that typists interchange, such as ة and ه. */
+export function normalizeSpelling(text: string): string {
+  return normalizeText(text)
+    .normalize('NFD')
+    .replace(/\p{M}/gu, '')
+    .replace(/ة/g, 'ه')
+    .replace(/[ىی]/g, 'ي')
+    .replace(/ک/g, 'ك');
 }
 
-/** Reports whether `nickname` would reveal `firstName` on a leaderboard. */
+/** Splits at digits, punctuation and camel case boundaries, and normalizes each word's spelling. */
+export function splitNameWords(name: string): string[] {
+  return normalizeSpelling(name.replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2')).match(/\p{L}+/gu) ?? [];
+}
+
+/** Reports whether `nickname` would reveal `firstName` on a leaderboard, however either is spaced. */
 export function containsFirstName(nickname: string, firstName: string): boolean {
-  const nameSequence = toWordSequence(firstName.toLowerCase());
-  if (nameSequence === '') return false;
-  return [nickname, nickname.toLowerCase()].some((variant) => toWordSequence(variant).includes(nameSequence));
+  const joinedName = splitNameWords(firstName).join('');
+  const words = splitNameWords(nickname);
+  return words.some((_, startIndex) =>
+    words.some(
+      (_, endIndex) =>
+        startIndex <= endIndex && words.slice(startIndex, endIndex + 1).join('') === joinedName,
+    ),
+  );
 }

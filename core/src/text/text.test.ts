@@ -24,6 +24,13 @@ test.each([
   ['SuperLina', 'Lina', true],
   ['LiNa 7', 'lina', true],
   ['عبد الله ١', 'عبد الله', true],
+  ['عبدالله البطل', 'عبد الله', true],
+  ['عبد الله', 'عبدالله', true],
+  ['فاطمه ٧', 'فاطمة', true],
+  ['سلمي', 'سلمى', true],
+  ['SuperLINA', 'Lina', true],
+  ['Rene 7', 'René', true],
+  ['Star 7', '7', false],
   ['نورس', 'نور', false],
   ['Alien', 'Ali', false],
 ])('nickname %s with first name %s: %s', (nickname, firstName, expected) => {
