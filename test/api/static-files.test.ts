@@ -65,6 +65,15 @@ describe('/app', () => {
     expect(response.headers.get('Content-Security-Policy')).not.toContain('upgrade-insecure-requests');
   });
 
+  test.each(['img-src', 'media-src', 'connect-src'])(
+    '%s allows both schemes that a media URL may have',
+    async (directiveName) => {
+      const policy = (await fetchPath('/app/')).headers.get('Content-Security-Policy');
+      const directive = policy.split(';').find((text) => text.startsWith(directiveName));
+      expect(directive.split(' ')).toEqual(expect.arrayContaining(['http:', 'https:']));
+    },
+  );
+
   test.each([
     ['gzip, br', 'br'],
     ['gzip', 'gzip'],

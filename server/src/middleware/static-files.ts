@@ -38,7 +38,7 @@ export function createMediaHandlers(mediaDirectory: string): RequestHandler[] {
 }
 
 export function createWebAppHandlers(webAppDirectory: string): RequestHandler[] {
-  const mediaSources = ["'self'", 'blob:', 'data:', 'https:'];
+  const mediaSources = ["'self'", 'blob:', 'data:', 'http:', 'https:'];
   return [
     helmet({
       contentSecurityPolicy: {
