@@ -14,10 +14,14 @@ test('the table has a row for every route', () => {
 
 test.each(Object.entries(ROUTE_TABLE))('%s', async (routeKey, [scope, buildRequest]) => {
   const owner = await createPopulatedFamily(server);
-  function sendAs(token?: string) {
+  function sendAs(token?: string, { isBodyOmitted = false } = {}) {
     const request = buildRequest(owner);
     const { method, path } = formatRequestTarget(routeKey, request);
-    return createApiClient(server.url, token).sendRequest(method, path, request.body);
+    return createApiClient(server.url, token).sendRequest(
+      method,
+      path,
+      isBodyOmitted ? undefined : request.body,
+    );
   }
   if (scope === 'public') {
     expect((await sendAs()).error?.code).toBeOneOf([undefined, 'invalidResetCode']);
@@ -27,6 +31,7 @@ test.each(Object.entries(ROUTE_TABLE))('%s', async (routeKey, [scope, buildReque
   const rowsBefore = Object.values(await dumpTables(database)).flat();
   expect(await sendAs()).toMatchObject({ status: 401, error: { code: 'unauthenticated' } });
   expect(await sendAs('unknown-token')).toMatchObject({ status: 401, error: { code: 'unauthenticated' } });
+  expect((await sendAs('unknown-token', { isBodyOmitted: true })).status).toBe(401);
   const foreignResponse = await sendAs((await server.createFamily()).token);
   if (scope === 'owner') expect(foreignResponse).toMatchObject({ status: 404, error: { code: 'notFound' } });
   expect(JSON.stringify(foreignResponse)).not.toMatch(

@@ -36,15 +36,25 @@ async function createContext(
   return { dependencies, pool, now, tokenHash, familyId, language, catalog };
 }
 
+async function parseRequest(dependencies: Dependencies, route: Route, request: Request): Promise<object> {
+  try {
+    return {
+      ...(route.body && parseInput(route.body, request.body, 'body')),
+      ...(route.query && parseInput(route.query, request.query, 'query')),
+      ...(route.params && parseInput(route.params, request.params, 'path')),
+    };
+  } catch (error) {
+    // The controller will not look up the token, and 401 takes precedence over 400.
+    if (route.access === 'token') await createContext(dependencies, 'family', request);
+    throw error;
+  }
+}
+
 /** Authenticates, validates, calls the route's controller and wraps its result in `{data}`. */
 export function createRouteHandler(route: Route, dependencies: Dependencies): RequestHandler {
   return async (request, response) => {
     const context = await createContext(dependencies, route.access, request);
-    const data = await route.handle(context, {
-      ...(route.body && parseInput(route.body, request.body, 'body')),
-      ...(route.query && parseInput(route.query, request.query, 'query')),
-      ...(route.params && parseInput(route.params, request.params, 'path')),
-    });
+    const data = await route.handle(context, await parseRequest(dependencies, route, request));
     response.status(route.successStatus ?? 200);
     if (route.isCacheable)
       return void response.setHeader('Cache-Control', 'private, no-cache').json({ data });
