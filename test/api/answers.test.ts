@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, describe, expect, test } from 'vitest';
+import { runInTransaction } from '../../server/src/lib/database';
 import { buildAnswer, buildAttemptRequest } from '../support/api-client';
 import { CORRECT_ANSWER, INCORRECT_ANSWER, insertLesson, insertRow } from '../support/lessons';
 import { createScenario, startFileServer } from './fixture';
@@ -65,6 +66,26 @@ describe('POST /answers', () => {
     // The first step had an answer and was archived; the second had none and was deleted.
     expect(statuses).toEqual(['stored', 'rejected', 'stored', 'stored']);
     expect(await attempt.complete()).toMatchObject({ correct: 2, total: 2, score: 1 });
+  });
+
+  test('a step that is deleted during the request does not cause the loss of the other answers', async () => {
+    const { attempt, child, stepIds } = await createScenario(server);
+    const answers = stepIds.map((stepId) => buildAnswer(stepId, CORRECT_ANSWER));
+    const listBlockedBackends = () =>
+      database.query(
+        "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+      );
+
+    let firstResponse;
+    await runInTransaction(database.pool, async (transaction) => {
+      await transaction.query('SELECT FROM children WHERE id = $1 FOR UPDATE', [child.id]);
+      await transaction.query('DELETE FROM steps WHERE id = $1', [stepIds[0]]);
+      firstResponse = attempt.sendAnswers(answers).catch(String);
+      await expect.poll(listBlockedBackends, { timeout: 30_000 }).toHaveLength(1);
+    });
+
+    expect(await firstResponse).toContain('503 unavailable');
+    expect(await attempt.sendAnswers(answers)).toEqual(['rejected', 'stored', 'stored']);
   });
 
   test('counts an answer that arrives after another device completed the attempt', async () => {

@@ -1,8 +1,8 @@
 import { answerSubmissionSchema, type answerBatchRequestSchema, type AnswerBatchResult } from '@sunbula/core';
 import type { z } from 'zod';
 import type { TokenContext } from '../context';
-import { requireAuthenticated, requireFound } from '../lib/api-error';
-import { runInTransaction } from '../lib/database';
+import { ApiError, requireAuthenticated, requireFound } from '../lib/api-error';
+import { isForeignKeyViolation, runInTransaction } from '../lib/database';
 import { correctTimestamp } from '../lib/time';
 import { lockChild } from '../models/child.model';
 import { getCatalogVersion } from '../models/curriculum.model';
@@ -24,6 +24,12 @@ function parseItems({ answers, sentAt }: AnswerBatchRequest, now: Date): BatchIt
 function requireAttemptState(answerState: AnswerState | undefined) {
   const { attempt, familyId, language, catalogVersion } = requireAuthenticated(answerState);
   return { state: requireFound(attempt, 'Attempt'), familyId, language, catalogVersion };
+}
+
+/** A 404 would make the device drop the whole batch; a retry rejects only the answers to a deleted step. */
+function rethrowConcurrentDeletion(error: unknown): never {
+  if (!isForeignKeyViolation(error)) throw error;
+  throw new ApiError('unavailable', 'A referenced row was deleted during the request', { cause: error });
 }
 
 /** Returns undefined if `applyWrite` did not apply the changes. */
@@ -78,7 +84,7 @@ export async function storeAnswers(
       scope.state = requireAttemptState((await findAnswerStates(transaction, [key]))[0]).state;
       const applyWrite = async (write: ProgressWrite) => (await writeProgress(transaction, [write]))[0];
       return requireFound(await storeBatch(scope, items, now, applyWrite), 'Child');
-    });
+    }).catch(rethrowConcurrentDeletion);
   }
   dependencies.notifyLeaderboardChange(outcome.changedChallengeIds);
   return { results: outcome.results };
