@@ -20,6 +20,8 @@ export interface Dependencies {
   rankCache: RankCache;
   rateLimits: RateLimits;
   notifyLeaderboardChange(challengeIds: readonly string[]): void;
+  /** Ends the subscriptions of one session or, without `tokenHash`, of all the family's sessions. */
+  disconnectSockets(familyId: string, tokenHash?: Buffer): void;
   mediaDirectory: string;
   webAppDirectory: string;
 }

@@ -64,6 +64,7 @@ export async function startServer({
     rankCache: createRankCache(pool),
     rateLimits: createRateLimits(pool),
     notifyLeaderboardChange: leaderboardServer.notifyChange,
+    disconnectSockets: leaderboardServer.disconnectSockets,
   };
   await runMaintenance(dependencies);
   const maintenanceTimer = setInterval(() => {

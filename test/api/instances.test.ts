@@ -17,18 +17,45 @@ const secondInstance = await spawnServer(SERVER_SOURCE_ARGUMENTS, settings);
 const secondApi = createApiClient(secondInstance.url);
 afterAll(() => secondInstance.stop());
 
-async function subscribeOnSecondInstance({ api, family, child }) {
+async function subscribeOnSecondInstance({ api, family, child }, token = family.token) {
   const [challenge] = await api.get(`/challenges?childId=${child.id}`);
-  const { updates, subscribe } = await connectSocket(secondInstance.url, family.token);
-  await subscribe({ challengeId: challenge.id, childId: child.id });
-  return updates;
+  const connection = await connectSocket(secondInstance.url, token);
+  await connection.subscribe({ challengeId: challenge.id, childId: child.id });
+  return connection;
 }
 
 test('an answer sent to one instance updates a leaderboard open on the other', async () => {
   const scenario = await createScenario(server);
-  const updates = await subscribeOnSecondInstance(scenario);
+  const { updates } = await subscribeOnSecondInstance(scenario);
   await scenario.attempt.sendAnswers([buildAnswer(scenario.stepIds[0], CORRECT_ANSWER)]);
   await expect.poll(() => updates.at(-1)?.entries, SOCKET_POLL_OPTIONS).toMatchObject([{ points: 10 }]);
+});
+
+test('sign-out disconnects the sockets of that session only, and account deletion all others', async () => {
+  const scenario = await createScenario(server);
+  const { email, password } = scenario.family;
+  const { token } = await server.api.post('/auth/signin', { email, password });
+  const { socket } = await subscribeOnSecondInstance(scenario);
+  const { socket: otherSocket } = await subscribeOnSecondInstance(scenario, token);
+
+  await scenario.api.post('/auth/signout');
+  await expect.poll(() => socket.connected, SOCKET_POLL_OPTIONS).toBe(false);
+  expect(otherSocket.connected).toBe(true);
+
+  await createApiClient(server.url, token).delete('/family', { password });
+  await expect.poll(() => otherSocket.connected, SOCKET_POLL_OPTIONS).toBe(false);
+});
+
+test("a password reset disconnects the family's sockets", async () => {
+  const scenario = await createScenario(server);
+  const { email, password } = scenario.family;
+  const { socket } = await subscribeOnSecondInstance(scenario);
+
+  await server.api.post('/auth/reset', { email });
+  const [code] = (await server.smtp.takeMail(email)).text.match(/\d{6}/);
+  await server.api.post('/auth/reset/confirm', { email, code, password });
+
+  await expect.poll(() => socket.connected, SOCKET_POLL_OPTIONS).toBe(false);
 });
 
 test('the rate limit counts the failures of both instances', async () => {
@@ -43,7 +70,7 @@ test('the rate limit counts the failures of both instances', async () => {
 test('updates between instances resume each time the database connections are dropped', async () => {
   const scenario = await createScenario(server, { grade: 3 });
   await scenario.attempt.sendAnswers([buildAnswer(scenario.stepIds[0], CORRECT_ANSWER)]);
-  const updates = await subscribeOnSecondInstance(scenario);
+  const { updates } = await subscribeOnSecondInstance(scenario);
 
   for (const avatarId of ['avatar-2', 'avatar-3']) {
     await database.query(

@@ -16,6 +16,7 @@ export async function connectSocket(url: string, token: unknown) {
   socket.on('leaderboard:update', (update) => updates.push(update));
   await new Promise<void>((resolve, reject) => socket.on('connect', resolve).on('connect_error', reject));
   return {
+    socket,
     updates,
     subscribe: (subscription: unknown) => socket.emitWithAck('leaderboard:subscribe', subscription),
   };

@@ -35,7 +35,8 @@ export async function signIn(
   return startSession(pool, isCorrect ? account : undefined);
 }
 
-export async function signOut({ pool, tokenHash }: FamilyContext) {
+export async function signOut({ dependencies, pool, familyId, tokenHash }: FamilyContext) {
   await deleteSession(pool, tokenHash);
+  dependencies.disconnectSockets(familyId, tokenHash);
   return null;
 }

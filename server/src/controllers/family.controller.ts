@@ -36,6 +36,7 @@ export async function removeFamily(context: FamilyContext, { password }: { passw
   const challengeIds = await listEnteredChallengeIds(pool, familyId, now);
   await dependencies.rateLimits.clearAccount(email);
   await deleteFamily(pool, familyId);
+  dependencies.disconnectSockets(familyId);
   dependencies.notifyLeaderboardChange(challengeIds);
   return null;
 }

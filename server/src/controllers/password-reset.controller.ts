@@ -54,6 +54,7 @@ export async function confirmPasswordReset(
       throw createError();
     await deleteFamilySessions(transaction, family.id);
   });
+  dependencies.disconnectSockets(family.id);
   await dependencies.rateLimits.clearAccount(email);
   return null;
 }

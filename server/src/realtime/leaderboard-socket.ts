@@ -31,11 +31,15 @@ interface InstanceEvents {
 }
 type LeaderboardSocket = Socket<ClientEvents, ServerEvents, InstanceEvents>;
 
+/** The room of one session or, without `tokenHash`, of all the family's sessions. */
+function getSessionRoom(familyId: string, tokenHash?: Buffer): string {
+  return `sessions/${familyId}/${tokenHash?.toString('hex') ?? 'all'}`;
+}
+
 async function authenticateSocket(pool: pg.Pool, socket: LeaderboardSocket) {
   const token: unknown = socket.handshake.auth.token;
-  return requireAuthenticated(
-    typeof token === 'string' ? await findSession(pool, computeSha256(token)) : undefined,
-  );
+  const tokenHash = computeSha256(requireAuthenticated(typeof token === 'string' ? token : undefined));
+  return { tokenHash, ...requireAuthenticated(await findSession(pool, tokenHash)) };
 }
 
 async function subscribeSocket(
@@ -44,10 +48,11 @@ async function subscribeSocket(
   subscription: unknown,
 ): Promise<void> {
   const { challengeId, childId } = parseInput(leaderboardSubscriptionSchema, subscription, 'subscription');
-  const { familyId } = await authenticateSocket(pool, socket);
+  const { familyId, tokenHash } = await authenticateSocket(pool, socket);
   await requireChild({ pool, familyId }, childId);
   requireFound(await findChallenge(pool, challengeId), 'Challenge');
-  if (socket.connected) await socket.join(challengeId);
+  if (socket.connected)
+    await socket.join([challengeId, getSessionRoom(familyId), getSessionRoom(familyId, tokenHash)]);
 }
 
 /**
@@ -106,6 +111,9 @@ export async function createLeaderboardServer(databaseUrl: string, pool: pg.Pool
         scheduleUpdate(challengeId);
         scheduleNotification(challengeId);
       }
+    },
+    disconnectSockets(familyId: string, tokenHash?: Buffer): void {
+      io.in(getSessionRoom(familyId, tokenHash)).disconnectSockets(true);
     },
     /** Also closes the attached HTTP server, after its requests in progress. */
     async close(): Promise<void> {
