@@ -129,6 +129,14 @@ test('SIGTERM lets a request in progress finish', async () => {
   expect(await exitCode).toBe(0);
 });
 
+// Without `exec` in the script, npm signals only the shell, and dash leaves the server running.
+test('SIGTERM to `npm start` stops the server', async () => {
+  await import('../../server/build');
+  const instance = await spawnServer(['start', '--silent'], settings, 'npm');
+  expect(await instance.stop('SIGTERM')).toBe(0);
+  await expect(fetch(`${instance.url}/health`)).rejects.toThrow();
+});
+
 test('the server names each missing setting, without a stack trace', async () => {
   const failure = await spawnServer(SERVER_SOURCE_ARGUMENTS, {
     ...settings,

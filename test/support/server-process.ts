@@ -7,9 +7,13 @@ export const SERVER_SOURCE_ARGUMENTS = ['--import', 'tsx', 'server/src/server.ts
 
 export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
 
-/** Runs Node with `nodeArguments` and waits for the JSON log line that reports its port. */
-export async function spawnServer(nodeArguments: string[], settings: Record<string, string>) {
-  const child = spawn(process.execPath, nodeArguments, {
+/** Runs `command`, by default Node, and waits for the JSON log line that reports its port. */
+export async function spawnServer(
+  commandArguments: string[],
+  settings: Record<string, string>,
+  command = process.execPath,
+) {
+  const child = spawn(command, commandArguments, {
     cwd: PROJECT_DIRECTORY,
     env: { ...process.env, PORT: '0', LOG_LEVEL: 'info', MAIL_FROM: 'no-reply@example.test', ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],
