@@ -146,3 +146,15 @@ test('the server names each missing setting, without a stack trace', async () =>
   expect(failure).toMatch(/code 1.*SMTP_URL: must be set.*MAIL_FROM: must be set/s);
   expect(failure).not.toMatch(/^\s+at /m);
 });
+
+test.each([
+  ['SMTP_URL', server.smtp.url],
+  ['DATABASE_URL', database.url],
+])('an unescaped password in %s is reported by name and not printed', async (name, validUrl) => {
+  const { protocol, host } = new URL(validUrl);
+  const invalidSettings = { ...settings, [name]: `${protocol}//user:secret#1@${host}` };
+  const failure = await spawnServer(SERVER_SOURCE_ARGUMENTS, invalidSettings).catch(String);
+  expect(failure).toContain(name);
+  expect(failure).toContain('percent-encode');
+  expect(failure).not.toMatch(/secret|^\s+at /m);
+});

@@ -5,6 +5,9 @@ import { z } from 'zod';
 import { CommandError } from '../lib/command';
 import { DEFAULT_MEDIA_DIRECTORY, PROJECT_DIRECTORY } from './paths';
 
+export const INVALID_URL_MESSAGE =
+  'invalid URL; check the port, and percent-encode special characters in the password (# is %23, / is %2F, ? is %3F)';
+
 export const settingsSchema = z.object({
   DATABASE_URL: z
     .string('must be set, for example to postgres://user:password@localhost:5432/sunbula')
@@ -13,7 +16,8 @@ export const settingsSchema = z.object({
   PORT: z.coerce.number('must be a number').int().min(0).max(65_535).default(3000),
   SMTP_URL: z
     .string('must be set, for example to smtps://user:password@mail.example.org')
-    .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
+    .regex(/^smtps?:\/\//, { error: 'must start with smtp:// or smtps://', abort: true })
+    .refine((url) => URL.canParse(url), INVALID_URL_MESSAGE),
   MAIL_FROM: z
     .string('must be set, for example to "Sunbula <no-reply@example.org>"')
     .includes('@', 'must contain an email address'),

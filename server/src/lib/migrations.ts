@@ -3,13 +3,15 @@ import path from 'node:path';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import { MIGRATION_DIRECTORY } from '../config/paths';
+import { INVALID_URL_MESSAGE } from '../config/settings';
 import { CommandError } from './command';
 
 const MIGRATION_TABLE = 'schema_migrations';
 
 function describeConnectionError(error: unknown): string {
   if (error instanceof AggregateError) return describeConnectionError(error.errors[0]);
-  return error instanceof Error ? error.message : String(error);
+  if (!(error instanceof Error)) return String(error);
+  return 'code' in error && error.code === 'ERR_INVALID_URL' ? INVALID_URL_MESSAGE : error.message;
 }
 
 /** Runs `action` on a new connection. A connection failure becomes a CommandError with that `cause`. */
