@@ -38,11 +38,15 @@ function parseMagnitude(text: string): ParsedNumber | NumberError {
     return { numerator: BigInt(`${integerPart}${decimals}`), denominator, notation: 'decimal' };
   }
 
-  const [, whole, top, bottom] = /^(?:(\d+) )?(\d+)\/(\d+)$/.exec(digits) ?? [];
-  if (!top || !bottom) return 'unparsable';
-  const denominator = BigInt(bottom);
-  if (denominator === 0n || (whole && BigInt(top) >= denominator)) return 'unparsable';
-  return { numerator: BigInt(whole ?? 0) * denominator + BigInt(top), denominator, notation: 'fraction' };
+  const [, wholePartText, numeratorText, denominatorText] = /^(?:(\d+) )?(\d+)\/(\d+)$/.exec(digits) ?? [];
+  if (!numeratorText || !denominatorText) return 'unparsable';
+  const denominator = BigInt(denominatorText);
+  if (denominator === 0n || (wholePartText && BigInt(numeratorText) >= denominator)) return 'unparsable';
+  return {
+    numerator: BigInt(wholePartText ?? 0) * denominator + BigInt(numeratorText),
+    denominator,
+    notation: 'fraction',
+  };
 }
 
 /** Parses an integer, decimal, fraction or mixed number in Western, Arabic-Indic or Persian digits. */
