@@ -56,6 +56,17 @@ test('a weak skill recommends its prerequisite lesson until it recovers', async 
   expect((await getProgress()).recommendations).toEqual([]);
 });
 
+test("without a listed lesson, an editor's recommendation shows and a generated one does not", async () => {
+  const { api, child, lesson, attempt, stepIds } = await createScenario(server);
+  await attempt.sendAnswers([buildAnswer(stepIds[0], INCORRECT_ANSWER)]);
+  await database.query('UPDATE lessons SET published = false WHERE id = $1', [lesson.id]);
+  const row = { childId: child.id, skillId: (await insertSkill(database)).id, text: 'اقرؤوا قصة معاً' };
+  const { id } = await insertRow(database, 'recommendations', row);
+
+  expect(await api.get(`/recommendations?childId=${child.id}`)).toMatchObject([{ ...row, lessonId: null }]);
+  expect(await api.patch(`/recommendations/${id}`, { dismissed: true })).toMatchObject({ dismissed: true });
+});
+
 test('the dashboard classifies skills and sums minutes by day in Asia/Hebron', async () => {
   const { api, child, lesson } = await createScenario(server);
   clock.now = new Date('2026-01-07T12:00:00Z');
@@ -124,4 +135,11 @@ test('a change of grade keeps the history', async () => {
     points: 10,
   });
   expect(await api.get(`/attempts?childId=${child.id}`)).toHaveLength(1);
+});
+
+test('a queued answer moves mastery although an edit has made its question invalid', async () => {
+  const { attempt, skill, stepIds, getProgress } = await createScenario(server);
+  await database.query("UPDATE steps SET payload = payload - 'hint' WHERE id = $1", [stepIds[0]]);
+  expect(await attempt.sendAnswers([buildAnswer(stepIds[0], CORRECT_ANSWER)])).toEqual(['stored']);
+  expect((await getProgress()).mastery[skill.id]).toBeCloseTo(0.65);
 });

@@ -8,6 +8,7 @@ import type {
   HomeTaskEntry,
   LessonDetail,
   Mastery,
+  OpenRecommendation,
   Recommendation,
   Step,
   StepAnswer,
@@ -37,7 +38,7 @@ export interface ChildRecord {
   answersByAttemptId: Map<string, StepAnswer[]>;
   mastery: Map<string, Mastery>;
   /** The open recommendation of each skill. */
-  recommendations: Map<string, Recommendation>;
+  recommendations: Map<string, Recommendation & OpenRecommendation>;
   passedLessonIds: Set<string>;
   gameResults: Map<string, GameResult>;
   homeTasks: Map<string, HomeTaskEntry>;

@@ -22,10 +22,13 @@ export type OpenRecommendation = z.infer<typeof openRecommendationSchema>;
 export const recommendationSchema = openRecommendationSchema.extend({
   id: uuidSchema,
   childId: uuidSchema,
+  /** The lesson fields are null in an editor's recommendation for a skill without a listed lesson. */
+  lessonId: uuidSchema.nullable(),
+  sourceLessonId: uuidSchema.nullable(),
+  lessonTitle: z.string().nullable(),
   /** A sentence in the family's language that names the lesson. */
   text: z.string(),
   skillTitle: z.string(),
-  lessonTitle: z.string(),
   parentTip: z.string().nullable(),
   createdAt: timestampSchema,
   dismissed: z.boolean(),

@@ -16,7 +16,7 @@ import { buildCatalog, type Catalog, type StepRecord } from './catalog';
 const STEP_BATCH_SIZE = 500;
 
 function parseStepRow(row: StepRow, logger: Logger): StepRecord {
-  const { id, lessonId, rowVersion, isArchived } = row;
+  const { id, lessonId, skillId, rowVersion, isArchived } = row;
   const { data: step, error } = stepSchema.safeParse(row);
   if (error && !isArchived)
     logger.warn(
@@ -27,7 +27,7 @@ function parseStepRow(row: StepRow, logger: Logger): StepRecord {
     (payload) => questionSchema.safeParse(payload).data ?? [],
   );
   if (step?.kind === 'question') questionRevisions.unshift(step.payload);
-  return { id, lessonId, rowVersion, isArchived, step, questionRevisions };
+  return { id, lessonId, skillId, rowVersion, isArchived, step, questionRevisions };
 }
 
 /** Reads and parses only the steps that changed since `previous`. */

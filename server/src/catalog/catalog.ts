@@ -4,6 +4,7 @@ import type { LessonRow, SkillRow } from '../models/curriculum.model';
 export interface StepRecord {
   id: string;
   lessonId: string;
+  skillId: string | null;
   rowVersion: string;
   isArchived: boolean;
   /** Undefined if the row fails the step schema. */

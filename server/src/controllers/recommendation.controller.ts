@@ -1,4 +1,5 @@
 import type { Recommendation } from '@sunbula/core';
+import { findListedLesson } from '../catalog/catalog';
 import type { FamilyContext } from '../context';
 import { requireFound } from '../lib/api-error';
 import { MESSAGES } from '../lib/messages';
@@ -14,13 +15,21 @@ function describeRecommendation(
   { catalog, language }: FamilyContext,
   row: RecommendationRow,
 ): Recommendation | undefined {
-  const resolved = resolveRecommendation(catalog, row);
   const skill = catalog.skillsById.get(row.skillId);
-  const lessonTitle = resolved && catalog.lessonsById.get(resolved.lessonId)?.lesson.title;
-  if (!resolved || !skill || !lessonTitle) return undefined;
+  if (!skill) return undefined;
+  const { lessonId = null, sourceLessonId = null } = resolveRecommendation(catalog, row) ?? {};
+  const lessonTitle = findListedLesson(catalog, lessonId)?.lesson.title ?? null;
+  const details = {
+    lessonId,
+    sourceLessonId,
+    lessonTitle,
+    skillTitle: skill.title,
+    parentTip: skill.parentTip,
+  };
   // An editor's row has no source lesson and keeps its text; a generated text follows the family's language.
-  const text = row.sourceLessonId ? MESSAGES[language].formatRecommendation(lessonTitle) : row.text;
-  return { ...row, ...resolved, text, lessonTitle, skillTitle: skill.title, parentTip: skill.parentTip };
+  if (!row.sourceLessonId) return { ...row, ...details };
+  if (!lessonTitle) return undefined;
+  return { ...row, ...details, text: MESSAGES[language].formatRecommendation(lessonTitle) };
 }
 
 export async function getRecommendations(context: FamilyContext, { childId }: { childId: string }) {

@@ -19,6 +19,7 @@ export interface SkillRow {
 export interface StepRow {
   id: string;
   lessonId: string;
+  skillId: string | null;
   rowVersion: string;
   isArchived: boolean;
   earlierPayloads: unknown[];

@@ -52,7 +52,7 @@ function gradeSubmission(
         answeredAt,
         isCorrect: status === 'correct',
       },
-      skill: catalog.skillsById.get(record.step?.skillId ?? '') ?? null,
+      skill: catalog.skillsById.get(record.skillId ?? '') ?? null,
     };
   }
   return undefined;

@@ -29,7 +29,8 @@ function LabelledTitle({ label, title }: { label: string; title: string }) {
 export function RecommendationCard({ recommendation }: { recommendation: Recommendation }) {
   const { t } = useTranslation();
   const dismissal = useDismissRecommendation(recommendation);
-  const { id, text, skillTitle, lessonTitle, parentTip } = recommendation;
+  const { id, text, skillTitle, parentTip } = recommendation;
+  const lessonTitle = recommendation.lessonTitle ?? '';
   // The quoted title may be in another language than the sentence.
   const direction = detectTextDirection(text.replace(lessonTitle, ''), useDirection());
   return (
