@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './Column';
 
@@ -10,20 +10,42 @@ interface ScreenProps extends PropsWithChildren {
   testID?: string;
 }
 
+/**
+ * An edge-to-edge Android window does not shrink for the keyboard. `KeyboardAvoidingView` knows only
+ * its position in its parent, so it needs the height of the status bar and banner above it.
+ */
+function AndroidKeyboardView({ children, ...props }: ViewProps) {
+  const viewRef = useRef<View>(null);
+  const [topOffset, setTopOffset] = useState(0);
+  return (
+    <View
+      {...props}
+      ref={viewRef}
+      onLayout={() =>
+        viewRef.current?.measure((_x, _y, _width, _height, _pageX, pageY) => setTopOffset(pageY))
+      }
+    >
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={topOffset} className="flex-1">
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
 /** A page whose header scrolls with its content, which leaves room on a small phone with large text. */
 export function Screen({ header, hasTabBar, testID, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const Container = Platform.OS === 'android' ? AndroidKeyboardView : View;
   return (
-    <View testID={testID} className="flex-1 bg-background">
-      <KeyboardAvoidingView behavior="padding" className="flex-1">
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ flexGrow: 1, paddingBottom: hasTabBar ? 0 : insets.bottom }}
-        >
-          {header}
-          <Column className="grow gap-3 py-4">{children}</Column>
-        </ScrollView>
-      </KeyboardAvoidingView>
-    </View>
+    <Container testID={testID} className="flex-1 bg-background">
+      <ScrollView
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, paddingBottom: hasTabBar ? 0 : insets.bottom }}
+      >
+        {header}
+        <Column className="grow gap-3 py-4">{children}</Column>
+      </ScrollView>
+    </Container>
   );
 }
