@@ -1,5 +1,6 @@
 import 'intl-pluralrules';
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { useKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { addNativeBackHandler } from '@/lib/platform/native-back';
 import { NativePager } from '@/lib/platform/NativePager';
@@ -10,6 +11,7 @@ import { buildMatchStep, buildNumericStep, buildOrderStep } from '../../test/sup
 import { createRootComponent } from './App';
 
 jest.mock('../global.css', () => ({}));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('expo-video', () => ({}));
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
@@ -56,6 +58,8 @@ test('a pupil signs in and completes a lesson with every question type on the na
   fireEvent.changeText(screen.getByTestId('sign-in-password'), CREDENTIALS.password);
   await pressControls('sign-in-submit', `profile-${child.id}`, 'subject-mathematics', `lesson-${lesson.id}`);
 
+  await advanceTime(300);
+  expect(useKeepAwake).toHaveBeenCalled();
   await pressControls('transcript-button', 'step-next');
   expect(screen.getByTestId('prompt-text')).toHaveStyle({
     direction: 'rtl',
@@ -75,7 +79,9 @@ test('a pupil signs in and completes a lesson with every question type on the na
   }
   await pressControls('answer-submit', 'step-next');
 
-  await pressControls(...[...'axbycz'].map((id) => `option-${id}`), 'answer-submit', 'step-next');
+  await pressControls('option-a');
+  expect(screen.getByTestId('option-a')).toBeSelected();
+  await pressControls(...[...'xbycz'].map((id) => `option-${id}`), 'answer-submit', 'step-next');
 
   expect(screen.getByTestId('result-score')).toHaveTextContent(/٧٥٪/);
   await advanceTime(2000);

@@ -1,6 +1,7 @@
 import { NotoNaskhArabic_500Medium } from '@expo-google-fonts/noto-naskh-arabic/500Medium';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useFonts } from 'expo-font';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FirstNameBoundary } from '@/components/domain/challenges/FirstNameBoundary';
 import { ActiveChildProvider } from '@/components/domain/children/ActiveChildProvider';
@@ -22,8 +23,10 @@ import type { FamilyRoutes } from './routes';
 const Stack = createNativeStackNavigator<FamilyRoutes>();
 
 export default function FamilyNavigator({ isNewFamily }: { isNewFamily: boolean }) {
-  useFonts({ NotoNaskhArabic_500Medium });
+  const [isFontLoaded, fontError] = useFonts({ NotoNaskhArabic_500Medium });
   useAudioSession();
+  // Unlike a browser, native text keeps the fallback font and its metrics after the font loads.
+  if (Platform.OS !== 'web' && !isFontLoaded && !fontError) return null;
   return (
     <GestureHandlerRootView>
       <SyncBanner />

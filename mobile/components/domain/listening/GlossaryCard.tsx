@@ -28,6 +28,7 @@ function EntryDetails({ entry: { word, meaning, image, audio } }: { entry: Gloss
       className="rounded-xl border border-gold-border bg-gold-background"
     >
       <ScrollView
+        keyboardShouldPersistTaps="always"
         persistentScrollbar
         contentContainerClassName="px-3 py-2"
         style={{ maxHeight: height * MAX_HEIGHT_RATIO }}

@@ -7,6 +7,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { Column } from '@/components/layout/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { Illustration } from '@/components/ui/Illustration';
+import { KeepAwake } from '@/components/ui/KeepAwake';
 import { usePlaybackStatus } from '@/lib/audio/hooks';
 import { isRunning } from '@/lib/audio/playback';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
@@ -46,6 +47,7 @@ export function TransportControls({ isActive }: { isActive: boolean }) {
 
   return (
     <View className="rounded-t-2xl border-t border-border bg-card">
+      {isRunning(status) && <KeepAwake />}
       <Column>
         <View className="-mb-2 px-3">
           <SeekBar testID={getTestId('seek')} />

@@ -51,7 +51,10 @@ export function PageError({ onRetry }: { onRetry(): void }) {
 
   return (
     <DirectionView testID="textbook-error" direction={direction} className="absolute inset-0">
-      <ScrollView contentContainerClassName="grow items-center justify-center gap-3 p-4">
+      <ScrollView
+        keyboardShouldPersistTaps="always"
+        contentContainerClassName="grow items-center justify-center gap-3 p-4"
+      >
         <Icon icon={isOnline ? IconBookOff : IconWifiOff} color="highlight" size={56} />
         <Text role="alert" variant="heading" color="white" isCentered>
           {message}

@@ -46,6 +46,8 @@ export function FeedbackPanel({ step, stepIndex, tries }: FeedbackPanelProps) {
 
   return (
     <ScrollView
+      // The numeric field keeps focus, and by default the first tap would only blur it.
+      keyboardShouldPersistTaps="always"
       ref={scrollViewRef}
       testID={verdict && `feedback-${verdict}`}
       role="alert"

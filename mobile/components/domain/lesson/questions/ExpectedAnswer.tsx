@@ -11,12 +11,14 @@ function AnswerRow({ items }: { items: QuestionItem[] }) {
   return (
     <DirectionView direction={useItemsDirection(items)} className="flex-row flex-wrap justify-center gap-2">
       {items.map((item, index) => (
-        <ItemCard
-          key={index}
-          item={item}
-          position={index + 1}
-          className={item.image && items.length < 3 ? 'min-w-32' : undefined}
-        />
+        // Without this column, Yoga widens each card to a whole line, because the card's body grows.
+        <View key={index} className="max-w-full">
+          <ItemCard
+            item={item}
+            position={index + 1}
+            className={item.image && items.length < 3 ? 'min-w-32 grow' : 'grow'}
+          />
+        </View>
       ))}
     </DirectionView>
   );

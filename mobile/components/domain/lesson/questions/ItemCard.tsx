@@ -120,6 +120,7 @@ export const ItemCard = memo(function ItemCard({
           testID={`option-${item.id}`}
           aria-label={verdict ? t(`player.itemStatus.${verdict}`, { label }) : label}
           aria-pressed={status === 'selected' || undefined}
+          accessibilityState={{ selected: status === 'selected' }}
           onPress={() => onPress(item.id)}
           className={bodyClassName}
         >

@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Illustration } from '@/components/ui/Illustration';
+import { KeepAwake } from '@/components/ui/KeepAwake';
 import { Notice } from '@/components/ui/Notice';
 import { usePlayback, usePlaybackStatus } from '@/lib/audio/hooks';
 import { isRunning } from '@/lib/audio/playback';
@@ -88,6 +89,7 @@ export function NarrationStep({ step, stepIndex }: StepViewProps<'narration'>) {
         ) : null}
         {isTranscriptOpen && <ContentText testID="transcript-text" text={transcript} />}
       </Card>
+      {isPlaying && <KeepAwake />}
     </StepScrollView>
   );
 }

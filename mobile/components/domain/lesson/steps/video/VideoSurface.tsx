@@ -1,6 +1,7 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
+import { Platform } from 'react-native';
 import { acquireAudioFocus, releaseAudioFocus } from '@/lib/audio/audio-focus';
 import { STALL_TIMEOUT_MS } from '@/lib/audio/playback';
 import { useStableCallback } from '@/lib/hooks/use-stable-callback';
@@ -16,7 +17,12 @@ interface VideoSurfaceProps {
 /** Plays `uri` from mount. Loading without progress for `STALL_TIMEOUT_MS` is a failure. */
 export function VideoSurface({ uri, onEnd, onFailure }: VideoSurfaceProps) {
   const player = useVideoPlayer(uri);
-  const focusOwner = useMemo(() => ({ release: () => player.pause() }), [player]);
+  const isFullscreenRef = useRef(false);
+  // Android's full-screen player is another activity, so opening it reports the app as backgrounded.
+  const releasePlayer = useStableCallback(() => {
+    if (Platform.OS !== 'android' || !isFullscreenRef.current) player.pause();
+  });
+  const focusOwner = useMemo(() => ({ release: releasePlayer }), [releasePlayer]);
   const handleFailure = useStableCallback(onFailure);
 
   useEventListener(player, 'playToEnd', onEnd);
@@ -48,6 +54,8 @@ export function VideoSurface({ uri, onEnd, onFailure }: VideoSurfaceProps) {
       playsInline
       surfaceType="textureView"
       contentFit="contain"
+      onFullscreenEnter={() => (isFullscreenRef.current = true)}
+      onFullscreenExit={() => (isFullscreenRef.current = false)}
       style={{ width: '100%', height: '100%' }}
     />
   );
