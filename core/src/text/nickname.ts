@@ -18,6 +18,8 @@ export function splitNameWords(name: string): string[] {
 /** Reports whether `nickname` would reveal `firstName` on a leaderboard, however either is spaced. */
 export function containsFirstName(nickname: string, firstName: string): boolean {
   const joinedName = splitNameWords(firstName).join('');
+  // An initial identifies nobody, and would match any lone letter between digits.
+  if (joinedName.length < 2) return false;
   const words = splitNameWords(nickname);
   return words.some((_, startIndex) =>
     words.some(

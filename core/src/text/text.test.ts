@@ -31,6 +31,7 @@ test.each([
   ['SuperLINA', 'Lina', true],
   ['Rene 7', 'René', true],
   ['Star 7', '7', false],
+  ['R2D2', 'D', false],
   ['نورس', 'نور', false],
   ['Alien', 'Ali', false],
 ])('nickname %s with first name %s: %s', (nickname, firstName, expected) => {
