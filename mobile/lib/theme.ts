@@ -12,6 +12,9 @@ const SHARED_COLORS = {
   /** An inactive control on a coloured header. */
   'header-control': '#00000033',
   danger: '#C62828',
+  /** The games' towers. */
+  stone: '#F3E2BC',
+  'stone-border': '#C4A066',
 };
 
 const LIGHT_COLORS = {
@@ -39,6 +42,10 @@ const LIGHT_COLORS = {
   'danger-background': '#FDECEA',
   'danger-border': '#C62828',
   'danger-text': '#B01C1C',
+  /** The games' background: day in this theme, night in the dark one. */
+  sky: '#CDEBFA',
+  cloud: '#F2FAFE',
+  grass: '#7CBF6A',
 };
 
 export type ThemeColors = typeof LIGHT_COLORS;
@@ -67,6 +74,9 @@ const DARK_COLORS: ThemeColors = {
   'danger-background': '#3A1B1B',
   'danger-border': '#E06B6B',
   'danger-text': '#FFB1AB',
+  sky: '#14263A',
+  cloud: '#213851',
+  grass: '#1F4A2A',
 };
 
 export const THEMES = { light: LIGHT_COLORS, dark: DARK_COLORS };
@@ -74,6 +84,13 @@ export const COLOR_NAMES = Object.keys(LIGHT_COLORS);
 
 export const BRAND_GRADIENT = ['#2E7D32', '#154716'] as const;
 export const GOLD_GRADIENT = ['#FFE7A8', SHARED_COLORS.highlight] as const;
+
+const SERIES_COLORS = ['#F2766B', '#4DA8F0', '#F5B82E', '#5CBF73', '#B08AE8'] as const;
+
+/** Distinguishes adjacent bars or balloons. `ink` is legible on each colour. */
+export function getSeriesColor(index: number): string {
+  return SERIES_COLORS[index % SERIES_COLORS.length] ?? SERIES_COLORS[0];
+}
 
 export const FONT_FAMILIES = {
   regular: 'Cairo_400Regular',

@@ -6,13 +6,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { effectsClips } from '@/assets/audio/effects';
 import { gamesClips } from '@/assets/audio/games';
+import { FloorHeader } from '@/components/domain/games/FloorHeader';
+import { FloorResult } from '@/components/domain/games/FloorResult';
 import { FloorTasks } from '@/components/domain/games/FloorTasks';
-import { StarRating } from '@/components/domain/games/StarRating';
+import { GAME_STYLES } from '@/components/domain/games/game-styles';
+import { GameBackground } from '@/components/domain/games/GameBackground';
 import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { AccentScope } from '@/components/layout/ThemeScope';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { createId } from '@/lib/create-id';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
@@ -22,7 +23,7 @@ import type { FamilyScreenProps } from '../navigation/routes';
 export function FloorScreen({ navigation, route }: FamilyScreenProps<'Floor'>) {
   const { t } = useTranslation();
   const { gameId, floor } = route.params;
-  const childId = useActiveChild().id;
+  const { id: childId, avatarId } = useActiveChild();
   const recorder = useRecorder();
   const playClips = usePlayClips();
   const [tasks] = useState(() => GAME_FLOORS[gameId][floor - 1]?.generateTasks(Math.random) ?? []);
@@ -43,48 +44,38 @@ export function FloorScreen({ navigation, route }: FamilyScreenProps<'Floor'>) {
   }
 
   return (
-    <Screen
-      header={
-        <ScreenHeader
-          title={t('games.floor', { floor })}
-          subtitle={t(`games.${gameId}`)}
-          onBack={navigation.goBack}
-        />
-      }
-    >
-      {result ? (
-        <>
-          <Card testID="stars-summary" className="grow items-center justify-center gap-4">
-            <StarRating starCount={result.stars} size={76} />
-            <Text role="heading" variant="title" isCentered>
-              {t('games.floorComplete')}
-            </Text>
-          </Card>
-          {floor < GAME_FLOORS[gameId].length && (
+    <AccentScope color={GAME_STYLES[gameId].color}>
+      <Screen background={<GameBackground />}>
+        {result ? (
+          <>
+            <FloorHeader floor={floor} progress={1} />
+            <FloorResult starCount={result.stars} avatarId={avatarId} />
+            {floor < GAME_FLOORS[gameId].length && (
+              <Button
+                testID="next-floor"
+                icon={IconArrowUp}
+                label={t('games.nextFloor')}
+                onPress={() => navigation.replace('Floor', { gameId, floor: floor + 1 })}
+              />
+            )}
             <Button
-              testID="next-floor"
-              icon={IconArrowUp}
-              label={t('games.nextFloor')}
-              onPress={() => navigation.replace('Floor', { gameId, floor: floor + 1 })}
+              variant="gold"
+              icon={IconRotate}
+              label={t('games.playAgain')}
+              onPress={() => navigation.replace('Floor', { gameId, floor })}
             />
-          )}
-          <Button
-            variant="gold"
-            icon={IconRotate}
-            label={t('games.playAgain')}
-            onPress={() => navigation.replace('Floor', { gameId, floor })}
-          />
-          <Button
-            testID="back-to-tower"
-            variant="outline"
-            icon={IconTower}
-            label={t('games.backToTower')}
-            onPress={navigation.goBack}
-          />
-        </>
-      ) : (
-        <FloorTasks tasks={tasks} onFinish={finishFloor} />
-      )}
-    </Screen>
+            <Button
+              testID="back-to-tower"
+              variant="outline"
+              icon={IconTower}
+              label={t('games.backToTower')}
+              onPress={navigation.goBack}
+            />
+          </>
+        ) : (
+          <FloorTasks floor={floor} tasks={tasks} onFinish={finishFloor} />
+        )}
+      </Screen>
+    </AccentScope>
   );
 }

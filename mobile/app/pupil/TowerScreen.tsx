@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { gamesClips } from '@/assets/audio/games';
+import { GAME_STYLES } from '@/components/domain/games/game-styles';
+import { GameBackground } from '@/components/domain/games/GameBackground';
 import { Tower } from '@/components/domain/games/Tower';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { AccentScope } from '@/components/layout/ThemeScope';
 import { QueryState } from '@/components/ui/QueryState';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
@@ -13,12 +15,14 @@ import type { FamilyScreenProps } from '../navigation/routes';
 export function TowerScreen({ navigation, route }: FamilyScreenProps<'Tower'>) {
   const { t } = useTranslation();
   const { gameId } = route.params;
+  const { color } = GAME_STYLES[gameId];
   const child = useActiveChild();
   const resultsQuery = useGameResults(child.id);
   const playClips = usePlayClips();
   return (
-    <View className="flex-1 bg-background">
-      <ScreenHeader title={t(`games.${gameId}`)} onBack={navigation.goBack} />
+    <AccentScope color={color}>
+      <GameBackground />
+      <ScreenHeader title={t(`games.${gameId}`)} color={color} onBack={navigation.goBack} />
       <QueryState query={resultsQuery}>
         {(results) => (
           <Tower
@@ -30,6 +34,6 @@ export function TowerScreen({ navigation, route }: FamilyScreenProps<'Tower'>) {
           />
         )}
       </QueryState>
-    </View>
+    </AccentScope>
   );
 }

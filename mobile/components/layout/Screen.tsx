@@ -4,7 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from './Column';
 
 interface ScreenProps extends PropsWithChildren {
-  header: ReactNode;
+  header?: ReactNode;
+  /** Stays still behind the content. */
+  background?: ReactNode;
   /** The tab bar already clears the home indicator. */
   hasTabBar?: boolean;
   testID?: string;
@@ -33,11 +35,12 @@ function AndroidKeyboardView({ children, ...props }: ViewProps) {
 }
 
 /** A page whose header scrolls with its content, which leaves room on a small phone with large text. */
-export function Screen({ header, hasTabBar, testID, children }: ScreenProps) {
+export function Screen({ header, background, hasTabBar, testID, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
   const Container = Platform.OS === 'android' ? AndroidKeyboardView : View;
   return (
     <Container testID={testID} className="flex-1 bg-background">
+      {background}
       <ScrollView
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"

@@ -2,7 +2,7 @@ import IconAlertCircle from '@tabler/icons-react-native/IconAlertCircle';
 import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconInfoCircle from '@tabler/icons-react-native/IconInfoCircle';
 import clsx from 'clsx';
-import { View } from 'react-native';
+import { InterfaceView } from '@/components/layout/InterfaceView';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -22,7 +22,7 @@ interface NoticeProps {
 export function Notice({ message, tone = 'danger', testID }: NoticeProps) {
   useAnnouncement(message);
   return (
-    <View
+    <InterfaceView
       testID={testID}
       role="alert"
       className={clsx('flex-row items-center gap-2 rounded-md border p-3', TONES[tone].className)}
@@ -31,6 +31,6 @@ export function Notice({ message, tone = 'danger', testID }: NoticeProps) {
       <Text color={`${tone}-text`} className="flex-1">
         {message}
       </Text>
-    </View>
+    </InterfaceView>
   );
 }

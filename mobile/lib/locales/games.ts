@@ -30,7 +30,7 @@ export const games = {
     floorCount: 'Floors: {{current, digits}} of {{total, digits}}',
     stars: 'Stars: {{value, digits}} of 3',
     locked: 'Opens after the previous floor',
-    floorComplete: 'Wonderful! Floor finished',
+    floorComplete: 'Floor finished!',
     nextFloor: 'Next floor',
     playAgain: 'Play again',
     backToTower: 'Back to the tower',

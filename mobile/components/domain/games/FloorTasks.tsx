@@ -9,17 +9,23 @@ import { lettersClips } from '@/assets/audio/letters';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { playHaptic } from '@/lib/haptics';
 import { useStableCallback } from '@/lib/hooks/use-stable-callback';
+import { FloorHeader } from './FloorHeader';
 import { GameChoice } from './GameChoice';
 import { ObjectGroups } from './ObjectGroups';
 
 const NEXT_TASK_DELAY_MS = 900;
 
-export function FloorTasks({ tasks, onFinish }: { tasks: GameTask[]; onFinish(missedCount: number): void }) {
+interface FloorTasksProps {
+  floor: number;
+  tasks: GameTask[];
+  onFinish(missedCount: number): void;
+}
+
+export function FloorTasks({ floor, tasks, onFinish }: FloorTasksProps) {
   const { t } = useTranslation();
   const playClips = usePlayClips();
   const [play, setPlay] = useState(INITIAL_FLOOR_PLAY);
@@ -63,17 +69,17 @@ export function FloorTasks({ tasks, onFinish }: { tasks: GameTask[]; onFinish(mi
 
   return (
     <>
-      <ProgressBar value={(taskIndex + Number(isSolved)) / tasks.length} color="gold" />
-      <Card testID={`task-${taskIndex}`} className="gap-3">
-        <View className="flex-row items-center gap-3">
+      <FloorHeader floor={floor} progress={(taskIndex + Number(isSolved)) / tasks.length} />
+      <Card testID={`task-${taskIndex}`} className="gap-2">
+        <View className="flex-row flex-wrap items-center gap-3">
           <IconButton
-            variant="primary"
+            variant="accent"
             icon={IconVolume}
             label={t('player.replay')}
             onPress={() => playClips(instructionClip, soundClip)}
-            className="h-18 w-18"
+            className="h-16 w-16"
           />
-          <Text variant="heading" aria-live="polite" className="flex-1">
+          <Text variant="heading" aria-live="polite" className="grow basis-[7rem]">
             {t(`games.instructions.${task.instruction}`)}
           </Text>
         </View>
@@ -87,7 +93,7 @@ export function FloorTasks({ tasks, onFinish }: { tasks: GameTask[]; onFinish(mi
       <DirectionView
         key={taskIndex}
         direction="rtl"
-        className="grow flex-row items-center justify-center gap-2"
+        className="grow flex-row items-center justify-center gap-1.5"
       >
         {task.choices.map((choice, index) => (
           <GameChoice

@@ -1,52 +1,53 @@
 import clsx from 'clsx';
-import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { CARD_STATUS_CLASSES, VerdictBadge } from '../lesson/questions/ItemCard';
 import type { Verdict } from '../lesson/questions/question-view';
-
-const FLOAT_DISTANCE = 36;
+import { Balloon } from './Balloon';
 
 interface GameChoiceProps {
   index: number;
   text: string;
   verdict: Verdict | undefined;
-  /** A letter to catch drifts like a balloon, inside a touch target that stays still. */
+  /** A letter to catch drifts on a balloon, inside a touch target that stays still. */
   isFloating: boolean;
   onPress(): void;
 }
 
 export function GameChoice({ index, text, verdict, isFloating, onPress }: GameChoiceProps) {
-  const offset = useSharedValue(0);
-  useEffect(() => {
-    if (isFloating)
-      offset.set(withRepeat(withTiming(FLOAT_DISTANCE, { duration: 1300 + index * 350 }), -1, true));
-  }, [isFloating, index, offset]);
-  const style = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const { t } = useTranslation();
+  const content = (
+    <>
+      <Text variant="glyph" color={verdict && !isFloating ? 'foreground' : 'ink'} direction="rtl" isCentered>
+        {text}
+      </Text>
+      {verdict && <VerdictBadge verdict={verdict} />}
+    </>
+  );
 
   return (
     <Touchable
       testID={`option-${index}`}
+      aria-label={verdict ? t(`player.itemStatus.${verdict}`, { label: text }) : text}
       onPress={onPress}
-      className={clsx('max-w-36 flex-1', isFloating && 'pb-9')}
+      className="max-w-36 flex-1"
     >
-      <Animated.View style={style}>
+      {isFloating ? (
+        <Balloon index={index} isCaught={verdict === 'correct'}>
+          {content}
+        </Balloon>
+      ) : (
         <View
           className={clsx(
-            'min-h-26 justify-center border-2 border-b-4',
-            isFloating ? 'rounded-full' : 'rounded-lg',
-            CARD_STATUS_CLASSES[verdict ?? (isFloating ? 'selected' : 'idle')],
+            'min-h-24 justify-center rounded-lg border-2 border-b-8',
+            verdict ? CARD_STATUS_CLASSES[verdict] : 'border-stone-border bg-stone',
           )}
         >
-          <Text variant="glyph" direction="rtl" isCentered>
-            {text}
-          </Text>
-          {verdict && <VerdictBadge verdict={verdict} />}
+          {content}
         </View>
-        {isFloating && <View className="h-12 w-0.5 self-center bg-gold-border" />}
-      </Animated.View>
+      )}
     </Touchable>
   );
 }

@@ -1,5 +1,7 @@
+import IconStarFilled from '@tabler/icons-react-native/IconStarFilled';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
 import { Illustration } from '@/components/ui/Illustration';
 
 export function StarRating({ starCount, size }: { starCount: number; size: number }) {
@@ -11,11 +13,15 @@ export function StarRating({ starCount, size }: { starCount: number; size: numbe
       aria-label={t('games.stars', { value: starCount })}
       className="flex-row gap-1"
     >
-      {[1, 2, 3].map((star) => (
-        <View key={star} className={star <= starCount ? 'opacity-100' : 'opacity-20'}>
-          <Illustration name="star" size={size} />
-        </View>
-      ))}
+      {[1, 2, 3].map((star) =>
+        star <= starCount ? (
+          <Illustration key={star} name="star" size={size} />
+        ) : (
+          <View key={star} className="opacity-30">
+            <Icon icon={IconStarFilled} color="input-border" size={size} />
+          </View>
+        ),
+      )}
     </View>
   );
 }

@@ -2,11 +2,11 @@ import IconEar from '@tabler/icons-react-native/IconEar';
 import IconEye from '@tabler/icons-react-native/IconEye';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { InterfaceView } from '@/components/layout/InterfaceView';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useReader } from '@/lib/listening/hooks';
-import { InterfaceView } from './InterfaceView';
 
 export function ListenFirstPrompt() {
   const { t } = useTranslation();

@@ -8,7 +8,6 @@ import type { ReaderOptions } from '@/lib/listening/reader';
 import { useAutoScroll } from '@/lib/listening/use-auto-scroll';
 import { StepScrollView } from '../lesson/steps/StepScrollView';
 import { GlossaryCard } from './GlossaryCard';
-import { InterfaceView } from './InterfaceView';
 import { ListenFirstPrompt } from './ListenFirstPrompt';
 import { SentenceList } from './SentenceList';
 import { TapHelp } from './TapHelp';
@@ -44,15 +43,13 @@ export function ListeningReader({ isActive, ...options }: ListeningReaderProps) 
         {isTextVisible && <TapHelp />}
       </StepScrollView>
       {hasNotice && isActive && (
-        <InterfaceView>
-          <Column className="py-2">
-            <Notice
-              testID="listening-notice"
-              tone="gold"
-              message={t(mediaUrl ? 'player.audioFailed' : 'listening.noAudio')}
-            />
-          </Column>
-        </InterfaceView>
+        <Column className="py-2">
+          <Notice
+            testID="listening-notice"
+            tone="gold"
+            message={t(mediaUrl ? 'player.audioFailed' : 'listening.noAudio')}
+          />
+        </Column>
       )}
       <GlossaryCard />
       <TransportControls isActive={isActive} />

@@ -7,12 +7,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Column } from '@/components/layout/Column';
 import { DirectionView } from '@/components/layout/DirectionView';
+import { InterfaceView } from '@/components/layout/InterfaceView';
 import { Button } from '@/components/ui/Button';
 import { Overlay } from '@/components/ui/Overlay';
 import { pauseAudio } from '@/lib/audio/audio-focus';
 import { useLessonSession, useStepState } from '@/lib/lesson/hooks';
 import { getStepDirection } from '../lesson/content/content-context';
-import { InterfaceView } from './InterfaceView';
 import { ListeningReader } from './ListeningReader';
 
 interface ReopenTextProps {

@@ -1,10 +1,10 @@
 import IconHandFinger from '@tabler/icons-react-native/IconHandFinger';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { InterfaceView } from '@/components/layout/InterfaceView';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useReader, useReaderState } from '@/lib/listening/hooks';
-import { InterfaceView } from './InterfaceView';
 
 export const TapHelp = memo(function TapHelp() {
   const { t } = useTranslation();

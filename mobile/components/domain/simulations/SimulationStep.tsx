@@ -1,15 +1,14 @@
 import { createElement, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { effectsClips } from '@/assets/audio/effects';
-import { DirectionView } from '@/components/layout/DirectionView';
+import { Column } from '@/components/layout/Column';
+import { InterfaceView } from '@/components/layout/InterfaceView';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { playHaptic } from '@/lib/haptics';
-import { getLanguageDirection } from '@/lib/hooks/use-direction';
 import { useStableCallback } from '@/lib/hooks/use-stable-callback';
 import { useLessonSession, useStepState } from '@/lib/lesson/hooks';
-import { useLanguage } from '@/lib/store/preferences';
 import { PromptCard } from '../lesson/content/PromptCard';
 import type { StepViewProps } from '../lesson/steps/step-view';
 import { StepScrollView } from '../lesson/steps/StepScrollView';
@@ -35,7 +34,6 @@ export function SimulationStep({ step, stepIndex }: StepViewProps<'simulation'>)
   const { t } = useTranslation();
   const session = useLessonSession();
   const playClips = usePlayClips();
-  const direction = getLanguageDirection(useLanguage());
   const { isCompleted } = useStepState(stepIndex);
   const { type, instruction, config } = step.payload;
 
@@ -47,14 +45,19 @@ export function SimulationStep({ step, stepIndex }: StepViewProps<'simulation'>)
   });
 
   return (
-    <StepScrollView>
-      <PromptCard stepIndex={stepIndex} text={instruction} audio={step.narrationAudio} />
-      <DirectionView direction={direction} className="gap-3">
-        <Card className="gap-3">{renderSimulation(type, { config, onGoalReached })}</Card>
-        {isCompleted && (
+    <>
+      <StepScrollView>
+        <PromptCard stepIndex={stepIndex} text={instruction} audio={step.narrationAudio} />
+        <InterfaceView>
+          <Card className="gap-3">{renderSimulation(type, { config, onGoalReached })}</Card>
+        </InterfaceView>
+      </StepScrollView>
+      {/* Outside the scroll view, it shows without moving what the pupil has just achieved. */}
+      {isCompleted && (
+        <Column className="py-2">
           <Notice testID="simulation-goal" tone="success" message={t('simulations.goalReached')} />
-        )}
-      </DirectionView>
-    </StepScrollView>
+        </Column>
+      )}
+    </>
   );
 }

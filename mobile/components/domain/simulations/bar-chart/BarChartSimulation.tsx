@@ -1,15 +1,14 @@
 import { snapBarValue } from '@sunbula/core';
-import IconMinus from '@tabler/icons-react-native/IconMinus';
-import IconPlus from '@tabler/icons-react-native/IconPlus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Svg, { Line, Rect } from 'react-native-svg';
+import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { DragTrack } from '@/components/ui/DragTrack';
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
+import { getSeriesColor } from '@/lib/theme';
 import type { SimulationProps } from '../simulation-view';
+import { BarControls } from './BarControls';
 
 const TICK_HEIGHT = 26;
 
@@ -32,7 +31,7 @@ export function BarChartSimulation({ config, onGoalReached }: SimulationProps<'b
   }
 
   return (
-    <View className="flex-row">
+    <View className="-mx-2 flex-row">
       <View aria-hidden className="w-8 flex-col-reverse" style={{ height: chartHeight }}>
         {ticks.map((tick) => (
           <View key={tick} className="justify-center" style={{ height: TICK_HEIGHT }}>
@@ -44,13 +43,11 @@ export function BarChartSimulation({ config, onGoalReached }: SimulationProps<'b
       </View>
       {categories.map(({ label, value: expectedValue }, index) => {
         const value = values[index] ?? 0;
-        const isMatched = value === expectedValue;
         return (
-          <View key={index} className="flex-1 items-center gap-1">
+          <View key={index} className="flex-1">
             <DragTrack
               testID={`bar-${index}`}
               axis="y"
-              className="self-stretch"
               onPoint={(ratio, isFinal) =>
                 setBarValue(index, maxValue - (ratio * ticks.length - 0.5) * tickInterval, isFinal)
               }
@@ -77,31 +74,26 @@ export function BarChartSimulation({ config, onGoalReached }: SimulationProps<'b
                     width="56%"
                     y={getY(value) - 2}
                     height={getY(0) - getY(value) + 4}
-                    rx={3}
-                    fill={isMatched ? colors['success-border'] : colors['accent-text']}
+                    rx={4}
+                    fill={getSeriesColor(index)}
+                  />
+                  <Circle
+                    cx="50%"
+                    cy={getY(value)}
+                    r={9}
+                    fill={colors.white}
+                    stroke={getSeriesColor(index)}
+                    strokeWidth={4}
                   />
                 </Svg>
               </View>
             </DragTrack>
-            <Text
-              variant="label"
-              color={isMatched ? 'success-text' : 'foreground'}
-              isCentered
-              className="grow self-stretch"
-            >
-              {`${label}\n${t('common.number', { value: expectedValue })}${isMatched ? ' ✓' : ''}`}
-            </Text>
-            <IconButton
-              testID={`bar-${index}-increase`}
-              icon={IconPlus}
-              label={t('simulations.increase', { label })}
-              onPress={() => setBarValue(index, value + tickInterval)}
-            />
-            <IconButton
-              testID={`bar-${index}-decrease`}
-              icon={IconMinus}
-              label={t('simulations.decrease', { label })}
-              onPress={() => setBarValue(index, value - tickInterval)}
+            <BarControls
+              index={index}
+              label={label}
+              expectedValue={expectedValue}
+              isMatched={value === expectedValue}
+              onStep={(tickCount) => setBarValue(index, value + tickCount * tickInterval)}
             />
           </View>
         );

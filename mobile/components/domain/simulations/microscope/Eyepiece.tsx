@@ -12,10 +12,7 @@ export function Eyepiece({ state, slide }: { state: MicroscopeState; slide: Micr
   const scale = state.objective / MAX_OBJECTIVE;
   const blurRadius = getFocusError(state) * (0.6 + 2 * scale);
   return (
-    <View
-      aria-hidden
-      className="h-56 w-56 self-center overflow-hidden rounded-full border-8 border-viewer-control"
-    >
+    <View className="aspect-square max-w-60 flex-[5] overflow-hidden rounded-full border-8 border-viewer-control">
       <Svg width="100%" height="100%" viewBox={`0 0 ${TILE_SIZE} ${TILE_SIZE}`}>
         <Defs>
           <Pattern

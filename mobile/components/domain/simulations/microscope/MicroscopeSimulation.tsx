@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { LevelSlider } from '../LevelSlider';
 import type { SimulationProps } from '../simulation-view';
 import { Eyepiece } from './Eyepiece';
+import { MicroscopeDrawing } from './MicroscopeDrawing';
 
 function ToggleButton({ isChecked, ...props }: ButtonProps & { isChecked: boolean }) {
   return (
@@ -46,7 +47,12 @@ export function MicroscopeSimulation({ config, onGoalReached }: SimulationProps<
           value: config.targetObjective,
         })}
       </Text>
-      <Eyepiece state={state} slide={config.slide} />
+      <View aria-hidden className="-mx-2 flex-row items-center justify-center gap-2 rounded-lg bg-panel p-2">
+        <View className="aspect-[0.625] max-w-36 flex-[3]">
+          <MicroscopeDrawing state={state} />
+        </View>
+        <Eyepiece state={state} slide={config.slide} />
+      </View>
       <View className="flex-row flex-wrap gap-2">
         <ToggleButton
           testID="microscope-slide"
@@ -63,7 +69,7 @@ export function MicroscopeSimulation({ config, onGoalReached }: SimulationProps<
           onPress={() => updateState({ isLightOn: !isLightOn })}
         />
       </View>
-      <View role="radiogroup" className="flex-row flex-wrap gap-2">
+      <View role="radiogroup" aria-label={t('simulations.lens')} className="flex-row flex-wrap gap-2">
         {MICROSCOPE_OBJECTIVES.map((objective) => (
           <ToggleButton
             key={objective}

@@ -11,6 +11,7 @@ import clsx from 'clsx';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { DirectionView } from '@/components/layout/DirectionView';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { LevelSlider } from '../LevelSlider';
@@ -42,27 +43,33 @@ export function PlantWaterSimulation({
 
   return (
     <>
-      <View className="h-56 flex-row gap-2">
-        <View className="flex-col-reverse justify-around">
-          {PLANT_PARTS.map((part) => {
-            const hasWater = state.dropPositions.some((position) => getPlantPart(position) === part);
-            return (
-              <Text
-                key={part}
-                variant="label"
-                color={hasWater ? 'white' : 'muted'}
-                isCentered
-                className={clsx('rounded-md px-2 py-1', hasWater ? 'bg-accent' : 'bg-inset')}
-              >
+      <Text variant="label" color="accent-text" isCentered aria-live="polite">
+        {t('simulations.arrivedDrops', {
+          current: Math.min(state.arrivedCount, targetDropCount),
+          total: targetDropCount,
+        })}
+      </Text>
+      <DirectionView
+        direction="ltr"
+        className="-mx-2 h-56 flex-col-reverse items-start justify-around overflow-hidden rounded-lg px-2"
+      >
+        <View aria-hidden className="absolute inset-0">
+          <PlantScene state={state} targetDropCount={targetDropCount} />
+        </View>
+        {PLANT_PARTS.map((part) => {
+          const hasWater = state.dropPositions.some((position) => getPlantPart(position) === part);
+          return (
+            <View
+              key={part}
+              className={clsx('min-w-17 rounded-md px-2 py-1', hasWater ? 'bg-highlight' : 'bg-white')}
+            >
+              <Text variant="figure" color="ink" isCentered>
                 {t(`simulations.${part}`)}
               </Text>
-            );
-          })}
-        </View>
-        <View aria-hidden className="flex-1 overflow-hidden rounded-lg">
-          <PlantScene state={state} />
-        </View>
-      </View>
+            </View>
+          );
+        })}
+      </DirectionView>
       <Button
         testID="plant-water"
         variant="accent"
@@ -70,12 +77,6 @@ export function PlantWaterSimulation({
         label={t('simulations.water')}
         onPress={() => setState(addWaterDrop)}
       />
-      <Text isCentered aria-live="polite">
-        {t('simulations.arrivedDrops', {
-          current: Math.min(state.arrivedCount, targetDropCount),
-          total: targetDropCount,
-        })}
-      </Text>
       <LevelSlider
         testID="plant-sunlight"
         label={t('simulations.sunlight')}

@@ -1,5 +1,5 @@
 import type { ViewProps } from 'react-native';
-import { DirectionView } from '@/components/layout/DirectionView';
+import { DirectionView } from './DirectionView';
 import { getLanguageDirection } from '@/lib/hooks/use-direction';
 import { useLanguage } from '@/lib/store/preferences';
 

@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import IconX from '@tabler/icons-react-native/IconX';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/IconButton';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+
+/** `progress` runs from 0 to 1. */
+export function FloorHeader({ floor, progress }: { floor: number; progress: number }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row items-center gap-2">
+      <IconButton
+        testID="back-button"
+        icon={IconX}
+        label={t('games.backToTower')}
+        onPress={navigation.goBack}
+      />
+      <View className="min-h-touch flex-1 flex-row items-center gap-3 rounded-2xl bg-card px-4">
+        <Text role="heading" variant="label" className="shrink">
+          {t('games.floor', { floor })}
+        </Text>
+        <View className="flex-1">
+          <ProgressBar value={progress} color="accent-text" />
+        </View>
+      </View>
+    </View>
+  );
+}
