@@ -2,7 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { createRootComponent } from './app/App';
 import { createBrowserBackRegistry } from './lib/platform/browser-back';
-import { applyDocumentLocale, suppressPlayRejections } from './lib/platform/browser-document';
+import {
+  applyDocumentLocale,
+  getDocumentFontScale,
+  suppressPlayRejections,
+} from './lib/platform/browser-document';
 import { createBrowserFileCache } from './lib/platform/browser-file-cache';
 import { BrowserPager } from './lib/platform/BrowserPager';
 import { registerServiceWorker } from './lib/platform/browser-service-worker';
@@ -19,6 +23,7 @@ registerRootComponent(
       Pager: BrowserPager,
       addBackHandler: createBrowserBackRegistry(),
       applyLocale: applyDocumentLocale,
+      getFontScale: getDocumentFontScale,
     },
   ),
 );

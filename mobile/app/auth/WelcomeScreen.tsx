@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { signInRequestSchema } from '@sunbula/core';
 import IconLanguage from '@tabler/icons-react-native/IconLanguage';
+import clsx from 'clsx';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { Gradient } from '@/components/ui/Gradient';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { useSignIn } from '@/lib/queries/account';
 import { setLanguage, useLanguage } from '@/lib/store/preferences';
 import { BRAND_GRADIENT } from '@/lib/theme';
@@ -19,25 +21,30 @@ import type { AuthScreenProps } from '../navigation/routes';
 
 function WelcomeHeader() {
   const { t } = useTranslation();
+  const isCompact = useWidthClass() !== 'regular';
   const otherLanguage = useLanguage() === 'ar' ? 'en' : 'ar';
   return (
     <View className="overflow-hidden rounded-b-2xl">
       <Gradient colors={BRAND_GRADIENT} />
-      <Column className="items-center pb-6 pt-3">
-        <Button
-          testID="language-switch"
-          variant="header"
-          isPill
-          icon={IconLanguage}
-          label={t('auth.otherLanguage')}
-          onPress={() => setLanguage(otherLanguage)}
-          className="-mb-6 self-end"
-        />
-        <Illustration name="logo" size={112} />
-        <Text role="heading" variant="display" color="white" isCentered className="mt-2">
-          {t('common.appName')}
-        </Text>
-        <Text color="white" isCentered>
+      <Column className={clsx('pt-3', isCompact ? 'pb-3' : 'pb-6')}>
+        <View className={clsx('items-center', isCompact && 'flex-row-reverse flex-wrap justify-between')}>
+          <Button
+            testID="language-switch"
+            variant="header"
+            isPill
+            icon={IconLanguage}
+            label={t('auth.otherLanguage')}
+            onPress={() => setLanguage(otherLanguage)}
+            className={clsx(!isCompact && '-mb-6 self-end')}
+          />
+          <View className={clsx('items-center', isCompact ? 'flex-row' : 'gap-2')}>
+            <Illustration name="logo" size={isCompact ? 56 : 112} />
+            <Text role="heading" variant={isCompact ? 'title' : 'display'} color="white">
+              {t('common.appName')}
+            </Text>
+          </View>
+        </View>
+        <Text color="white" isCentered={!isCompact}>
           {t('auth.tagline')}
         </Text>
       </Column>

@@ -1,11 +1,11 @@
 import { NotoNaskhArabic_500Medium } from '@expo-google-fonts/noto-naskh-arabic/500Medium';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useFonts } from 'expo-font';
-import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FirstNameBoundary } from '@/components/domain/challenges/FirstNameBoundary';
 import { ActiveChildProvider } from '@/components/domain/children/ActiveChildProvider';
 import { SyncBanner } from '@/components/layout/SyncBanner';
+import { ScreenSkeleton } from '@/components/ui/QueryState';
 import { useAudioSession } from '@/lib/audio/hooks';
 import { pauseAudio } from '@/lib/audio/audio-focus';
 import { ResetPasswordScreen } from '../auth/ResetPasswordScreen';
@@ -23,10 +23,10 @@ import type { FamilyRoutes } from './routes';
 const Stack = createNativeStackNavigator<FamilyRoutes>();
 
 export default function FamilyNavigator({ isNewFamily }: { isNewFamily: boolean }) {
+  // The font loads behind the Profile picker, and the pupil's screens wait for it: a browser would
+  // reflow lesson text, and native text would keep the fallback font.
   const [isFontLoaded, fontError] = useFonts({ NotoNaskhArabic_500Medium });
   useAudioSession();
-  // Unlike a browser, native text keeps the fallback font and its metrics after the font loads.
-  if (Platform.OS !== 'web' && !isFontLoaded && !fontError) return null;
   return (
     <GestureHandlerRootView>
       <SyncBanner />
@@ -43,7 +43,15 @@ export default function FamilyNavigator({ isNewFamily }: { isNewFamily: boolean 
         <Stack.Screen name="AddChild" component={AddChildScreen} />
         <Stack.Screen name="Parent" component={ParentNavigator} />
         <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
-        <Stack.Group screenLayout={({ children }) => <ActiveChildProvider>{children}</ActiveChildProvider>}>
+        <Stack.Group
+          screenLayout={({ children }) =>
+            isFontLoaded || fontError ? (
+              <ActiveChildProvider>{children}</ActiveChildProvider>
+            ) : (
+              <ScreenSkeleton />
+            )
+          }
+        >
           <Stack.Screen name="Pupil" component={PupilTabs} />
           <Stack.Screen name="Subject" component={SubjectScreen} />
           {/* The edge swipe of iOS would compete with the swipe between steps. */}

@@ -9,6 +9,7 @@ import { FirstNameBoundary } from '@/components/domain/challenges/FirstNameBound
 import { Icon, type TablerIcon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { ChallengesScreen } from '../pupil/ChallengesScreen';
 import { HomeScreen } from '../pupil/HomeScreen';
 import { HomeTasksScreen } from '../pupil/HomeTasksScreen';
@@ -24,6 +25,7 @@ const TAB_ICONS: Record<keyof PupilTabRoutes, TablerIcon> = {
 
 /** Unlike the library's bar, this one grows with its labels. */
 function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+  const labelVariant = useWidthClass() === 'narrow' ? 'figure' : 'label';
   return (
     <View className="bg-card" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-content flex-row self-center">
@@ -37,14 +39,14 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
-              className="flex-1 items-center pb-1 pt-2"
+              className="shrink grow items-center pb-1 pt-2"
             >
               <View
                 className={clsx('rounded-full px-5 py-0.5', isSelected ? 'bg-success-background' : 'bg-card')}
               >
                 <Icon icon={TAB_ICONS[name as keyof PupilTabRoutes]} color={color} />
               </View>
-              <Text variant="label" color={color} isCentered numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              <Text variant={labelVariant} color={color} isCentered numberOfLines={1}>
                 {descriptors[key]?.options.title}
               </Text>
             </Touchable>

@@ -2,8 +2,7 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@r
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, Suspense, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '@/components/layout/Column';
-import { Skeleton } from '@/components/ui/QueryState';
+import { ScreenSkeleton } from '@/components/ui/QueryState';
 import { useBackHandler } from '@/lib/hooks/use-back-handler';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
@@ -44,13 +43,7 @@ export function RootNavigator() {
       documentTitle={{ formatter: () => t('common.appName') }}
     >
       {familyId ? (
-        <Suspense
-          fallback={
-            <Column className="py-4">
-              <Skeleton />
-            </Column>
-          }
-        >
+        <Suspense fallback={<ScreenSkeleton />}>
           <FamilyNavigator isNewFamily={lastAuthRoute === 'SignUp'} />
         </Suspense>
       ) : (

@@ -14,10 +14,12 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useScreenProgress } from '@/lib/hooks/use-screen-progress';
 import { useSubjects } from '@/lib/queries/subjects';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import type { FamilyNavigation } from '../navigation/routes';
 
 export function HomeScreen() {
   const { t } = useTranslation();
+  const isNarrow = useWidthClass() === 'narrow';
   const navigation = useNavigation<FamilyNavigation>();
   const child = useActiveChild();
   const subjectsQuery = useSubjects(child.grade);
@@ -57,7 +59,7 @@ export function HomeScreen() {
           subjects.length === 0 ? (
             <EmptyState illustration="seedling" message={t('home.noSubjects')} />
           ) : (
-            <Grid columnCount={2}>
+            <Grid columnCount={isNarrow ? 1 : 2}>
               {subjects.map((subject) => (
                 <SubjectTile
                   key={subject.id}

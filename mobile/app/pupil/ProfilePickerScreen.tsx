@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useChildren } from '@/lib/queries/children';
 import { useSession } from '@/lib/store/session';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import type { FamilyScreenProps } from '../navigation/routes';
 
 interface ProfileTileProps extends PropsWithChildren {
@@ -42,6 +43,7 @@ function ProfileTile({ title, subtitle, children, ...props }: ProfileTileProps) 
 
 export function ProfilePickerScreen({ navigation }: FamilyScreenProps<'ProfilePicker'>) {
   const { t } = useTranslation();
+  const isNarrow = useWidthClass() === 'narrow';
   const childrenQuery = useChildren();
   const selectChild = useSession((session) => session.selectChild);
 
@@ -62,7 +64,7 @@ export function ProfilePickerScreen({ navigation }: FamilyScreenProps<'ProfilePi
     >
       <QueryState query={childrenQuery}>
         {(children) => (
-          <Grid columnCount={2}>
+          <Grid columnCount={isNarrow ? 1 : 2}>
             {children.map(({ id, firstName, grade, avatarId }) => (
               <ProfileTile
                 key={id}

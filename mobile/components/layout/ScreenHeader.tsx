@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Gradient } from '@/components/ui/Gradient';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { BRAND_GRADIENT, createGradient } from '@/lib/theme';
 import { Column } from './Column';
 
@@ -28,11 +29,24 @@ export function ScreenHeader({
   children,
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const widthClass = useWidthClass();
+  const isCompact = widthClass !== 'regular';
+  // Enlarged text between two controls would break inside words.
+  const hasTitleRow = widthClass === 'narrow' && Boolean(trailing && (onBack ?? leading));
+  const titles = (
+    <View className={hasTitleRow ? undefined : 'flex-1'}>
+      <Text role="heading" variant={isCompact ? 'heading' : 'title'} color="white">
+        {title}
+      </Text>
+      {subtitle ? <Text color="white">{subtitle}</Text> : null}
+    </View>
+  );
+
   return (
     <View className="overflow-hidden rounded-b-2xl">
       <Gradient colors={color ? createGradient(color) : BRAND_GRADIENT} />
-      <Column className="gap-3 py-5">
-        <View className="flex-row flex-wrap items-center gap-3">
+      <Column className={isCompact ? 'gap-2 py-3' : 'gap-3 py-5'}>
+        <View className="flex-row items-center gap-3">
           {onBack && (
             <IconButton
               testID="back-button"
@@ -44,14 +58,10 @@ export function ScreenHeader({
             />
           )}
           {leading}
-          <View className="grow basis-[6rem]">
-            <Text role="heading" variant="title" color="white">
-              {title}
-            </Text>
-            {subtitle ? <Text color="white">{subtitle}</Text> : null}
-          </View>
+          {hasTitleRow ? <View className="flex-1" /> : titles}
           {trailing}
         </View>
+        {hasTitleRow && titles}
         {children}
       </Column>
     </View>

@@ -2,6 +2,7 @@ import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Column } from '@/components/layout/Column';
 import { ApiError } from '@/lib/api';
 import { getErrorMessage } from '@/lib/error-message';
 import { Button } from './Button';
@@ -15,6 +16,14 @@ export function Skeleton({ rowCount = 3 }: { rowCount?: number }) {
         <View key={index} className="h-22 rounded-xl bg-inset web:motion-safe:animate-pulse" />
       ))}
     </View>
+  );
+}
+
+export function ScreenSkeleton() {
+  return (
+    <Column className="py-4">
+      <Skeleton />
+    </Column>
   );
 }
 

@@ -8,6 +8,7 @@ export const BUTTON_VARIANTS = {
   outline: { className: 'border-border bg-card', color: 'foreground' },
   link: { className: 'border-transparent bg-transparent', color: 'primary-text' },
   header: { className: 'border-transparent bg-header-control', color: 'white' },
+  headerSelected: { className: 'border-white bg-white', color: 'ink' },
   viewer: { className: 'border-transparent bg-viewer-control', color: 'white' },
   disabled: { className: 'border-border bg-border', color: 'muted' },
 } satisfies Record<string, { className: string; color: ColorName }>;

@@ -17,6 +17,8 @@ export interface PlatformAdapters {
   /** Registers a handler of the system Back button; the newest runs first and returns true to consume it. */
   addBackHandler(handleBack: () => boolean): () => void;
   applyLocale?(language: string, direction: TextDirection): void;
+  /** Replaces React Native's `fontScale`, which is always 1 in a browser. */
+  getFontScale?(): number;
 }
 
 export const PlatformContext = createContext<PlatformAdapters | null>(null);

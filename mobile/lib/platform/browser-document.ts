@@ -1,10 +1,15 @@
 import type { TextDirection } from '@sunbula/core';
 
+const DEFAULT_FONT_SIZE = 16;
 const PLAY_REJECTION_NAMES = ['AbortError', 'NotAllowedError', 'NotSupportedError'];
 
 export function applyDocumentLocale(language: string, direction: TextDirection): void {
   document.documentElement.lang = language;
   document.documentElement.dir = direction;
+}
+
+export function getDocumentFontScale(): number {
+  return parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE;
 }
 
 /**

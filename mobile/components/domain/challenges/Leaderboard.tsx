@@ -8,11 +8,13 @@ import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useLiveLeaderboard } from '@/lib/queries/challenges';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { LeaderboardRow } from './LeaderboardRow';
 import { Podium, PODIUM_SIZE } from './Podium';
 
 export function Leaderboard({ challenge, onOpenLessons }: { challenge: Challenge; onOpenLessons(): void }) {
   const { t } = useTranslation();
+  const hasPodium = useWidthClass() !== 'narrow';
   const leaderboardQuery = useLiveLeaderboard(challenge.id, useActiveChild());
   const isActive = challenge.status === 'active';
   return (
@@ -37,8 +39,8 @@ export function Leaderboard({ challenge, onOpenLessons }: { challenge: Challenge
               />
             )}
             {!ownEntry && isActive && <Notice tone="gold" message={t('challenges.noOwnEntry')} />}
-            <Podium entries={entries} />
-            {entries.slice(PODIUM_SIZE).map((entry) => (
+            {hasPodium && <Podium entries={entries} />}
+            {entries.slice(hasPodium ? PODIUM_SIZE : 0).map((entry) => (
               <LeaderboardRow
                 key={entry.nickname}
                 testID="leaderboard-entry"

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { EntryPoints } from './EntryPoints';
 
 interface LeaderboardRowProps extends LeaderboardEntry {
@@ -21,6 +22,8 @@ export const LeaderboardRow = memo(function LeaderboardRow({
   ...entry
 }: LeaderboardRowProps) {
   const { t } = useTranslation();
+  const isNarrow = useWidthClass() === 'narrow';
+  const points = <EntryPoints points={entry.points} />;
   return (
     <View
       testID={testID}
@@ -39,8 +42,9 @@ export const LeaderboardRow = memo(function LeaderboardRow({
       <View className="flex-1">
         {caption ? <Text color="success-text">{caption}</Text> : null}
         <TitleText text={entry.nickname} />
+        {isNarrow && points}
       </View>
-      <EntryPoints points={entry.points} />
+      {!isNarrow && points}
     </View>
   );
 });

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
 import { Touchable } from '@/components/ui/Touchable';
 import { useLesson } from '@/lib/queries/lessons';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 
 interface ContinueCardProps {
   lessonId: string;
@@ -17,6 +18,7 @@ interface ContinueCardProps {
 
 export function ContinueCard({ lessonId, progress, onPress }: ContinueCardProps) {
   const { t } = useTranslation();
+  const isNarrow = useWidthClass() === 'narrow';
   const lesson = useLesson(lessonId).data;
   if (!lesson) return null;
   return (
@@ -30,9 +32,11 @@ export function ContinueCard({ lessonId, progress, onPress }: ContinueCardProps)
         <Text color="muted">{t('home.continue')}</Text>
         <TitleText variant="heading" text={lesson.title} />
       </View>
-      <View className="h-touch w-touch items-center justify-center rounded-full bg-primary">
-        <Icon icon={IconArrowRight} color="white" isDirectional />
-      </View>
+      {!isNarrow && (
+        <View className="h-touch w-touch items-center justify-center rounded-full bg-primary">
+          <Icon icon={IconArrowRight} color="white" isDirectional />
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { useStableCallback } from '@/lib/hooks/use-stable-callback';
 import { useLessonSession, useSessionState, useStepState } from '@/lib/lesson/hooks';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { FeedbackPanel } from './feedback/FeedbackPanel';
 import { createInitialDraft, getQuestionView } from './questions/registry';
 
@@ -24,6 +25,7 @@ const OUTCOME_CLASSES = {
 
 export function PlayerFooter() {
   const { t } = useTranslation();
+  const widthClass = useWidthClass();
   const insets = useSafeAreaInsets();
   const session = useLessonSession();
   const stepIndex = useSessionState((state) => state.stepIndex);
@@ -34,6 +36,9 @@ export function PlayerFooter() {
   const hasCheckButton =
     questionStep !== undefined && getQuestionView(questionStep.payload.type).hasCheckButton;
   const hasTextbookPage = useHasTextbookPage();
+  // A second row of buttons would take the hint's height.
+  const isTextbookIconOnly = hasCheckButton || widthClass !== 'regular';
+  const NextButton = hasCheckButton && widthClass === 'narrow' ? IconButton : Button;
 
   const goToPreviousStep = useStableCallback(() => session.goToStep(stepIndex - 1));
   const submitDraft = useStableCallback(() => {
@@ -60,8 +65,8 @@ export function PlayerFooter() {
             <TextbookButton
               testID="see-in-book"
               label={t('textbook.seeInBook')}
-              isIconOnly={hasCheckButton}
-              className={hasCheckButton ? undefined : 'grow'}
+              isIconOnly={isTextbookIconOnly}
+              className={isTextbookIconOnly ? undefined : 'grow'}
             />
           ) : (
             <IconButton
@@ -84,8 +89,9 @@ export function PlayerFooter() {
               className="grow"
             />
           )}
-          <Button
+          <NextButton
             testID="step-next"
+            variant="primary"
             icon={IconArrowRight}
             isDirectional
             label={t(stepIndex === session.steps.length - 1 ? 'player.finish' : 'player.next')}

@@ -6,6 +6,7 @@ import { TextbookButton, useHasTextbookPage } from '@/components/domain/textbook
 import { Column } from '@/components/layout/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { useLessonSession, useSessionState } from '@/lib/lesson/hooks';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 
 /** A longer lesson gets a continuous bar, because its segments would be too narrow to see. */
 const MAX_SEGMENT_COUNT = 16;
@@ -44,11 +45,14 @@ function StepProgress() {
 export function PlayerHeader({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const hasTextbookPage = useHasTextbookPage();
+  const isNarrow = useWidthClass() === 'narrow';
   return (
     <Column className="flex-row items-center gap-3 py-2">
       <IconButton testID="player-close" icon={IconX} label={t('player.leave')} onPress={onClose} />
       <StepProgress />
-      {hasTextbookPage && <TextbookButton testID="textbook-button" isPill label={t('textbook.open')} />}
+      {hasTextbookPage && (
+        <TextbookButton testID="textbook-button" isPill isIconOnly={isNarrow} label={t('textbook.open')} />
+      )}
     </Column>
   );
 }

@@ -9,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 export function ScoreCard({ summary: { score, correct, total, points } }: { summary: AttemptSummary }) {
   const { t } = useTranslation();
   return (
-    <Card className="flex-row flex-wrap items-end justify-around gap-3">
-      <View className="max-w-full items-center gap-1">
+    <Card className="flex-row flex-wrap gap-2">
+      <View className="grow basis-[7.75rem] items-center gap-1">
         <ProgressRing value={score} size={124} color="success-border">
           <Text testID="result-score" variant="title" maxFontSizeMultiplier={1.4}>
             {t('common.percent', { value: Math.round(score * 100) })}
@@ -22,8 +22,8 @@ export function ScoreCard({ summary: { score, correct, total, points } }: { summ
           </Text>
         )}
       </View>
-      <View className="max-w-full items-center gap-1">
-        <Illustration name="star" size={64} />
+      <View className="grow basis-[7.75rem] items-center gap-1">
+        <Illustration name="star" size={68} />
         <Text testID="result-points" variant="display" color="gold-text">
           {t('common.number', { value: points })}
         </Text>

@@ -1,5 +1,6 @@
 import { MASTERED_THRESHOLD, type Lesson } from '@sunbula/core';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Illustration } from '@/components/ui/Illustration';
 import { MediaImage } from '@/components/ui/MediaImage';
 import { ProgressRing } from '@/components/ui/ProgressRing';
@@ -16,15 +17,17 @@ export function LessonRing({ lesson, mastery }: { lesson: Lesson; mastery: numbe
       size={66}
       color={mastery >= MASTERED_THRESHOLD ? 'success-border' : 'accent-text'}
     >
-      {lesson.imageUrl && !hasImageFailed ? (
-        <MediaImage
-          onError={() => setHasImageFailed(true)}
-          url={lesson.imageUrl}
-          style={{ width: IMAGE_SIZE, height: IMAGE_SIZE }}
-        />
-      ) : (
-        <Illustration name={getSubjectIllustration(lesson.subjectId)} size={IMAGE_SIZE} />
-      )}
+      <View className="rounded-full bg-white p-2">
+        {lesson.imageUrl && !hasImageFailed ? (
+          <MediaImage
+            onError={() => setHasImageFailed(true)}
+            url={lesson.imageUrl}
+            style={{ width: IMAGE_SIZE, height: IMAGE_SIZE }}
+          />
+        ) : (
+          <Illustration name={getSubjectIllustration(lesson.subjectId)} size={IMAGE_SIZE} />
+        )}
+      </View>
     </ProgressRing>
   );
 }

@@ -54,7 +54,7 @@ export function LessonRow({ lesson }: { lesson: ChildLesson }) {
       <Touchable
         testID={`lesson-${lesson.id}`}
         onPress={openLesson}
-        className="flex-1 flex-row items-center gap-3 rounded-xl p-3"
+        className="flex-1 flex-row items-center gap-3 rounded-xl py-3 ps-3"
       >
         <View>
           <LessonRing lesson={lesson} mastery={lesson.mastery} />

@@ -13,7 +13,7 @@ import { ListenAgain } from '../../listening/ListenAgain';
 import { CorrectionDetails } from './CorrectionDetails';
 import { VerdictIcon } from './VerdictIcon';
 
-const MAX_HEIGHT_RATIO = 0.32;
+const MAX_HEIGHT_RATIO = 0.38;
 
 function getTitleKey(correction: Correction | undefined, variant: ReturnType<typeof getPhraseVariant>) {
   if (correction?.stage === 'solution') return 'player.solutionTitle';

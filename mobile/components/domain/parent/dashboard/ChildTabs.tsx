@@ -17,7 +17,7 @@ export function ChildTabs({ profiles, selectedChildId, onSelect }: ChildTabsProp
   return (
     <View role="tablist" className="flex-row flex-wrap gap-2">
       {profiles.map(({ id, firstName, avatarId }) => {
-        const { className, color } = BUTTON_VARIANTS[id === selectedChildId ? 'gold' : 'header'];
+        const { className, color } = BUTTON_VARIANTS[id === selectedChildId ? 'headerSelected' : 'header'];
         return (
           <Touchable
             key={id}

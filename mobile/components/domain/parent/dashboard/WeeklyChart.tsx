@@ -1,24 +1,22 @@
 import type { Dashboard } from '@sunbula/core';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { formatMinutes, formatWeekday } from '@/lib/dates';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 
 const BAR_WIDTH = 28;
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 80;
-/** The window width, at font scale 1, from which seven short weekday names fit side by side. */
-const MIN_SHORT_LABEL_WIDTH = 360;
 
 export function WeeklyChart({ week }: Pick<Dashboard, 'week'>) {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const { width, fontScale } = useWindowDimensions();
-  const labelWidth = width / fontScale >= MIN_SHORT_LABEL_WIDTH ? 'short' : 'narrow';
+  const labelWidth = useWidthClass() === 'regular' ? 'short' : 'narrow';
   const maxMinutes = Math.max(1, ...week.map(({ minutes }) => minutes));
   const totalMinutes = week.reduce((sum, { minutes }) => sum + minutes, 0);
 
