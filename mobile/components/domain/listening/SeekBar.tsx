@@ -1,16 +1,13 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View, type ViewProps } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { DragTrack } from '@/components/ui/DragTrack';
 import { useDirection } from '@/lib/hooks/use-direction';
-import { useStableCallback } from '@/lib/hooks/use-stable-callback';
 import { useReader } from '@/lib/listening/hooks';
 
 const SEEK_STEP_MS = 5000;
 const MAX_TAP_DURATION_MS = 3000;
-/** Less than the swipe threshold of the pager, so that the bar takes the gesture. */
-const DRAG_DISTANCE = 4;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function Track({ durationMs, dragPositionMs }: { durationMs: number; dragPositionMs?: number }) {
@@ -34,25 +31,15 @@ export const SeekBar = memo(function SeekBar({ testID }: { testID?: string }) {
   const durationMs = useStore(reader.playback.store, (state) => state.durationMs) || reader.timedDurationMs;
   const duration = Math.round(durationMs / 1000);
   const position = useStore(reader.positionStore, (positionMs) => Math.round(positionMs / 1000));
-  const [width, setWidth] = useState(1);
   const [dragPositionMs, setDragPositionMs] = useState<number>();
 
   const clampPosition = (positionMs: number) => Math.round(Math.min(Math.max(positionMs, 0), durationMs));
-  const getPositionAt = (x: number) =>
-    clampPosition((isRightToLeft ? 1 - x / width : x / width) * durationMs);
-  const previewSeek = useStableCallback(({ x }: { x: number }) => setDragPositionMs(getPositionAt(x)));
-  const commitSeek = useStableCallback(({ x }: { x: number }, isSuccess: boolean) => {
-    if (isSuccess && durationMs > 0) reader.seek(getPositionAt(x));
-    setDragPositionMs(undefined);
-  });
-  const gesture = useMemo(
-    () =>
-      Gesture.Race(
-        Gesture.Pan().runOnJS(true).minDistance(DRAG_DISTANCE).onUpdate(previewSeek).onEnd(commitSeek),
-        Gesture.Tap().runOnJS(true).maxDuration(MAX_TAP_DURATION_MS).onEnd(commitSeek),
-      ),
-    [previewSeek, commitSeek],
-  );
+
+  function handlePoint(ratio: number, isFinal: boolean) {
+    const positionMs = clampPosition((isRightToLeft ? 1 - ratio : ratio) * durationMs);
+    if (isFinal && durationMs > 0) reader.seek(positionMs);
+    setDragPositionMs(isFinal ? undefined : positionMs);
+  }
 
   function seekByStep(isForward: boolean) {
     reader.seek(clampPosition(reader.positionStore.getState() + (isForward ? SEEK_STEP_MS : -SEEK_STEP_MS)));
@@ -69,23 +56,23 @@ export const SeekBar = memo(function SeekBar({ testID }: { testID?: string }) {
     onAccessibilityAction: ({ nativeEvent }) => seekByStep(nativeEvent.actionName === 'increment'),
   };
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        {...(Platform.OS === 'web' ? { role: 'slider', tabIndex: 0, onKeyDown: handleKeyDown } : nativeProps)}
-        testID={testID}
-        accessible
-        collapsable={false}
-        aria-label={t('listening.position')}
-        aria-disabled={durationMs === 0}
-        aria-valuemin={0}
-        aria-valuemax={duration}
-        aria-valuenow={position}
-        aria-valuetext={t('listening.positionValue', { position, duration })}
-        className="h-touch justify-center web:cursor-pointer"
-        onLayout={({ nativeEvent }) => setWidth(Math.max(1, nativeEvent.layout.width))}
-      >
-        <Track durationMs={durationMs} dragPositionMs={dragPositionMs} />
-      </View>
-    </GestureDetector>
+    <DragTrack
+      {...(Platform.OS === 'web' ? { role: 'slider', tabIndex: 0, onKeyDown: handleKeyDown } : nativeProps)}
+      testID={testID}
+      accessible
+      axis="x"
+      maxTapDurationMs={MAX_TAP_DURATION_MS}
+      aria-label={t('listening.position')}
+      aria-disabled={durationMs === 0}
+      aria-valuemin={0}
+      aria-valuemax={duration}
+      aria-valuenow={position}
+      aria-valuetext={t('listening.positionValue', { position, duration })}
+      className="h-touch justify-center web:cursor-pointer"
+      onPoint={handlePoint}
+      onCancel={() => setDragPositionMs(undefined)}
+    >
+      <Track durationMs={durationMs} dragPositionMs={dragPositionMs} />
+    </DragTrack>
   );
 });
