@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { findChromiumPath, PHONE_CONTEXT_OPTIONS } from './test/support/chromium';
+import { findChromiumPath } from './content/src/rendering/chromium-path';
+import { PHONE_CONTEXT_OPTIONS } from './test/support/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',

@@ -1,4 +1,5 @@
 import { expect } from '../support/browser';
+import { cycleVisibility } from '../support/chromium';
 import { buildQuestionStep } from '../support/lessons';
 import { ARABIC_SENTENCES, expectPlayedRange, test, waitForAudioPosition } from '../support/listening';
 import { addTimings, readAudioState } from '../support/listening-audio';
@@ -8,13 +9,6 @@ test.use({ serviceWorkers: 'block' });
 
 const LONG_SENTENCES = addTimings(['قَطَفْنَا الزَّيْتُونَ.'], 20_000);
 
-function setPageVisibility(page, visibilityState) {
-  return page.evaluate((value) => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  }, visibilityState);
-}
-
 test('after backgrounding or a system pause, the text waits at the same position', async ({
   page,
   buildTextStep,
@@ -23,7 +17,7 @@ test('after backgrounding or a system pause, the text waits at the same position
   await openSteps(await buildTextStep({ sentences: LONG_SENTENCES }));
   const playButton = page.getByTestId('listening-play');
   const interruptions = [
-    () => setPageVisibility(page, 'hidden').then(() => setPageVisibility(page, 'visible')),
+    () => cycleVisibility(page),
     () => page.evaluate(() => window.audioElements.at(-1).pause()),
   ];
   await playButton.tap();

@@ -2,10 +2,11 @@ import type { Page } from '@playwright/test';
 import { expect, openLesson, signIn, test } from '../support/browser';
 import { buildNarrationStep, buildQuestionStep, insertSkill } from '../support/lessons';
 import { addLessonMedia, NEEDS_INTERNET, restartOffline } from '../support/offline';
+import { getStep, tapItems } from '../support/player';
 
 async function answerStep(page: Page, step: { id: string }, optionIds = ['a']): Promise<void> {
   for (const optionId of optionIds) {
-    await page.getByTestId(`step-${step.id}`).getByTestId(`option-${optionId}`).tap();
+    await tapItems(getStep(page, step), [optionId]);
     await expect(
       page.getByTestId(optionId === 'a' ? 'feedback-correct' : 'feedback-incorrect'),
     ).toBeVisible();

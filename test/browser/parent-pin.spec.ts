@@ -1,13 +1,7 @@
 import { compare } from 'bcryptjs';
 import { expect, signIn, test } from '../support/browser';
-import {
-  cycleVisibility,
-  openDashboard,
-  setPin,
-  submitPinForm,
-  tapVisible,
-  TEST_PIN,
-} from '../support/parent';
+import { cycleVisibility } from '../support/chromium';
+import { openDashboard, setPin, submitPinForm, tapVisible, TEST_PIN } from '../support/parent';
 
 test('the first tap on Parent sets the PIN, which then guards the area and adding a child', async ({
   page,

@@ -1,21 +1,10 @@
 import type { Page } from '@playwright/test';
-import which from 'which';
-import { z } from 'zod';
-import { readSettings } from '../../server/src/config/settings';
 
 export const PHONE_CONTEXT_OPTIONS = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
   isMobile: true,
 };
-
-export function findChromiumPath(): string {
-  const { CHROMIUM_PATH } = readSettings(z.object({ CHROMIUM_PATH: z.string().default('chromium') }));
-  const executablePath = which.sync(CHROMIUM_PATH, { nothrow: true });
-  if (!executablePath)
-    throw new Error(`"${CHROMIUM_PATH}" is not an executable. Set CHROMIUM_PATH to Chromium or Chrome.`);
-  return executablePath;
-}
 
 /** Signs in through the UI and stops at the Profile picker or, given `child`, at that child's Home. */
 export async function signIn(
@@ -38,4 +27,14 @@ export async function openLesson(page: Page, lesson: { id: string; subject_id: s
   await page.getByTestId(`subject-${lesson.subject_id}`).click();
   await page.getByTestId(`lesson-${lesson.id}`).click();
   await page.getByTestId('step-next').waitFor();
+}
+
+/** Backgrounds the app and returns to it. A headless page never changes its visibility itself. */
+export async function cycleVisibility(page: Page): Promise<void> {
+  for (const visibilityState of ['hidden', 'visible']) {
+    await page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
+    }, visibilityState);
+  }
 }

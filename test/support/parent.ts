@@ -38,13 +38,3 @@ export async function leaveResult(page: Page): Promise<void> {
   await expect(page.getByTestId('result-summary')).toHaveCount(0);
   await tapVisible(page, 'back-button');
 }
-
-/** Backgrounds the app and returns to it. A headless page never changes its visibility itself. */
-export async function cycleVisibility(page: Page): Promise<void> {
-  for (const visibilityState of ['hidden', 'visible']) {
-    await page.evaluate((value) => {
-      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
-      document.dispatchEvent(new Event('visibilitychange', { bubbles: true }));
-    }, visibilityState);
-  }
-}

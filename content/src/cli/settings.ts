@@ -5,7 +5,7 @@ import { ContentError } from '../finding';
 import { PROJECT_DIRECTORY, STARTER_MEDIA_DIRECTORY } from '../paths';
 
 /** Reads the environment and `.env`, in that order of precedence. An empty value counts as unset. */
-function readSetting(name: string): string | undefined {
+export function readSetting(name: string): string | undefined {
   dotenv.config({ path: path.join(PROJECT_DIRECTORY, '.env'), quiet: true });
   return process.env[name] || undefined;
 }

@@ -1,8 +1,7 @@
-import { existsSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 import { chromium, type Page } from 'playwright-core';
-import { ContentError } from '../finding';
 import { resolvePackageFile } from '../package-files';
+import { findChromiumPath } from './chromium-path';
 
 const FONTS = [
   ['Noto Naskh Arabic', 400, 'noto-naskh-arabic/400Regular/NotoNaskhArabic_400Regular.ttf'],
@@ -18,16 +17,6 @@ function createFontRules(): string {
   }).join('\n');
 }
 
-function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const command = CHROMIUM_PATH || 'chromium';
-  const executablePath = PATH.split(path.delimiter)
-    .map((directory) => path.resolve(directory, command))
-    .find(existsSync);
-  if (executablePath) return executablePath;
-  throw new ContentError(`"${command}" was not found. Set CHROMIUM_PATH to a Chromium or Chrome executable.`);
-}
-
 export interface PageOptions {
   viewport: { width: number; height: number };
   styleSheet?: string;
@@ -38,7 +27,7 @@ export async function runInBrowser(
   { viewport, styleSheet = '' }: PageOptions,
   render: (page: Page) => Promise<void>,
 ): Promise<void> {
-  const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-lcd-text'] });
+  const browser = await chromium.launch({ executablePath: findChromiumPath(), args: ['--disable-lcd-text'] });
   try {
     const page = await browser.newPage({ viewport, offline: true });
     await page.setContent(

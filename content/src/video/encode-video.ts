@@ -1,8 +1,6 @@
-import { execFile } from 'node:child_process';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { promisify } from 'node:util';
-import { ContentError } from '../finding';
+import { runProgram } from '../audio/run-program';
 import { SLIDE_PADDING_MS } from './slide-frames';
 
 export interface TimedFile {
@@ -52,10 +50,6 @@ export async function encodeVideo(
     ['-c:a', 'aac', '-b:a', '40k', '-ac', '1'],
     ['-t', String(durationMs / 1000), '-movflags', '+faststart', outputPath],
   ].flat();
-  await promisify(execFile)('ffmpeg', ffmpegArguments).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'ENOENT'
-      ? new ContentError('ffmpeg was not found on PATH. Install it to generate videos.')
-      : error;
-  });
+  runProgram('ffmpeg', ffmpegArguments);
   return readFile(outputPath);
 }
