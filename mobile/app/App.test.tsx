@@ -5,8 +5,9 @@ import { Platform } from 'react-native';
 import { addNativeBackHandler } from '@/lib/platform/native-back';
 import { NativePager } from '@/lib/platform/NativePager';
 import { FONT_FAMILIES, THEMES } from '@/lib/theme';
+import { CREDENTIALS } from '../../test/stand-in/sample-family';
 import { buildNarrationStep, buildQuestionStep } from '../../test/support/lessons';
-import { createAppScenario, CREDENTIALS, registerNativeStyles } from '../../test/support/native-app';
+import { createAppScenario, registerNativeStyles } from '../../test/support/native-app';
 import { buildMatchStep, buildNumericStep, buildOrderStep } from '../../test/support/questions';
 import { createRootComponent } from './App';
 

@@ -1,12 +1,12 @@
 import { afterEach, beforeEach, vi } from 'vitest';
 import { createServices, type Services } from '@/lib/services/create-services';
+import { createSampleFamily, CREDENTIALS } from '../stand-in/sample-family';
 import { publishSampleLessons } from '../stand-in/sample-lessons';
 import { createStandIn, type StandIn } from '../stand-in/stand-in';
 import { createDisk, createMemoryFileCache, createMemoryStorage, type RunOperation } from './memory-adapters';
 import { createNetwork } from './network';
 
 export const API_URL = 'http://localhost';
-export const CREDENTIALS = { email: 'parent@example.test', password: 'test-password' };
 
 const realSetImmediate = setImmediate;
 const flushPromises = () => new Promise((resolve) => realSetImmediate(resolve));
@@ -109,20 +109,9 @@ export type Device = ReturnType<typeof createDevice>;
 export async function createScenario(lessonCount = 3) {
   const standIn = createStandIn();
   const lessons = publishSampleLessons(standIn.state, lessonCount);
-  async function postJson(url: string, body: object, token?: string) {
-    const { bodyText } = await standIn.handleRequest({
-      method: 'POST',
-      url,
-      authorization: token,
-      bodyText: JSON.stringify(body),
-    });
-    return JSON.parse(bodyText).data;
-  }
-  const session = await postJson('/auth/signup', { ...CREDENTIALS, displayName: 'Parent' });
-  const children = await Promise.all(
-    ['Falcon', 'Gazelle'].map((nickname) =>
-      postJson('/children', { firstName: 'Child', grade: 1, nickname, avatarId: 'avatar-1' }, session.token),
-    ),
+  const { session, children } = await createSampleFamily(
+    standIn,
+    ['Falcon', 'Gazelle'].map((nickname) => ({ firstName: 'Child', nickname })),
   );
 
   const device = createDevice(standIn);

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { advanceTime, createScenario, CREDENTIALS, flushTasks, installDeviceEnvironment } from './device';
+import { CREDENTIALS } from '../stand-in/sample-family';
+import { advanceTime, createScenario, flushTasks, installDeviceEnvironment } from './device';
 import { SLOW_RESPONSE_MS } from './network';
 import { playFloor, playSteps } from './pupil';
 

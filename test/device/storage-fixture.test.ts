@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 // The storage of a device that ran release 1.0.0. Never edit it: a later release must migrate it.
 import fixture from '../fixtures/device-storage-1.0.0.json';
+import { CREDENTIALS } from '../stand-in/sample-family';
 import { createSampleLesson } from '../stand-in/sample-lessons';
 import { createStandIn } from '../stand-in/stand-in';
-import { createDevice, CREDENTIALS, flushTasks, installDeviceEnvironment } from './device';
+import { createDevice, flushTasks, installDeviceEnvironment } from './device';
 import { createDisk } from './memory-adapters';
 
 installDeviceEnvironment();

@@ -4,10 +4,9 @@ import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 import { createServices } from '@/lib/services';
 import { createDisk, createMemoryFileCache, createMemoryStorage } from '../device/memory-adapters';
 import { createNetwork } from '../device/network';
+import { createSampleFamily } from '../stand-in/sample-family';
 import { publishSampleLessons, SHARED_IMAGE_URL, toFixedUuid } from '../stand-in/sample-lessons';
 import { createStandIn } from '../stand-in/stand-in';
-
-export const CREDENTIALS = { email: 'parent@example.test', password: 'test-password' };
 
 /** Compiles the app's stylesheet as Metro does for a phone. Without it, Jest ignores every class name. */
 export function registerNativeStyles(platform: string): void {
@@ -33,13 +32,8 @@ export async function createAppScenario(steps: object[]) {
     ...step,
   }));
 
-  async function postJson(url: string, body: object, authorization?: string) {
-    const request = { method: 'POST', url, authorization, bodyText: JSON.stringify(body) };
-    return JSON.parse((await standIn.handleRequest(request)).bodyText).data;
-  }
-  const { token } = await postJson('/auth/signup', { ...CREDENTIALS, displayName: 'Parent' });
-  const profile = { firstName: 'ليلى', grade: 1, nickname: 'Falcon', avatarId: 'avatar-1' };
-  const child = await postJson('/children', profile, token);
+  const { children } = await createSampleFamily(standIn, [{ firstName: 'ليلى', nickname: 'Falcon' }]);
+  const [child] = children;
 
   const disk = createDisk();
   const network = createNetwork(standIn, standIn.handleRequest);
