@@ -46,7 +46,7 @@ export async function createPopulatedFamily(server: TestServer) {
   return { ...family, ...ids, recommendationId: recommendation.id, homeTask, gameResult };
 }
 
-export type PopulatedFamily = Awaited<ReturnType<typeof createPopulatedFamily>>;
+type PopulatedFamily = Awaited<ReturnType<typeof createPopulatedFamily>>;
 
 /**
  * - `public`: needs no token.

@@ -1,7 +1,7 @@
 import type { Step } from '@sunbula/core';
 import type { State, StoredLesson } from './state';
 
-export const QUESTION_COUNT = 5;
+const QUESTION_COUNT = 5;
 export const SHARED_IMAGE_URL = '/media/shared.webp';
 
 export function toFixedUuid(value: number): string {

@@ -28,7 +28,7 @@ export interface StandInResponse {
   bodyText: string;
 }
 
-export interface Switches {
+interface Switches {
   /** Delays each response, after the request has taken effect. */
   delayMs: number;
   /** Drops each request before it has any effect. */

@@ -24,7 +24,7 @@ export interface StoredAttempt extends Omit<AttemptRequest, 'sentAt'> {
   id: string;
 }
 
-export interface StoredAnswer extends StepAnswer {
+interface StoredAnswer extends StepAnswer {
   points: number;
 }
 

@@ -2,7 +2,7 @@ import { Playback } from '../../mobile/lib/audio/playback';
 
 export const PLATFORMS = ['android', 'ios', 'web'] as const;
 export const CLIP_DURATION_MS = 4000;
-export const LOAD_DURATION_MS = 40;
+const LOAD_DURATION_MS = 40;
 const TICK_MS = 2;
 const SEEK_DURATION_MS = 20;
 const EVENT_DELAY_MS = 6;

@@ -5,8 +5,6 @@ import { PROJECT_DIRECTORY } from '../../server/src/config/paths';
 
 export const SERVER_SOURCE_ARGUMENTS = ['--import', 'tsx', 'server/src/server.ts'];
 
-export type ServerProcess = Awaited<ReturnType<typeof spawnServer>>;
-
 /** Runs `command`, by default Node, and waits for the JSON log line that reports its port. */
 export async function spawnServer(
   commandArguments: string[],

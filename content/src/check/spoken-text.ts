@@ -8,7 +8,7 @@ export function listArabicWords(text: string): string[] {
 }
 
 /** Long vowels, the article's assimilated lam and a word's last letter (a pause) need no mark. */
-export function isVowelled(word: string): boolean {
+function isVowelled(word: string): boolean {
   const letters = word.match(/\p{L}\p{M}*/gu) ?? [];
   if (letters.length > 1 && !/\p{M}/u.test(word)) return false;
   return letters.slice(0, -1).every((letter, index) => {

@@ -12,7 +12,7 @@ const MAX_SIDE_PIXELS = 4096;
 /** How far from the file's start and end the `%PDF-` and `%%EOF` markers may be. */
 const MARKER_SEARCH_BYTES = 4096;
 
-export interface PageBitmap {
+interface PageBitmap {
   /** RGBA, row by row. */
   data: Uint8Array;
   width: number;

@@ -3,7 +3,7 @@ import { stripFormatCharacters } from '../text/arabic';
 import { toWesternDigits } from '../text/digits';
 import { languageSchema, storableTextSchema, timestampSchema, uuidSchema } from './fields';
 
-export const MIN_PASSWORD_LENGTH = 8;
+const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 200;
 
 const emailSchema = z

@@ -1,7 +1,7 @@
 import { shuffleItems, type RandomSource } from '../numbers/random';
 import type { LetterSound } from './alphabet';
 
-export type GameInstruction =
+type GameInstruction =
   'catchLetter' | 'findForm' | 'chooseVowel' | 'count' | 'chooseGreater' | 'chooseSmaller' | 'order' | 'add';
 
 export interface GameTask {

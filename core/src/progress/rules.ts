@@ -2,13 +2,13 @@ import type { StepAnswer } from '../api/attempts';
 import type { ProgressSnapshot } from '../api/progress';
 
 export const FIRST_TRY_POINTS = 10;
-export const LATER_TRY_POINTS = 5;
-export const INITIAL_MASTERY = 0.5;
+const LATER_TRY_POINTS = 5;
+const INITIAL_MASTERY = 0.5;
 export const MASTERED_THRESHOLD = 0.8;
 export const PASS_THRESHOLD = 0.6;
 /** A skill below this value needs support; an open recommendation closes at it. */
-export const SUPPORT_THRESHOLD = 0.5;
-export const RECOMMENDATION_THRESHOLD = 0.4;
+const SUPPORT_THRESHOLD = 0.5;
+const RECOMMENDATION_THRESHOLD = 0.4;
 const STRENGTH_COUNT = 3;
 
 /** The outcome of the tries of one step in one attempt. */

@@ -33,5 +33,3 @@ export function createDropLog(storage: KeyValueStorage) {
       updateEntries((entries) => entries.filter((entry) => entry.childId !== childId)),
   };
 }
-
-export type DropLog = ReturnType<typeof createDropLog>;

@@ -21,7 +21,7 @@ export interface CatalogLesson {
   isListed: boolean;
 }
 
-export interface CatalogSkill extends SkillRow, LessonSkill {
+interface CatalogSkill extends SkillRow, LessonSkill {
   /** The earliest listed lesson that assesses the skill. */
   firstLessonId: string | null;
 }

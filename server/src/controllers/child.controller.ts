@@ -13,7 +13,7 @@ import {
   updateChild,
 } from '../models/child.model';
 
-export const MAX_CHILD_COUNT = 100;
+const MAX_CHILD_COUNT = 100;
 const NICKNAME_MESSAGE = 'Choose another nickname';
 
 function assertNicknameAllowed({ nickname, firstName }: ChildRequest): void {
