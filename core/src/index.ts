@@ -33,6 +33,7 @@ export * from './steps/simulation';
 export * from './steps/step';
 export * from './text/arabic';
 export * from './text/digits';
+export * from './text/direction';
 export * from './text/math-text';
 export * from './text/nickname';
 export * from './textbook/textbook-view';

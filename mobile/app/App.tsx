@@ -10,10 +10,14 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { ThemeScope } from '@/components/layout/ThemeScope';
-import { getLanguageDirection } from '@/lib/hooks/use-direction';
 import { PlatformContext, usePlatform, type PlatformAdapters } from '@/lib/platform/adapters';
 import { ServicesProvider, type Services } from '@/lib/services';
-import { loadPreferences, useArePreferencesLoaded, useLanguage } from '@/lib/store/preferences';
+import {
+  loadPreferences,
+  useArePreferencesLoaded,
+  useInterfaceDirection,
+  useLanguage,
+} from '@/lib/store/preferences';
 import { THEMES } from '@/lib/theme';
 import { RootNavigator } from './navigation/RootNavigator';
 
@@ -21,7 +25,7 @@ function AppShell() {
   const { applyLocale } = usePlatform();
   const colors = THEMES[useColorScheme() === 'dark' ? 'dark' : 'light'];
   const language = useLanguage();
-  const direction = getLanguageDirection(language);
+  const direction = useInterfaceDirection();
   const [areFontsLoaded, fontError] = useFonts({ Cairo_400Regular, Cairo_700Bold });
   const isReady = useArePreferencesLoaded() && (areFontsLoaded || fontError !== null);
 

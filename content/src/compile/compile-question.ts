@@ -1,6 +1,11 @@
-import { createSeededRandom, shuffleItems, type Question, type QuestionItem } from '@sunbula/core';
+import {
+  createSeededRandom,
+  getBookLanguage,
+  shuffleItems,
+  type Question,
+  type QuestionItem,
+} from '@sunbula/core';
 import type { Item } from '../lesson-file/fields';
-import { getBookLanguage } from '../lesson-file/lesson-schema';
 import type { RichText } from '../lesson-file/rich-text';
 import type { SourceQuestion } from '../lesson-file/step-schema';
 import { describePicture } from '../pictures/describe-picture';
@@ -21,7 +26,7 @@ function createItemCompiler(context: StepContext): (item: Item, field: string) =
   return (item, field) => {
     const { picture, text, hasAudio } = item;
     const getLabel = () =>
-      text.speech || (picture && describePicture(picture, getBookLanguage(context.lesson)));
+      text.speech || (picture && describePicture(picture, getBookLanguage(context.lesson.subjectId)));
     return {
       id: generateItemId(item),
       text: text.display || undefined,

@@ -1,5 +1,4 @@
-import { detectTextDirection, type Language, type StepKind } from '@sunbula/core';
-import { getBookLanguage } from '../lesson-file/lesson-schema';
+import { detectTextDirection, getBookDirection, type Language, type StepKind } from '@sunbula/core';
 import type { SourceStep, SourceStepOf } from '../lesson-file/step-schema';
 import { compileQuestion, findQuestionAudio } from './compile-question';
 import { getSkillId } from './ids';
@@ -21,7 +20,7 @@ function getMainText(step: SourceStep): string {
 }
 
 export function detectStepLanguage(step: SourceStep, { lesson }: StepContext): Language {
-  const fallback = getBookLanguage(lesson) === 'ar' ? 'rtl' : 'ltr';
+  const fallback = getBookDirection(lesson.subjectId);
   return detectTextDirection(getMainText(step), fallback) === 'rtl' ? 'ar' : 'en';
 }
 

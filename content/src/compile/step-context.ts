@@ -1,5 +1,6 @@
+import { getBookLanguage } from '@sunbula/core';
 import type { Clip } from '../audio/clip-manifest';
-import { getBookLanguage, type LessonFile } from '../lesson-file/lesson-schema';
+import type { LessonFile } from '../lesson-file/lesson-schema';
 import { hasSpokenWords, type RichText } from '../lesson-file/rich-text';
 import type { PictureLayout } from '../pictures/image-request';
 import type { Picture } from '../pictures/parse-picture';
@@ -27,5 +28,5 @@ export function getPictureUrl(
   picture: Picture | undefined,
   layout: PictureLayout,
 ): string | undefined {
-  return picture && media.getImageUrl({ picture, layout, language: getBookLanguage(lesson) });
+  return picture && media.getImageUrl({ picture, layout, language: getBookLanguage(lesson.subjectId) });
 }

@@ -1,4 +1,4 @@
-import type { Language, SubjectId } from '@sunbula/core';
+import type { SubjectId } from '@sunbula/core';
 import { z } from 'zod';
 import {
   displayTextSchema,
@@ -52,9 +52,4 @@ export interface LessonFile extends z.infer<typeof lessonFileSchema> {
   path: string;
   subjectId: SubjectId;
   grade: number;
-}
-
-/** The language of the subject's textbook, which sets the direction of pictures, pages and slides. */
-export function getBookLanguage({ subjectId }: Pick<LessonFile, 'subjectId'>): Language {
-  return subjectId === 'english' ? 'en' : 'ar';
 }

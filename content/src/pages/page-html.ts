@@ -1,5 +1,5 @@
-import { getBookDirection, type SubjectId } from '@sunbula/core';
-import { getBookLanguage, type LessonFile } from '../lesson-file/lesson-schema';
+import { getBookDirection, getBookLanguage, type SubjectId } from '@sunbula/core';
+import type { LessonFile } from '../lesson-file/lesson-schema';
 import { toSvgMarkup } from '../pictures/draw-picture';
 import type { Picture } from '../pictures/parse-picture';
 import { formatNumber } from '../pictures/svg';
@@ -67,7 +67,7 @@ function renderContent(textHtml: string, picture: Picture | undefined, subjectId
 /** The elements with `data-region` are, in order, the rule, the example and the exercises. */
 export function renderPageHtml(lesson: LessonFile): string {
   const { subjectId, grade, title, page } = lesson;
-  const language = getBookLanguage(lesson);
+  const language = getBookLanguage(lesson.subjectId);
   const labels = LABELS[language];
   const exampleHtml = `<b>${labels.example}:</b> ${renderText(page.example.text, subjectId)}`;
   const exercises = page.exercises.map(({ text, items, image }, index) => {

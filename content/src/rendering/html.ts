@@ -1,12 +1,12 @@
 import {
   detectTextDirection,
   getBookDirection,
+  getBookLanguage,
   isolateLatinPhrases,
   parseMathText,
   type MathSegment,
   type SubjectId,
 } from '@sunbula/core';
-import { getBookLanguage } from '../lesson-file/lesson-schema';
 import { drawPicture } from '../pictures/draw-picture';
 import type { Picture } from '../pictures/parse-picture';
 import type { Drawing } from '../pictures/svg';
@@ -75,5 +75,5 @@ export function renderText(text: string, subjectId: SubjectId): string {
 }
 
 export function drawWidePicture(picture: Picture, subjectId: SubjectId): Drawing {
-  return drawPicture({ picture, layout: 'wide', language: getBookLanguage({ subjectId }) });
+  return drawPicture({ picture, layout: 'wide', language: getBookLanguage(subjectId) });
 }

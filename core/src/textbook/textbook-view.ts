@@ -1,6 +1,8 @@
 import type { LessonDetail, TextbookPage } from '../api/curriculum';
+import type { Language } from '../api/fields';
 import type { TextbookLink, TextbookRegion } from '../steps/fields';
 import type { TextDirection } from '../text/arabic';
+import { getLanguageDirection } from '../text/direction';
 
 /** An image that an editor linked by URL alone has no known size and no placeholder. */
 export type ViewerPage = Pick<TextbookPage, 'imageUrl' | 'printedPage' | 'isSample'> & Partial<TextbookPage>;
@@ -16,8 +18,12 @@ export interface TextbookView {
 
 type TextbookLesson = Pick<LessonDetail, 'printedPage' | 'textbookPageImage' | 'textbookPages'>;
 
+export function getBookLanguage(subjectId: string): Language {
+  return subjectId === 'english' ? 'en' : 'ar';
+}
+
 export function getBookDirection(subjectId: string): TextDirection {
-  return subjectId === 'english' ? 'ltr' : 'rtl';
+  return getLanguageDirection(getBookLanguage(subjectId));
 }
 
 /**

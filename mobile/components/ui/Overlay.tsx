@@ -6,9 +6,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { ThemeScope } from '@/components/layout/ThemeScope';
 import { useBackHandler } from '@/lib/hooks/use-back-handler';
-import { getLanguageDirection } from '@/lib/hooks/use-direction';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
-import { useLanguage } from '@/lib/store/preferences';
+import { useInterfaceDirection } from '@/lib/store/preferences';
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
@@ -22,7 +21,7 @@ interface OverlayProps extends PropsWithChildren {
  */
 export function Overlay({ label, onClose, isAnimated, children }: OverlayProps) {
   const colors = useThemeColors();
-  const direction = getLanguageDirection(useLanguage());
+  const direction = useInterfaceDirection();
   const isReducedMotion = useReducedMotion();
   useBackHandler(() => {
     onClose();

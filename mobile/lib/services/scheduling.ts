@@ -1,3 +1,5 @@
+import { runAfterPaint } from '../run-after-paint';
+
 const BASE_RETRY_DELAY_MS = 1000;
 export const MAX_RETRY_DELAY_MS = 30_000;
 /** A hidden page gets no animation frame. */
@@ -12,9 +14,9 @@ export function computeRetryDelay(failureCount: number): number {
 export function waitForPaint(): Promise<void> {
   return new Promise((resolve) => {
     const timeout = setTimeout(resolve, PAINT_TIMEOUT_MS);
-    requestAnimationFrame(() => {
+    runAfterPaint(() => {
       clearTimeout(timeout);
-      setTimeout(resolve, 0);
+      resolve();
     });
   });
 }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Language } from '@sunbula/core';
+import { getLanguageDirection, type Language, type TextDirection } from '@sunbula/core';
 import { create } from 'zustand';
 import { i18n } from '@/lib/i18n';
 
@@ -29,6 +29,11 @@ export function setLanguage(language: Language): void {
 
 export function useLanguage(): Language {
   return usePreferences((state) => state.language);
+}
+
+/** The direction of the interface language, whatever the direction of the nearest `DirectionView`. */
+export function useInterfaceDirection(): TextDirection {
+  return getLanguageDirection(useLanguage());
 }
 
 export function useArePreferencesLoaded(): boolean {

@@ -9,9 +9,8 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
-import { getLanguageDirection } from '@/lib/hooks/use-direction';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
-import { useLanguage } from '@/lib/store/preferences';
+import { useInterfaceDirection } from '@/lib/store/preferences';
 import { useSyncStatus } from '@/lib/sync/hooks';
 
 /** A cached page loads within this time, so its spinner never flashes. */
@@ -39,7 +38,7 @@ export function PageSpinner() {
 export function PageError({ onRetry }: { onRetry(): void }) {
   const { t } = useTranslation();
   const { isOnline } = useSyncStatus();
-  const direction = getLanguageDirection(useLanguage());
+  const direction = useInterfaceDirection();
   const message = t(isOnline ? 'textbook.loadFailed' : 'common.needsInternet');
   useAnnouncement(message);
 

@@ -1,6 +1,11 @@
-import { detectTextDirection, type Step, type TextDirection } from '@sunbula/core';
+import {
+  detectTextDirection,
+  getBookLanguage,
+  getLanguageDirection,
+  type Step,
+  type TextDirection,
+} from '@sunbula/core';
 import { createContext } from 'react';
-import { getLanguageDirection } from '@/lib/hooks/use-direction';
 
 /** True in mathematics lessons, whose Arabic text prints numbers as the books do. */
 export const TextbookNotationContext = createContext(false);
@@ -14,6 +19,6 @@ function getMainText(step: Step): string {
 
 /** A step is laid out in the direction of its own text, whatever the interface language. */
 export function getStepDirection(step: Step, subjectId: string): TextDirection {
-  const language = step.language ?? (subjectId === 'english' ? 'en' : 'ar');
+  const language = step.language ?? getBookLanguage(subjectId);
   return detectTextDirection(getMainText(step), getLanguageDirection(language));
 }

@@ -1,11 +1,10 @@
 import { Text } from '@/components/ui/Text';
-import { getLanguageDirection } from '@/lib/hooks/use-direction';
-import { useLanguage } from '@/lib/store/preferences';
+import { useInterfaceDirection } from '@/lib/store/preferences';
 
 /** Interface text inside a step, whose layout follows the content's direction instead. */
 export function InputHelp({ text }: { text: string }) {
   return (
-    <Text color="muted" isCentered direction={getLanguageDirection(useLanguage())}>
+    <Text color="muted" isCentered direction={useInterfaceDirection()}>
       {text}
     </Text>
   );

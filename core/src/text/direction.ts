@@ -1,0 +1,6 @@
+import type { Language } from '../api/fields';
+import type { TextDirection } from './arabic';
+
+export function getLanguageDirection(language: Language): TextDirection {
+  return language === 'ar' ? 'rtl' : 'ltr';
+}
