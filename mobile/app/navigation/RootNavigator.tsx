@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, Suspense, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScreenSkeleton } from '@/components/ui/QueryState';
+import { ApiError } from '@/lib/api';
 import { useBackHandler } from '@/lib/hooks/use-back-handler';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
@@ -12,15 +13,23 @@ import { SignUpScreen } from '../auth/SignUpScreen';
 import { WelcomeScreen } from '../auth/WelcomeScreen';
 import type { AuthRoutes } from './routes';
 
-// A separate chunk in the browser: Welcome does not wait for the player's libraries.
-const FamilyNavigator = lazy(() => import('./FamilyNavigator'));
 const AuthStack = createNativeStackNavigator<AuthRoutes>();
+
+/** A separate chunk in the browser: Welcome does not wait for the player's libraries. */
+function loadFamilyNavigator() {
+  return import('./FamilyNavigator').catch((error: unknown) => {
+    const isDownloadError = error instanceof Error && error.name === 'AsyncRequireError';
+    throw isDownloadError ? new ApiError('unreachable', 0, error.message) : error;
+  });
+}
 
 export function RootNavigator() {
   const { t } = useTranslation();
   const direction = useDirection();
   const colors = useThemeColors();
   const familyId = useSession((session) => session.family?.id);
+  // `lazy` caches a rejection, so the remount by the error boundary's retry needs a new instance.
+  const [FamilyNavigator] = useState(() => lazy(loadFamilyNavigator));
   const navigationRef = useNavigationContainerRef();
   const [lastAuthRoute, setLastAuthRoute] = useState<string>();
   const theme = useMemo(() => {
