@@ -28,8 +28,9 @@ export function FloorScreen({ navigation, route }: FamilyScreenProps<'Floor'>) {
   const playClips = usePlayClips();
   const [tasks] = useState(() => GAME_FLOORS[gameId][floor - 1]?.generateTasks(Math.random) ?? []);
   const [result, setResult] = useState<GameResult>();
+  const [isFinished, setIsFinished] = useState(false);
 
-  function finishFloor(missedCount: number) {
+  function recordResult(missedCount: number) {
     const gameResult = {
       id: createId(),
       childId,
@@ -40,13 +41,17 @@ export function FloorScreen({ navigation, route }: FamilyScreenProps<'Floor'>) {
     };
     recorder.recordGameResult(gameResult);
     setResult(gameResult);
+  }
+
+  function finishFloor() {
+    setIsFinished(true);
     void playClips(effectsClips.complete, gamesClips.floorComplete);
   }
 
   return (
     <AccentScope color={GAME_STYLES[gameId].color}>
       <Screen background={<GameBackground />}>
-        {result ? (
+        {result && isFinished ? (
           <>
             <FloorHeader floor={floor} progress={1} />
             <FloorResult starCount={result.stars} avatarId={avatarId} />
@@ -73,7 +78,7 @@ export function FloorScreen({ navigation, route }: FamilyScreenProps<'Floor'>) {
             />
           </>
         ) : (
-          <FloorTasks floor={floor} tasks={tasks} onFinish={finishFloor} />
+          <FloorTasks floor={floor} tasks={tasks} onSolved={recordResult} onFinish={finishFloor} />
         )}
       </Screen>
     </AccentScope>

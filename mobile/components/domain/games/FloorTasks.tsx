@@ -22,16 +22,20 @@ const NEXT_TASK_DELAY_MS = 900;
 interface FloorTasksProps {
   floor: number;
   tasks: GameTask[];
-  onFinish(missedCount: number): void;
+  /** Called on the tap that solves the last task. */
+  onSolved(missedCount: number): void;
+  /** Called once that tap's verdict has been shown, so that a double tap cannot reach the next view. */
+  onFinish(): void;
 }
 
-export function FloorTasks({ floor, tasks, onFinish }: FloorTasksProps) {
+export function FloorTasks({ floor, tasks, onSolved, onFinish }: FloorTasksProps) {
   const { t } = useTranslation();
   const playClips = usePlayClips();
   const [play, setPlay] = useState(INITIAL_FLOOR_PLAY);
   const { taskIndex, solvedCount, incorrectChoice } = play;
   const task = tasks[taskIndex];
   const isSolved = solvedCount === task?.solution.length;
+  const isLastTask = taskIndex === tasks.length - 1;
   const soundClip = task?.sound && lettersClips[task.sound];
   const instructionClip = task && gamesClips[task.instruction];
 
@@ -43,14 +47,15 @@ export function FloorTasks({ floor, tasks, onFinish }: FloorTasksProps) {
     ),
   );
   useEffect(() => void speakNewTask(), [speakNewTask, taskIndex]);
+
+  const leaveTask = useStableCallback(() =>
+    isLastTask ? onFinish() : setPlay({ ...play, taskIndex: taskIndex + 1, solvedCount: 0 }),
+  );
   useEffect(() => {
     if (!isSolved) return;
-    const timer = setTimeout(
-      () => setPlay((current) => ({ ...current, taskIndex: current.taskIndex + 1, solvedCount: 0 })),
-      NEXT_TASK_DELAY_MS,
-    );
+    const timer = setTimeout(leaveTask, NEXT_TASK_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [isSolved]);
+  }, [isSolved, leaveTask]);
 
   if (!task) return null;
 
@@ -63,8 +68,8 @@ export function FloorTasks({ floor, tasks, onFinish }: FloorTasksProps) {
     void (isCorrect
       ? playClips(effectsClips.correct)
       : playClips(effectsClips.incorrect, soundClip ?? instructionClip));
-    if (taskIndex === tasks.length - 1 && nextPlay.solvedCount === task.solution.length)
-      onFinish(nextPlay.missedTaskIndexes.length);
+    if (isLastTask && nextPlay.solvedCount === task.solution.length)
+      onSolved(nextPlay.missedTaskIndexes.length);
   };
 
   return (
