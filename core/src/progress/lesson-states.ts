@@ -23,6 +23,15 @@ export function computeLessonStates(lessons: readonly Lesson[], progress: Lesson
   });
 }
 
+/** Continue offers a lesson of another grade than the child's only while it is recommended. */
+export function canContinueLesson(
+  lesson: Lesson,
+  childGrade: number,
+  { recommendations }: LessonProgress,
+): boolean {
+  return lesson.grade === childGrade || recommendations.some(({ lessonId }) => lessonId === lesson.id);
+}
+
 /**
  * Returns the target of "Next recommended" after `current`, or null when all of `lessons` (the
  * subject's lessons in the child's grade) are passed.

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { findResumeIndex, summarizeAttempt } from './attempt';
-import { computeLessonStates, findNextLessonId } from './lesson-states';
+import { canContinueLesson, computeLessonStates, findNextLessonId } from './lesson-states';
 import { EMPTY_PROGRESS, reduceProgress } from './reducer';
 import { classifySkills } from './rules';
 
@@ -159,4 +159,12 @@ test.each([
       attempt,
     ),
   ).toBe(expectedIndex);
+});
+
+test('Continue offers a lesson of another grade only while it is recommended', () => {
+  const lesson = { ...first, grade: 1 };
+  const recommendations = [{ skillId: 'second-skill', lessonId: 'first', sourceLessonId: 'second' }];
+  expect(canContinueLesson(lesson, 1, EMPTY_PROGRESS)).toBe(true);
+  expect(canContinueLesson(lesson, 2, EMPTY_PROGRESS)).toBe(false);
+  expect(canContinueLesson(lesson, 2, { ...EMPTY_PROGRESS, recommendations })).toBe(true);
 });

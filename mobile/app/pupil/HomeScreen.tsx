@@ -24,7 +24,6 @@ export function HomeScreen() {
   const child = useActiveChild();
   const subjectsQuery = useSubjects(child.grade);
   const progress = useScreenProgress(child.id).data;
-  const unfinishedLessonId = progress?.unfinishedAttempts[0]?.lessonId;
 
   const header = (
     <ScreenHeader
@@ -46,11 +45,11 @@ export function HomeScreen() {
 
   return (
     <Screen header={header} hasTabBar>
-      {progress && unfinishedLessonId ? (
+      {progress ? (
         <ContinueCard
-          lessonId={unfinishedLessonId}
+          grade={child.grade}
           progress={progress}
-          onPress={() => navigation.navigate('Lesson', { lessonId: unfinishedLessonId })}
+          onPress={(lessonId) => navigation.navigate('Lesson', { lessonId })}
         />
       ) : null}
       {child.grade === 1 && <GamesCard onPress={() => navigation.navigate('Games')} />}

@@ -1,6 +1,8 @@
-import type { Lesson } from '@sunbula/core';
-import { useQuery, type QueryClient } from '@tanstack/react-query';
+import { canContinueLesson, type Lesson, type ProgressSnapshot } from '@sunbula/core';
+import { queryOptions, useQueries, useQuery, type QueryClient } from '@tanstack/react-query';
+import { useId } from 'react';
 import { useServices } from '../services/context';
+import type { Services } from '../services/create-services';
 import { getLessonsOptions, LESSON_LISTS_KEY } from './options';
 
 export type { LessonBundle } from '../offline/bundle';
@@ -16,10 +18,9 @@ export function useLessons(subjectId: string, grade: number) {
   return useQuery(getLessonsOptions(useServices().api, subjectId, grade));
 }
 
-/** Returns one lesson from any cached list or bundle, or else from the API. */
-export function useLesson(lessonId: string) {
-  const { api, lessonCache, queryClient } = useServices();
-  return useQuery({
+/** Reads one lesson from any cached list or bundle, or else from the API. */
+function getLessonOptions({ api, lessonCache, queryClient }: Services, lessonId: string) {
+  return queryOptions({
     queryKey: ['lesson', lessonId],
     queryFn: async (): Promise<Lesson> =>
       findListedLesson(queryClient, lessonId) ??
@@ -29,11 +30,25 @@ export function useLesson(lessonId: string) {
   });
 }
 
+export function useLesson(lessonId: string) {
+  return useQuery(getLessonOptions(useServices(), lessonId));
+}
+
+/** Returns the most recent unfinished lesson that a child in `grade` can continue. */
+export function useContinueLesson(progress: ProgressSnapshot, grade: number): Lesson | undefined {
+  const services = useServices();
+  const queries = progress.unfinishedAttempts.map(({ lessonId }) => getLessonOptions(services, lessonId));
+  return useQueries({ queries }).find(({ data, isPending }) =>
+    data ? canContinueLesson(data, grade, progress) : isPending,
+  )?.data;
+}
+
 /** Opens a lesson and caches it with its media. The data does not change while the lesson is open. */
 export function useLessonBundle(lessonId: string) {
   const { lessonCache } = useServices();
   return useQuery({
-    queryKey: ['lesson-bundle', lessonId],
+    // One query per screen: "Practise again" mounts its screen before the previous query is removed.
+    queryKey: ['lesson-bundle', lessonId, useId()],
     queryFn: () => lessonCache.openLesson(lessonId),
     gcTime: 0,
     refetchOnMount: false,

@@ -7,24 +7,24 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
 import { Touchable } from '@/components/ui/Touchable';
-import { useLesson } from '@/lib/queries/lessons';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
+import { useContinueLesson } from '@/lib/queries/lessons';
 
 interface ContinueCardProps {
-  lessonId: string;
+  grade: number;
   progress: ProgressSnapshot;
-  onPress(): void;
+  onPress(lessonId: string): void;
 }
 
-export function ContinueCard({ lessonId, progress, onPress }: ContinueCardProps) {
+export function ContinueCard({ grade, progress, onPress }: ContinueCardProps) {
   const { t } = useTranslation();
   const isNarrow = useWidthClass() === 'narrow';
-  const lesson = useLesson(lessonId).data;
+  const lesson = useContinueLesson(progress, grade);
   if (!lesson) return null;
   return (
     <Touchable
       testID="continue-card"
-      onPress={onPress}
+      onPress={() => onPress(lesson.id)}
       className="flex-row items-center gap-3 rounded-xl bg-card p-4"
     >
       <LessonRing lesson={lesson} mastery={computeLessonMastery(lesson, progress)} />
