@@ -22,7 +22,7 @@ export function useCreateChild() {
   const services = useServices();
   return useMutation({
     mutationFn: (request: ChildRequest) => services.api.post<Child>('/children', request),
-    onSuccess: (child) => storeChild(services, child),
+    onSuccess: (child) => Promise.all([services.sync.initializeChild(child.id), storeChild(services, child)]),
   });
 }
 

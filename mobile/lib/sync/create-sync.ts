@@ -50,20 +50,25 @@ export function createSync({ api, storage, getFamilyId }: SyncOptions) {
     name: 'progress',
     storage,
     queue,
+    emptyState: EMPTY_PROGRESS,
     fetchState: (childId) => api.get<ProgressSnapshot>(`/children/${childId}/progress`),
     reduceState: reduceSnapshot,
   });
-  const gameResults = createProjection({
+  const gameResults = createProjection<GameResult[]>({
     name: 'game-results',
     storage,
     queue,
+    emptyState: [],
+    // The games are bundled, so they stay playable before any result has been fetched.
+    hasEmptyFallback: true,
     fetchState: (childId) => api.get<GameResult[]>('/game-results', { childId }),
     reduceState: reduceGameResults,
   });
-  const homeTasks = createProjection({
+  const homeTasks = createProjection<HomeTaskEntry[]>({
     name: 'home-tasks',
     storage,
     queue,
+    emptyState: [],
     fetchState: (childId) => api.get<HomeTaskEntry[]>('/home-tasks', { childId }),
     reduceState: reduceHomeTasks,
   });
@@ -147,6 +152,11 @@ export function createSync({ api, storage, getFamilyId }: SyncOptions) {
       updateUnsentStatus();
       projections.forEach(({ refreshStaleStates }) => refreshStaleStates());
       void queue.flushWrites().then(worker.sendImmediately);
+    },
+
+    /** A child that has just been created has no results, so it can study offline before any fetch. */
+    async initializeChild(childId: string): Promise<void> {
+      await Promise.all(projections.map(({ initializeState }) => initializeState(childId)));
     },
 
     async refreshChild(childId: string): Promise<void> {

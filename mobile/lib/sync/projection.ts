@@ -19,6 +19,10 @@ interface ProjectionOptions<State> {
   name: string;
   storage: KeyValueStorage;
   queue: Queue;
+  /** The state of a child without results. */
+  emptyState: State;
+  /** If true, a failed first fetch falls back to `emptyState`. */
+  hasEmptyFallback?: boolean;
   fetchState(childId: string): Promise<State>;
   /** Returns `state` itself for an event that does not concern it. */
   reduceState(state: State, event: QueueEvent): State;
@@ -29,6 +33,8 @@ export function createProjection<State>({
   name,
   storage,
   queue,
+  emptyState,
+  hasEmptyFallback,
   fetchState,
   reduceState,
 }: ProjectionOptions<State>) {
@@ -53,6 +59,24 @@ export function createProjection<State>({
     if (await writeJson(storage, keyPrefix + childId, checkpoint)) writtenCheckpoints.add(checkpoint);
   }
 
+  /** Stores `baseState` with the child's queued results applied. */
+  async function replaceState(childId: string, baseState: State): Promise<void> {
+    const events = queue.listChildItems(childId).map(({ event }) => event);
+    const state = replaceEqualDeep(
+      store.getState()[childId]?.state,
+      events.reduce<State>(reduceState, baseState),
+    );
+    store.setState({ [childId]: { state, sequence: queue.getLastSequence() } });
+    await saveCheckpoint(childId);
+  }
+
+  /** Uses `emptyState` for a child without a local state, until a fetch replaces it. */
+  async function initializeState(childId: string): Promise<void> {
+    if (store.getState()[childId]) return;
+    staleChildIds.add(childId);
+    await replaceState(childId, emptyState);
+  }
+
   /**
    * The response replaces the local state only if the child's queue was empty from request to
    * response. Otherwise it is unknown which of the queued results the response includes.
@@ -67,14 +91,11 @@ export function createProjection<State>({
         if (earlierRequest === request) break;
         if (earlierRequest.childId === childId) openRequests.delete(earlierRequest);
       }
-      const localState = store.getState()[childId]?.state;
       // Without a local state, the response with the queue applied is the best estimate until then.
-      if (!request.overlapsQueue || localState === undefined) {
-        const events = queue.listChildItems(childId).map(({ event }) => event);
-        const state = replaceEqualDeep(localState, events.reduce<State>(reduceState, fetchedState));
-        store.setState({ [childId]: { state, sequence: queue.getLastSequence() } });
-        await saveCheckpoint(childId);
-      }
+      if (!request.overlapsQueue || !store.getState()[childId]) await replaceState(childId, fetchedState);
+    } catch (error) {
+      if (hasEmptyFallback && openRequests.has(request)) await initializeState(childId);
+      throw error;
     } finally {
       if (openRequests.delete(request) && request.overlapsQueue) {
         staleChildIds.add(childId);
@@ -96,6 +117,7 @@ export function createProjection<State>({
     store,
     applyItem,
     saveCheckpoint,
+    initializeState,
     refreshState,
     markStale: (childId: string) => void staleChildIds.add(childId),
     refreshStaleStates: () => [...staleChildIds].forEach(refreshIfStale),
