@@ -1,4 +1,12 @@
-import { gradeAnswer, type IncorrectGrade, type Question, type StepAnswer } from '@sunbula/core';
+import {
+  gradeAnswer,
+  parseAnswer,
+  type Answer,
+  type IncorrectGrade,
+  type InvalidReason,
+  type Question,
+  type StepAnswer,
+} from '@sunbula/core';
 
 const TRY_COUNT_FOR_SOLUTION = 2;
 const PHRASE_VARIANTS = [0, 1, 2, 3] as const;
@@ -8,6 +16,21 @@ export interface Correction extends Omit<IncorrectGrade, 'status'> {
   stage: 'hint' | 'solution';
   guidance: string;
   guidanceAudio: string | undefined;
+}
+
+/** Returns the answer of the last of `tries`, unless an edit of `question` has changed its grade or its items. */
+export function findLastAnswer(question: Question, tries: readonly StepAnswer[]): Answer | undefined {
+  const lastTry = tries.at(-1);
+  if (!lastTry) return undefined;
+  const storedStatus = lastTry.isCorrect ? 'correct' : 'incorrect';
+  return gradeAnswer(question, lastTry.answer).status === storedStatus
+    ? parseAnswer(question, lastTry.answer)
+    : undefined;
+}
+
+/** False for a complete number that is ambiguous or not in the required format. */
+export function isAnswerUnfinished(reason: InvalidReason): boolean {
+  return reason === 'empty' || reason === 'unparsable' || reason === 'incomplete';
 }
 
 /** Describes the last of `tries` if it is incorrect. */

@@ -1,6 +1,6 @@
 import { EMPTY_PROGRESS, reduceProgress } from '@sunbula/core';
 import { expect, test } from 'vitest';
-import { describeCorrection } from './feedback';
+import { describeCorrection, isAnswerUnfinished } from './feedback';
 import { createForegroundTimer } from './foreground-timer';
 import { createLessonSession } from './lesson-session';
 
@@ -22,12 +22,12 @@ function createFixture() {
     device.events.push(event);
     device.progress = reduceProgress(device.progress, event);
   }
-  function openSession() {
+  function openSession(payload = question) {
     const timer = createForegroundTimer(() => device.timeMs);
     const session = createLessonSession({
       childId: 'child',
       lesson: { id: 'lesson', skills: [{ id: 'skill', prerequisiteLessonId: null }] },
-      steps,
+      steps: [steps[0], { ...steps[1], payload }],
       unfinishedAttempt: device.progress.unfinishedAttempts[0],
       recorder: { recordAttempt: recordEvent, recordAnswer: recordEvent },
       createId: () => crypto.randomUUID(),
@@ -36,8 +36,8 @@ function createFixture() {
     session.openAttempt();
     return { session, timer, getQuestionState: () => session.store.getState().stepStates[1] };
   }
-  function openQuestion() {
-    const opened = openSession();
+  function openQuestion(payload = question) {
+    const opened = openSession(payload);
     opened.session.completeStep(0);
     opened.session.goToNextStep();
     return opened;
@@ -86,6 +86,47 @@ test('a resumed attempt has its furthest step, tries and shuffle seed', () => {
   expect(resumed.session.getShuffleSeed(steps[1])).toBe(session.getShuffleSeed(steps[1]));
   resumed.session.submitAnswer(1, { value: '5' });
   expect(device.progress.points).toBe(5);
+});
+
+const toItems = (ids) => [...ids].map((id) => ({ id, text: id }));
+const buildOrder = (ids) => ({ type: 'dragOrder', items: toItems(ids), correctOrder: [...ids] });
+const buildMatch = (sourceIds) => ({
+  type: 'tapMatch',
+  sourceItems: toItems(sourceIds),
+  targetItems: toItems('xy'),
+  correctPairs: [...sourceIds].map((id) => [id, 'x']),
+});
+
+test.each([
+  ['adds a card', buildOrder('ab'), buildOrder('abc'), { order: [...'ba'] }],
+  ['changes the correct order', buildOrder('ab'), buildOrder('ba'), { order: [...'ba'] }],
+  ['removes a linked card', buildMatch('ab'), buildMatch('ac'), { pairs: [[...'ay'], [...'by']] }],
+])('an edit that %s discards the resumed draft and keeps the try', (_edit, original, edited, answer) => {
+  const { openSession, openQuestion } = createFixture();
+  openQuestion(original).session.submitAnswer(1, answer);
+  expect(openSession(edited).getQuestionState()).toMatchObject({ draft: undefined, tries: [{ answer }] });
+});
+
+test('retyping an incorrect answer, such as the 1 of 12, is an edit', () => {
+  const { session, getQuestionState } = createFixture().openQuestion();
+  session.submitAnswer(1, { value: '1' });
+  expect(getQuestionState().isDraftEdited).toBe(false);
+  session.setDraft(1, { value: '1' });
+  expect(getQuestionState().isDraftEdited).toBe(true);
+});
+
+test.each([
+  ['', true],
+  ['-', true],
+  ['10/2', false],
+  ['1,000', false],
+])('the invalid input "%s" is unfinished: %s', (value, expected) => {
+  const { session, getQuestionState } = createFixture().openQuestion({
+    ...question,
+    requiredFormat: 'integer',
+  });
+  session.submitAnswer(1, { value });
+  expect(isAnswerUnfinished(getQuestionState().invalidReason)).toBe(expected);
 });
 
 test('completion is the last event and counts foreground minutes only', () => {

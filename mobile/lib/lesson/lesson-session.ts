@@ -2,7 +2,6 @@ import {
   findResumeIndex,
   gradeAnswer,
   MAX_ATTEMPT_MINUTES,
-  parseAnswer,
   summarizeAttempt,
   type Answer,
   type AnswerEvent,
@@ -15,6 +14,7 @@ import {
   type UnfinishedAttempt,
 } from '@sunbula/core';
 import { createStore } from 'zustand/vanilla';
+import { findLastAnswer } from './feedback';
 
 /** The same answer again within this interval is a double tap. */
 const DOUBLE_TAP_INTERVAL_MS = 600;
@@ -24,6 +24,8 @@ export interface StepState {
   tries: StepAnswer[];
   /** The answer as currently entered. */
   draft?: Answer;
+  /** True once `draft` has been edited since the last try, even back to the same value. */
+  isDraftEdited?: boolean;
   invalidReason?: InvalidReason;
 }
 
@@ -53,11 +55,10 @@ function restoreState(steps: Step[], attempt: UnfinishedAttempt): SessionState {
   const stepIndex = findResumeIndex(steps, attempt);
   const stepStates = steps.map((step, index) => {
     const tries = attempt.answers.filter(({ stepId }) => stepId === step.id);
-    const lastTry = tries.at(-1);
     return {
       tries,
       isCompleted: index < stepIndex || tries.some(({ isCorrect }) => isCorrect),
-      draft: lastTry && step.kind === 'question' ? parseAnswer(step.payload, lastTry.answer) : undefined,
+      draft: step.kind === 'question' ? findLastAnswer(step.payload, tries) : undefined,
     };
   });
   return { stepIndex, furthestIndex: stepIndex, stepStates };
@@ -158,7 +159,8 @@ export function createLessonSession({
     },
 
     setDraft(stepIndex: number, draft: Answer): void {
-      if (getEditableState(stepIndex)) updateStep(stepIndex, { draft, invalidReason: undefined });
+      if (getEditableState(stepIndex))
+        updateStep(stepIndex, { draft, isDraftEdited: true, invalidReason: undefined });
     },
 
     submitAnswer(stepIndex: number, answer: Answer): void {
@@ -196,6 +198,7 @@ export function createLessonSession({
         isCompleted: isCorrect,
         tries: [...stepState.tries, stepAnswer],
         draft: answer,
+        isDraftEdited: false,
         invalidReason: undefined,
       });
     },

@@ -3,7 +3,7 @@ import { effectsClips } from '@/assets/audio/effects';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { getPhraseClip } from '@/lib/audio/phrases';
 import { playHaptic } from '@/lib/haptics';
-import { describeCorrection, getPhraseVariant } from '@/lib/lesson/feedback';
+import { describeCorrection, getPhraseVariant, isAnswerUnfinished } from '@/lib/lesson/feedback';
 import { useLessonSession } from '@/lib/lesson/hooks';
 import { runAfterPaint } from '@/lib/run-after-paint';
 
@@ -21,7 +21,8 @@ export function useFeedbackEffects(): void {
       if (step?.kind !== 'question' || !tries || stepStates === previous.stepStates) return;
       // A spoken prompt marks a lesson for pupils who cannot read the interface's messages either.
       const isSpoken = step.narrationAudio !== null;
-      if (invalidReason && isSpoken) void playClips(getPhraseClip('incomplete'));
+      if (isSpoken && invalidReason && isAnswerUnfinished(invalidReason))
+        void playClips(getPhraseClip('incomplete'));
       if (tries === previous.stepStates[stepIndex]?.tries) return;
 
       cancelEffects = runAfterPaint(() => {

@@ -1,7 +1,7 @@
-import { findSourceText, parseAnswer, type Answer } from '@sunbula/core';
+import { findSourceText, type Answer } from '@sunbula/core';
 import { useCallback, useMemo, useRef } from 'react';
 import type { ScrollView } from 'react-native';
-import { describeCorrection } from '@/lib/lesson/feedback';
+import { describeCorrection, findLastAnswer } from '@/lib/lesson/feedback';
 import { useLessonSession, useStepState } from '@/lib/lesson/hooks';
 import { ReopenTextButton } from '../../../listening/ReopenTextButton';
 import { PromptCard } from '../../content/PromptCard';
@@ -11,13 +11,13 @@ import { StepScrollView } from '../StepScrollView';
 
 function AnswerArea({ step, stepIndex }: StepViewProps<'question'>) {
   const session = useLessonSession();
-  const { tries, draft, isCompleted } = useStepState(stepIndex);
+  const { tries, draft, isDraftEdited, isCompleted } = useStepState(stepIndex);
   const question = step.payload;
   const seed = session.getShuffleSeed(step);
   const initialDraft = useMemo(() => createInitialDraft(question, seed), [question, seed]);
   const lastTry = tries.at(-1);
-  const lastAnswer = lastTry && parseAnswer(question, lastTry.answer);
-  const isDraftGraded = lastTry && lastAnswer && JSON.stringify(lastAnswer) === JSON.stringify(draft);
+  const lastAnswer = findLastAnswer(question, tries);
+  const isDraftGraded = lastTry && lastAnswer && !isDraftEdited;
 
   return renderQuestionInput(question.type, {
     question,
