@@ -12,7 +12,7 @@ describe('POST /answers', () => {
   test('a bad answer does not fail the others, and the server does its own grading', async () => {
     const { attempt, stepIds, getProgress } = await createScenario(server);
     const otherLesson = await insertLesson(database);
-    const incorrect = buildAnswer(stepIds[0], { ...INCORRECT_ANSWER, extra: 1 }, { isCorrect: true });
+    const incorrectAnswer = buildAnswer(stepIds[0], { ...INCORRECT_ANSWER, extra: 1 }, { isCorrect: true });
     const invalidAnswers = [
       { id: 'not-a-uuid' },
       buildAnswer(randomUUID(), CORRECT_ANSWER),
@@ -22,9 +22,9 @@ describe('POST /answers', () => {
     ];
 
     const statuses = await attempt.sendAnswers([
-      incorrect,
+      incorrectAnswer,
       ...invalidAnswers,
-      incorrect,
+      incorrectAnswer,
       buildAnswer(stepIds[0], CORRECT_ANSWER),
     ]);
 
@@ -32,7 +32,7 @@ describe('POST /answers', () => {
     const { points, unfinishedAttempts } = await getProgress();
     expect(points).toBe(5);
     expect(unfinishedAttempts[0].answers[0]).toEqual({
-      ...incorrect,
+      ...incorrectAnswer,
       answer: INCORRECT_ANSWER,
       isCorrect: false,
     });
@@ -103,9 +103,9 @@ describe('POST /answers', () => {
 describe('attempts', () => {
   test('a completed attempt is final', async () => {
     const { attempt } = await createScenario(server);
-    const completed = await attempt.complete({ currentStep: 3, minutes: 7, score: 1 });
-    expect(completed).toMatchObject({ status: 'completed', score: 0, finishedAt: expect.any(String) });
-    expect(await attempt.update({ currentStep: 2 })).toEqual(completed);
+    const completedAttempt = await attempt.complete({ currentStep: 3, minutes: 7, score: 1 });
+    expect(completedAttempt).toMatchObject({ status: 'completed', score: 0, finishedAt: expect.any(String) });
+    expect(await attempt.update({ currentStep: 2 })).toEqual(completedAttempt);
   });
 
   test('an attempt cannot move to a sibling', async () => {

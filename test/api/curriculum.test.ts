@@ -64,9 +64,9 @@ describe('console edits', () => {
 
   test('a lesson can be deleted only while it has no attempts', async () => {
     const deleteLesson = ({ id }) => database.query('DELETE FROM lessons WHERE id = $1', [id]);
-    const unused = await insertLesson(database);
-    await deleteLesson(unused);
-    expect(await database.query('SELECT FROM steps WHERE lesson_id = $1', [unused.id])).toEqual([]);
+    const unusedLesson = await insertLesson(database);
+    await deleteLesson(unusedLesson);
+    expect(await database.query('SELECT FROM steps WHERE lesson_id = $1', [unusedLesson.id])).toEqual([]);
     await expect(deleteLesson((await createScenario(server)).lesson)).rejects.toThrow('foreign key');
   });
 });

@@ -65,8 +65,8 @@ async function expectServerToMatchReducer(childId, events) {
   const expected = events.reduce(reduceProgress, EMPTY_PROGRESS);
   expect(sortLessonSets(await api.get(`/children/${childId}/progress`))).toEqual(sortLessonSets(expected));
 
-  const recomputed = await api.put('/mastery', { childId });
-  expect(Object.fromEntries(recomputed.map(({ skillId, value }) => [skillId, value]))).toEqual(
+  const recomputedMastery = await api.put('/mastery', { childId });
+  expect(Object.fromEntries(recomputedMastery.map(({ skillId, value }) => [skillId, value]))).toEqual(
     expected.mastery,
   );
 

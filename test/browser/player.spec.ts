@@ -70,17 +70,17 @@ for (const direction of ['rtl', 'ltr']) {
   }) => {
     if (direction === 'ltr') await selectEnglish(page);
     const { steps } = await startLesson({ steps: Array.from({ length: 3 }, () => buildQuestionStep()) });
-    const rightward = [
+    const rightwardPath = [
       { x: 80, y: 500 },
       { x: 310, y: 500 },
     ];
-    const forward = direction === 'rtl' ? rightward : rightward.toReversed();
+    const forwardPath = direction === 'rtl' ? rightwardPath : rightwardPath.toReversed();
 
-    await dragFingers(page, forward);
+    await dragFingers(page, forwardPath);
     await completeStep(page, steps[0]);
-    await dragFingers(page, forward);
+    await dragFingers(page, forwardPath);
     await expect(getStep(page, steps[1])).toBeVisible();
-    await dragFingers(page, forward.toReversed());
+    await dragFingers(page, forwardPath.toReversed());
     await tapItems(getStep(page, steps[0]), 'b');
     await expect(page.getByTestId('feedback-correct')).toBeVisible();
   });

@@ -5,7 +5,7 @@ import { buildAnswer } from '../support/api-client';
 import { startTestServer } from '../support/server';
 
 const lessonFiles = readValidLessonFiles();
-const courses = [
+const subjectGradePairs = [
   ...new Map(lessonFiles.map(({ subjectId, grade }) => [subjectId + grade, [subjectId, grade]])).values(),
 ];
 
@@ -51,7 +51,7 @@ async function playLesson(child, lesson, selectAnswer) {
   return attempt.complete({ currentStep: steps.length });
 }
 
-test.each(courses)(
+test.each(subjectGradePairs)(
   '%s grade %i: correct answers pass each lesson and unlock the next',
   async (subjectId, grade) => {
     const child = await family.createChild({ grade });
@@ -74,7 +74,7 @@ test.each(courses)(
   },
 );
 
-test.each(courses)(
+test.each(subjectGradePairs)(
   '%s grade %i: incorrect answers recommend the prerequisite lesson',
   async (subjectId, grade) => {
     const child = await family.createChild({ grade });

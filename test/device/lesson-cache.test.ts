@@ -58,9 +58,9 @@ describe('opening a lesson', () => {
     const { device, standIn, lessons } = await createScenario();
     await openLesson(device, lessons[0]);
     standIn.switches.delayMs = 60_000;
-    const opening = device.services.lessonCache.openLesson(lessons[0].lesson.id);
+    const bundlePromise = device.services.lessonCache.openLesson(lessons[0].lesson.id);
     await advanceTime(REVALIDATION_TIMEOUT_MS + 1);
-    expect(await Promise.race([opening, 'pending'])).toEqual(lessons[0]);
+    expect(await Promise.race([bundlePromise, 'pending'])).toEqual(lessons[0]);
   });
 
   test('keeps the stored version until the media of an edit are stored', async () => {

@@ -16,7 +16,7 @@ const INTERCEPTED_RESPONSES = {
 };
 export const FAULTS = [...Object.keys(INTERCEPTED_RESPONSES), 'lostRequest', 'lostResponse', 'slowResponse'];
 
-const waitForever = () => new Promise<never>(() => {});
+const createPendingPromise = () => new Promise<never>(() => {});
 
 /** The link between a device and the stand-in. `faults` apply to the next requests, one each. */
 export function createNetwork(standIn: StandIn, callServer: StandIn['handleRequest']) {
@@ -36,10 +36,10 @@ export function createNetwork(standIn: StandIn, callServer: StandIn['handleReque
     network.requests.push(request);
     const fault = network.faults.shift();
     if (fault in INTERCEPTED_RESPONSES) return INTERCEPTED_RESPONSES[fault];
-    if (fault === 'lostRequest') return waitForever();
+    if (fault === 'lostRequest') return createPendingPromise();
     const response = await callServer(request);
     if (fault === 'slowResponse') await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_MS));
-    return fault === 'lostResponse' ? waitForever() : response;
+    return fault === 'lostResponse' ? createPendingPromise() : response;
   }
 
   function createHttpAdapter(runOperation: RunOperation): AxiosAdapter {
@@ -69,7 +69,7 @@ export function createNetwork(standIn: StandIn, callServer: StandIn['handleReque
   async function fetchMedia(path: string): Promise<string> {
     network.mediaPaths.push(path);
     const fault = network.mediaFaults.get(path);
-    if (fault) return fault === 'portalPage' ? PORTAL_PAGE : waitForever();
+    if (fault) return fault === 'portalPage' ? PORTAL_PAGE : createPendingPromise();
     if (standIn.switches.isOffline || !standIn.state.media.has(path)) throw new Error(`GET ${path} failed`);
     return standIn.state.media.get(path).toString();
   }

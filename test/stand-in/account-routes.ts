@@ -38,11 +38,12 @@ function verifyPassword(account: Account, body: unknown): void {
 }
 
 function validateNickname(state: State, { id, nickname, firstName }: Child): void {
-  const normalized = normalizeText(nickname);
-  if (BLOCKED_WORDS.some((word) => normalized.includes(word))) throw new HttpError(422, 'nicknameBlocked');
+  const normalizedNickname = normalizeText(nickname);
+  if (BLOCKED_WORDS.some((word) => normalizedNickname.includes(word)))
+    throw new HttpError(422, 'nicknameBlocked');
   if (containsFirstName(nickname, firstName)) throw new HttpError(422, 'nicknameContainsFirstName');
   for (const { child } of state.children.values()) {
-    if (child.id !== id && normalizeText(child.nickname) === normalized)
+    if (child.id !== id && normalizeText(child.nickname) === normalizedNickname)
       throw new HttpError(409, 'nicknameTaken');
   }
 }

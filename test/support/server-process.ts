@@ -18,7 +18,7 @@ export async function spawnServer(
   });
   let errorOutput = '';
   child.stderr.on('data', (chunk) => (errorOutput += chunk));
-  const closed = once(child, 'close');
+  const closePromise = once(child, 'close');
 
   let port: number | undefined;
   for await (const line of createInterface(child.stdout)) {
@@ -26,7 +26,7 @@ export async function spawnServer(
     if (port) break;
   }
   child.stdout.resume();
-  if (!port) throw new Error(`The server exited with code ${(await closed)[0]}:\n${errorOutput}`);
+  if (!port) throw new Error(`The server exited with code ${(await closePromise)[0]}:\n${errorOutput}`);
 
   return {
     port,
@@ -35,7 +35,7 @@ export async function spawnServer(
     /** Resolves with the exit code, which is null after SIGKILL. */
     async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
       child.kill(signal);
-      return (await closed)[0];
+      return (await closePromise)[0];
     },
   };
 }

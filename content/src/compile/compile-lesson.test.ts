@@ -44,8 +44,8 @@ test('step ids survive insertion and reordering', () => {
 });
 
 test('step and item ids survive wording fixes', () => {
-  const original = compileSteps();
-  const reworded = compileSteps(
+  const originalSteps = compileSteps();
+  const rewordedSteps = compileSteps(
     buildLessonDocument(
       {},
       {
@@ -54,8 +54,8 @@ test('step and item ids survive wording fixes', () => {
       },
     ),
   );
-  expect(listIds(reworded)).toEqual(listIds(original));
-  expect(listIds(reworded[3].payload.options)).toEqual(listIds(original[3].payload.options));
+  expect(listIds(rewordedSteps)).toEqual(listIds(originalSteps));
+  expect(listIds(rewordedSteps[3].payload.options)).toEqual(listIds(originalSteps[3].payload.options));
 });
 
 test.each([

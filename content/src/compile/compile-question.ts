@@ -39,9 +39,9 @@ function createItemCompiler(context: StepContext): (item: Item, field: string) =
 
 /** Returns a permutation other than the identity, because files list items in the correct order. */
 function reorderItems(items: QuestionItem[], seed: string): QuestionItem[] {
-  const shuffled = shuffleItems(items, createSeededRandom(seed));
-  const isUnchanged = shuffled.every((item, index) => item === items[index]);
-  return isUnchanged ? [...shuffled.slice(1), ...shuffled.slice(0, 1)] : shuffled;
+  const shuffledItems = shuffleItems(items, createSeededRandom(seed));
+  const isUnchanged = shuffledItems.every((item, index) => item === items[index]);
+  return isUnchanged ? [...shuffledItems.slice(1), ...shuffledItems.slice(0, 1)] : shuffledItems;
 }
 
 function compileAnswerFields(step: SourceQuestion, context: StepContext) {

@@ -51,8 +51,8 @@ export const positiveIntegerSchema = createParsedSchema((source) => {
 });
 
 function splitLeadingPicture(source: string): [pictureSource: string, text: string] {
-  const bracketed = /^<([a-z][^>]*)>(.*)$/s.exec(source);
-  if (bracketed) return [bracketed[1] ?? '', bracketed[2] ?? ''];
+  const bracketMatch = /^<([a-z][^>]*)>(.*)$/s.exec(source);
+  if (bracketMatch) return [bracketMatch[1] ?? '', bracketMatch[2] ?? ''];
   const graphemes = splitGraphemes(source);
   const textIndex = graphemes.findIndex(
     (grapheme) => !isEmoji(grapheme) && !isOperator(grapheme) && grapheme.trim() !== '',

@@ -23,17 +23,17 @@ function toFinding(location: string, { path: keys, message }: z.core.$ZodIssue):
 }
 
 function readLessonFile(lessonDirectory: string, lessonPath: string): ReadResult {
-  const reject = (message: string) => ({ lessons: [], findings: [{ location: lessonPath, message }] });
+  const rejectFile = (message: string) => ({ lessons: [], findings: [{ location: lessonPath, message }] });
   const [, subjectName, grade] = /^([^/]+)\/grade-([1-6])\/[^/]+\.yaml$/.exec(lessonPath) ?? [];
   const subjectId = SUBJECT_IDS.find((id) => id === subjectName);
-  if (!subjectId) return reject(`the path must be <${SUBJECT_IDS.join('|')}>/grade-<1-6>/<name>.yaml`);
+  if (!subjectId) return rejectFile(`the path must be <${SUBJECT_IDS.join('|')}>/grade-<1-6>/<name>.yaml`);
 
   let document: unknown;
   try {
     document = readYamlFile(path.join(lessonDirectory, lessonPath));
   } catch (error) {
     if (!(error instanceof Error)) throw error;
-    return reject(error.message.replace(/:\n.*/s, ''));
+    return rejectFile(error.message.replace(/:\n.*/s, ''));
   }
   const { data, error } = lessonFileSchema.safeParse(document);
   if (error) return { lessons: [], findings: error.issues.map((issue) => toFinding(lessonPath, issue)) };

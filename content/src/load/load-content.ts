@@ -57,11 +57,11 @@ async function synchronizeLessons(
   const report: LoadReport = { written: [], unchanged: [], skipped: [], unpublished: [] };
 
   for (const lesson of lessons) {
-    const stored = storedLessons.find(({ rows }) => rows.id === lesson.id);
+    const storedLesson = storedLessons.find(({ rows }) => rows.id === lesson.id);
     const newHash = hashLessonRows(toLessonRows(lesson));
-    const currentHash = stored && hashLessonRows(stored.rows);
-    if (currentHash === newHash && stored?.sourceHash === newHash) report.unchanged.push(lesson.path);
-    else if (stored?.sourceHash && ![stored.sourceHash, newHash].includes(currentHash ?? ''))
+    const currentHash = storedLesson && hashLessonRows(storedLesson.rows);
+    if (currentHash === newHash && storedLesson?.sourceHash === newHash) report.unchanged.push(lesson.path);
+    else if (storedLesson?.sourceHash && ![storedLesson.sourceHash, newHash].includes(currentHash ?? ''))
       report.skipped.push(lesson.path);
     else report.written.push(lesson.path);
   }

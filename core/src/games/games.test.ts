@@ -7,10 +7,10 @@ const VOWEL_PATTERNS = { Fatha: /[\u064Eآ]/, Damma: /\u064F/, Kasra: /\u0650/ }
 
 /** Solves a task from what the pupil sees and hears, without its `solution`. */
 function solveTask({ instruction, sound, groupSizes, choices }) {
-  const ascending = [...choices].sort((left, right) => left - right);
-  if (instruction === 'order') return ascending;
-  if (instruction === 'chooseGreater') return ascending.slice(-1);
-  if (instruction === 'chooseSmaller') return ascending.slice(0, 1);
+  const sortedChoices = [...choices].sort((left, right) => left - right);
+  if (instruction === 'order') return sortedChoices;
+  if (instruction === 'chooseGreater') return sortedChoices.slice(-1);
+  if (instruction === 'chooseSmaller') return sortedChoices.slice(0, 1);
   if (groupSizes)
     return choices.filter((choice) => Number(choice) === groupSizes.reduce((sum, size) => sum + size));
   if (instruction === 'chooseVowel')

@@ -24,8 +24,11 @@ export function createChoices<Value extends string | number>(
   answers: readonly Value[],
   random: RandomSource,
 ): Pick<GameTask, 'choices' | 'solution'> {
-  const shuffled = shuffleItems(candidates, random);
-  return { choices: shuffled.map(String), solution: answers.map((answer) => shuffled.indexOf(answer)) };
+  const shuffledCandidates = shuffleItems(candidates, random);
+  return {
+    choices: shuffledCandidates.map(String),
+    solution: answers.map((answer) => shuffledCandidates.indexOf(answer)),
+  };
 }
 
 export function sampleItems<Item>(items: readonly Item[], count: number, random: RandomSource): Item[] {

@@ -55,12 +55,12 @@ export function createCues(sentences: readonly ListeningSentence[]): Cue[] {
 
 /** Returns the index of the last cue at or before `positionMs`, or -1. */
 export function findCueIndex(cues: readonly Cue[], positionMs: number): number {
-  let low = 0;
-  let high = cues.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if ((cues[middle]?.timeMs ?? Infinity) <= positionMs) low = middle + 1;
-    else high = middle;
+  let lowIndex = 0;
+  let highIndex = cues.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = (lowIndex + highIndex) >>> 1;
+    if ((cues[middleIndex]?.timeMs ?? Infinity) <= positionMs) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
   }
-  return low - 1;
+  return lowIndex - 1;
 }

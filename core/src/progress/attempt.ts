@@ -19,16 +19,16 @@ export function summarizeAttempt(steps: readonly Step[], answers: readonly StepA
     return firstTry ? [{ step, firstTry }] : [];
   });
   const missedQuestions = firstTries.filter(({ firstTry }) => !firstTry.isCorrect);
-  const correct = firstTries.length - missedQuestions.length;
+  const correctCount = firstTries.length - missedQuestions.length;
   const points = answers.reduce(
     (sum, { stepId, isCorrect }, index) =>
       sum + computePoints(getStepOutcome(answers.slice(0, index), stepId), isCorrect),
     0,
   );
   return {
-    correct,
+    correct: correctCount,
     total: questions.length,
-    score: computeScore(correct, questions.length),
+    score: computeScore(correctCount, questions.length),
     points,
     missedQuestions,
   };

@@ -44,12 +44,12 @@ export function findNextLessonId(
   const redirects = progress.recommendations.filter(
     ({ lessonId, sourceLessonId }) => lessonId !== sourceLessonId,
   );
-  const unpassed = lessons.filter(({ id }) => !progress.passedLessonIds.includes(id));
+  const unpassedLessons = lessons.filter(({ id }) => !progress.passedLessonIds.includes(id));
   return (
     redirects.find(({ sourceLessonId }) => sourceLessonId === current.id)?.lessonId ??
     redirects.find(({ lessonId }) => lessonId === current.id)?.sourceLessonId ??
     // A pupil who joined in semester 2 finishes it before being led to semester 1.
-    (unpassed.find(({ semester }) => semester === current.semester) ?? unpassed[0])?.id ??
+    (unpassedLessons.find(({ semester }) => semester === current.semester) ?? unpassedLessons[0])?.id ??
     null
   );
 }

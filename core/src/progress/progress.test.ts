@@ -126,24 +126,24 @@ describe('locks and recommendations', () => {
   });
 
   test('a weak skill leads to its prerequisite and back, and closes at 50%', () => {
-    const weak = playLesson(passedFirst, second, [
+    const lowMasterySnapshot = playLesson(passedFirst, second, [
       ['a', false],
       ['b', false],
     ]);
-    expect(weak.recommendations).toEqual([
+    expect(lowMasterySnapshot.recommendations).toEqual([
       { skillId: 'second-skill', lessonId: 'first', sourceLessonId: 'second' },
     ]);
-    expect(findNextLessonId(second, lessons, weak)).toBe('first');
-    expect(findNextLessonId(first, lessons, weak)).toBe('second');
-    expect(playLesson(weak, second, [['a', true]]).recommendations).toHaveLength(1);
+    expect(findNextLessonId(second, lessons, lowMasterySnapshot)).toBe('first');
+    expect(findNextLessonId(first, lessons, lowMasterySnapshot)).toBe('second');
+    expect(playLesson(lowMasterySnapshot, second, [['a', true]]).recommendations).toHaveLength(1);
 
-    const recovered = playLesson(weak, second, [
+    const recoveredSnapshot = playLesson(lowMasterySnapshot, second, [
       ['a', true],
       ['b', true],
     ]);
-    expect(recovered.recommendations).toEqual([]);
-    expect(findNextLessonId(second, lessons, recovered)).toBe('third');
-    expect(findNextLessonId(third, lessons, playLesson(recovered, third, [['a', true]]))).toBeNull();
+    expect(recoveredSnapshot.recommendations).toEqual([]);
+    expect(findNextLessonId(second, lessons, recoveredSnapshot)).toBe('third');
+    expect(findNextLessonId(third, lessons, playLesson(recoveredSnapshot, third, [['a', true]]))).toBeNull();
   });
 });
 

@@ -50,8 +50,16 @@ function applyAttempt(
 
   if (attempt.status === 'inProgress') {
     const answers = progress.unfinishedAttempts.find(({ id }) => id === attemptId)?.answers ?? [];
-    const updated = { id: attemptId, lessonId, currentStep, currentStepId, minutes, startedAt, answers };
-    return { ...progress, unfinishedAttempts: [updated, ...otherAttempts] };
+    const updatedAttempt = {
+      id: attemptId,
+      lessonId,
+      currentStep,
+      currentStepId,
+      minutes,
+      startedAt,
+      answers,
+    };
+    return { ...progress, unfinishedAttempts: [updatedAttempt, ...otherAttempts] };
   }
 
   const unpassedLessons = progress.unpassedLessons.filter((other) => other.lessonId !== lessonId);

@@ -53,9 +53,9 @@ export function areSkillsPassed(skillIds: readonly string[], mastery: ProgressSn
 
 /** Returns the strongest skills and, weakest first, those that need support. No skill is in both. */
 export function classifySkills<Skill extends { value: number }>(skills: readonly Skill[]) {
-  const descending = [...skills].sort((left, right) => right.value - left.value);
+  const descendingSkills = [...skills].sort((left, right) => right.value - left.value);
   return {
-    strengths: descending.filter(({ value }) => value >= SUPPORT_THRESHOLD).slice(0, STRENGTH_COUNT),
-    needs: descending.filter(({ value }) => value < SUPPORT_THRESHOLD).reverse(),
+    strengths: descendingSkills.filter(({ value }) => value >= SUPPORT_THRESHOLD).slice(0, STRENGTH_COUNT),
+    needs: descendingSkills.filter(({ value }) => value < SUPPORT_THRESHOLD).reverse(),
   };
 }

@@ -80,11 +80,11 @@ test('a resumed attempt has its furthest step, tries and shuffle seed', () => {
   session.submitAnswer(1, { value: '4' });
   session.goToStep(0);
 
-  const resumed = openSession();
-  expect(resumed.session.store.getState().stepIndex).toBe(1);
-  expect(resumed.getQuestionState().draft).toEqual({ value: '4' });
-  expect(resumed.session.getShuffleSeed(steps[1])).toBe(session.getShuffleSeed(steps[1]));
-  resumed.session.submitAnswer(1, { value: '5' });
+  const resumedSession = openSession();
+  expect(resumedSession.session.store.getState().stepIndex).toBe(1);
+  expect(resumedSession.getQuestionState().draft).toEqual({ value: '4' });
+  expect(resumedSession.session.getShuffleSeed(steps[1])).toBe(session.getShuffleSeed(steps[1]));
+  resumedSession.session.submitAnswer(1, { value: '5' });
   expect(device.progress.points).toBe(5);
 });
 

@@ -42,13 +42,13 @@ async function storeBatch(
   const { results, events } = gradeBatch(scope, items);
   if (events.length === 0) return { results, changedChallengeIds: [] };
   const { childId, progressVersion } = scope.state;
-  const written = await applyWrite({
+  const writeResult = await applyWrite({
     childId,
     progressVersion,
     changes: computeBatchChanges(scope, events),
     now,
   });
-  return written && { results, changedChallengeIds: written.changedChallengeIds ?? [] };
+  return writeResult && { results, changedChallengeIds: writeResult.changedChallengeIds ?? [] };
 }
 
 /**

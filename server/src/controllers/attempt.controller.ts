@@ -36,14 +36,14 @@ async function recordCompletion(
   attempt: AttemptRow,
 ) {
   const progress = requireFound(await findProgress(transaction, familyId, attempt.childId), 'Child');
-  const reduced = reduceProgress(buildBaseSnapshot(catalog, progress), {
+  const reducedSnapshot = reduceProgress(buildBaseSnapshot(catalog, progress), {
     type: 'attempt',
     attemptId: attempt.id,
     attempt,
     skillIds: listLessonSkillIds(catalog, attempt.lessonId),
   });
   const { childId, progressVersion } = progress;
-  const changes = { completions: listCompletionChanges(progress, reduced) };
+  const changes = { completions: listCompletionChanges(progress, reducedSnapshot) };
   await writeProgress(transaction, [{ childId, progressVersion, changes, now }]);
 }
 
@@ -56,22 +56,25 @@ export async function saveAttempt(
     requireFound(await lockChild(transaction, familyId, request.childId), 'Child');
     const { steps } = requireFound(catalog.lessonsById.get(request.lessonId), 'Lesson');
 
-    const stored = await findAttempt(transaction, request.id);
-    if (stored && (stored.childId !== request.childId || stored.lessonId !== request.lessonId)) {
-      requireFound(await findChild(transaction, familyId, stored.childId), 'Attempt');
+    const storedAttempt = await findAttempt(transaction, request.id);
+    if (
+      storedAttempt &&
+      (storedAttempt.childId !== request.childId || storedAttempt.lessonId !== request.lessonId)
+    ) {
+      requireFound(await findChild(transaction, familyId, storedAttempt.childId), 'Attempt');
       throw new ApiError('conflict', 'childId and lessonId of an attempt cannot change');
     }
-    if (stored?.status === 'completed') return stored;
+    if (storedAttempt?.status === 'completed') return storedAttempt;
 
-    const tries = stored ? await listDistinctTries(transaction, request.id) : [];
+    const tries = storedAttempt ? await listDistinctTries(transaction, request.id) : [];
     const attempt = {
       ...request,
       ...scoreAttempt(steps, tries),
-      ...correctAttemptTimes(request, stored, now),
+      ...correctAttemptTimes(request, storedAttempt, now),
     };
-    const saved = requireFound(await upsertAttempt(transaction, attempt), 'Attempt');
-    if (saved.status === 'completed') await recordCompletion(transaction, context, saved);
-    return saved;
+    const savedAttempt = requireFound(await upsertAttempt(transaction, attempt), 'Attempt');
+    if (savedAttempt.status === 'completed') await recordCompletion(transaction, context, savedAttempt);
+    return savedAttempt;
   });
   return addLessonFields(catalog, row);
 }

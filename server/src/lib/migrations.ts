@@ -57,12 +57,12 @@ export function migrateDatabase(databaseUrl: string): Promise<string[]> {
 export function assertDatabaseIsMigrated(databaseUrl: string): Promise<void> {
   return runWithConnection(databaseUrl, async (client) => {
     const table = await client.query('SELECT WHERE to_regclass($1) IS NOT NULL', [MIGRATION_TABLE]);
-    const applied = table.rowCount
+    const appliedMigrations = table.rowCount
       ? (await client.query<{ name: string }>(`SELECT name FROM ${MIGRATION_TABLE}`)).rows
       : [];
     const pendingNames = (await readdir(MIGRATION_DIRECTORY))
       .map((fileName) => path.parse(fileName).name)
-      .filter((name) => !applied.some((migration) => migration.name === name));
+      .filter((name) => !appliedMigrations.some((migration) => migration.name === name));
     if (pendingNames.length > 0)
       throw new CommandError(`Pending migrations: ${pendingNames.join(', ')}. Run "npm run migrate".`);
   });

@@ -94,17 +94,17 @@ function buildInitialSnapshot({ catalog, attemptId, state }: BatchScope): Progre
 export function computeBatchChanges(scope: BatchScope, events: readonly AnswerEvent[]): ProgressChanges {
   const { catalog, language, attemptId, state } = scope;
   const { lesson, steps } = requireFound(catalog.lessonsById.get(state.lessonId), 'Lesson');
-  const initial = buildInitialSnapshot(scope);
+  const initialSnapshot = buildInitialSnapshot(scope);
 
   const earnings: ProgressChanges['earnings'] = [];
-  const reduced = events.reduce((previous, event) => {
+  const reducedSnapshot = events.reduce((previous, event) => {
     const next = reduceProgress(previous, event);
     const { stepId, answeredAt: earnedAt } = event.answer;
     const points = next.points - previous.points;
     if (points > 0)
       earnings.push({ stepId, lessonId: lesson.id, subjectId: lesson.subjectId, points, earnedAt });
     return next;
-  }, initial);
+  }, initialSnapshot);
 
   const answers = events.map(({ answer }) => ({ ...answer, attemptId }));
   return {
@@ -112,15 +112,15 @@ export function computeBatchChanges(scope: BatchScope, events: readonly AnswerEv
     earnings,
     // Only an answer that earns points can change the score.
     scores: earnings.length > 0 ? [{ attemptId, ...scoreAttempt(steps, [...state.tries, ...answers]) }] : [],
-    mastery: Object.entries(reduced.mastery)
-      .filter(([skillId, value]) => initial.mastery[skillId] !== value)
+    mastery: Object.entries(reducedSnapshot.mastery)
+      .filter(([skillId, value]) => initialSnapshot.mastery[skillId] !== value)
       .map(([skillId, value]) => ({ skillId, value })),
-    completions: listCompletionChanges(state, reduced),
-    closedRecommendations: initial.recommendations.filter(
-      ({ skillId }) => !reduced.recommendations.some((open) => open.skillId === skillId),
+    completions: listCompletionChanges(state, reducedSnapshot),
+    closedRecommendations: initialSnapshot.recommendations.filter(
+      ({ skillId }) => !reducedSnapshot.recommendations.some((open) => open.skillId === skillId),
     ),
-    openedRecommendations: reduced.recommendations
-      .filter((recommendation) => !initial.recommendations.includes(recommendation))
+    openedRecommendations: reducedSnapshot.recommendations
+      .filter((recommendation) => !initialSnapshot.recommendations.includes(recommendation))
       .map((recommendation) => {
         const { title } = catalog.lessonsById.get(recommendation.lessonId)?.lesson ?? lesson;
         return { ...recommendation, text: MESSAGES[language].formatRecommendation(title) };

@@ -40,17 +40,17 @@ export function NumberLineSimulation({ config, onGoalReached }: SimulationProps<
   const labelInterval = Math.ceil((positions.length * String(max).length) / LABEL_CHARACTERS_PER_LINE);
 
   function moveMarker(value: number, isFinal = true) {
-    const nearest = positions.reduce((best, candidate) =>
+    const nearestPosition = positions.reduce((best, candidate) =>
       Math.abs(candidate - value) < Math.abs(best - value) ? candidate : best,
     );
-    setPosition(nearest);
+    setPosition(nearestPosition);
     if (!isFinal) return;
     // Returning to a visited position erases the jumps made since.
-    const visitIndex = visitedPositions.indexOf(nearest);
+    const visitIndex = visitedPositions.indexOf(nearestPosition);
     setVisitedPositions(
-      visitIndex === -1 ? [...visitedPositions, nearest] : visitedPositions.slice(0, visitIndex + 1),
+      visitIndex === -1 ? [...visitedPositions, nearestPosition] : visitedPositions.slice(0, visitIndex + 1),
     );
-    if (nearest === target) onGoalReached();
+    if (nearestPosition === target) onGoalReached();
   }
 
   const arcs = visitedPositions.map((value, index) => {

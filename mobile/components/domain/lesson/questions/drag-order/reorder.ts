@@ -6,9 +6,9 @@ export interface Rectangle {
 }
 
 export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
-  const reordered = [...items];
-  reordered.splice(toIndex, 0, ...reordered.splice(fromIndex, 1));
-  return reordered;
+  const reorderedItems = [...items];
+  reorderedItems.splice(toIndex, 0, ...reorderedItems.splice(fromIndex, 1));
+  return reorderedItems;
 }
 
 export function swapItems(ids: readonly string[], firstId: string, secondId: string): string[] {

@@ -69,16 +69,16 @@ function TapMatchInput({
     const links = pairs.filter((pair) => pair[column] === item.id);
     const link = links.find((pair) => getLinkStatus(pair) !== 'correct') ?? links[0];
     const otherColumn = column === 0 ? 1 : 0;
-    const partnerIndex = link ? findRowIndex(otherColumn, link) : -1;
-    const partner = columns[otherColumn][partnerIndex];
+    const linkedItemIndex = link ? findRowIndex(otherColumn, link) : -1;
+    const linkedItem = columns[otherColumn][linkedItemIndex];
     const label = getItemLabel(item, rowIndex + 1, t);
     return (
       <ItemCard
         item={item}
         position={rowIndex + 1}
         label={
-          partner
-            ? t('player.matchItem', { label, partner: getItemLabel(partner, partnerIndex + 1, t) })
+          linkedItem
+            ? t('player.matchItem', { label, partner: getItemLabel(linkedItem, linkedItemIndex + 1, t) })
             : label
         }
         status={
