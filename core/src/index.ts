@@ -34,6 +34,7 @@ export * from './steps/step';
 export * from './text/arabic';
 export * from './text/digits';
 export * from './text/direction';
+export * from './text/line-breaks';
 export * from './text/math-text';
 export * from './text/nickname';
 export * from './textbook/textbook-view';

@@ -14,6 +14,7 @@ const VARIANT_CLASSES = {
   display: 'font-strong text-display',
   /** A label inside a drawing, which has a fixed size. */
   figure: 'font-regular text-figure',
+  exponent: 'font-naskh text-body',
   arabic: 'font-naskh text-reading',
   arabicLarge: 'font-naskh text-reading-large',
   /** A single letter, syllable or number. */

@@ -1,5 +1,6 @@
 import {
   detectTextDirection,
+  insertNoBreakSpaces,
   isolateLatinPhrases,
   parseMathText,
   stripTashkeel,
@@ -12,18 +13,32 @@ import { TextbookNotationContext } from './content-context';
 import { MathText } from './MathText';
 
 const MAX_GLYPH_TEXT_LENGTH = 2;
+/** Up to 6 separate letters that a pupil compares or counts. */
+const LETTER_LIST_PATTERN = /^\p{L}(?: [\p{L}–]){1,5}$/u;
 
 interface ContentTextProps extends Pick<TextProps, 'color' | 'isCentered' | 'className' | 'testID'> {
   text: string;
   isLarge?: boolean;
+  /** Lets a line break at every space, for a container narrower than an equation. */
+  isNarrow?: boolean;
 }
 
 /** Lesson text in its own direction and reading font, with mathematical notation laid out. */
-export const ContentText = memo(function ContentText({ text, isLarge, ...props }: ContentTextProps) {
+export const ContentText = memo(function ContentText({
+  text,
+  isLarge,
+  isNarrow,
+  ...props
+}: ContentTextProps) {
   const direction = detectTextDirection(text, useDirection());
   const isArabic = direction === 'rtl';
-  const displayText = useContext(TextbookNotationContext) && isArabic ? toTextbookNotation(text) : text;
-  const largeVariant = stripTashkeel(text).length <= MAX_GLYPH_TEXT_LENGTH ? 'glyph' : 'arabicLarge';
+  const baseText = stripTashkeel(text);
+  const isLetterList = LETTER_LIST_PATTERN.test(baseText);
+  let displayText = useContext(TextbookNotationContext) && isArabic ? toTextbookNotation(text) : text;
+  // At an ordinary space's width, letters that do not join look like one word.
+  if (isLetterList) displayText = displayText.replaceAll(' ', '\u2002');
+  else if (isArabic && !isNarrow) displayText = insertNoBreakSpaces(displayText);
+  const largeVariant = isLetterList || baseText.length <= MAX_GLYPH_TEXT_LENGTH ? 'glyph' : 'arabicLarge';
   const arabicVariant = isLarge ? largeVariant : 'arabic';
   const textProps = {
     ...props,

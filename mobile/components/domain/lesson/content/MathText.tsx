@@ -3,23 +3,28 @@ import clsx from 'clsx';
 import { View } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Text, type TextProps } from '@/components/ui/Text';
+import { useDirection } from '@/lib/hooks/use-direction';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 
 type Typography = Pick<TextProps, 'variant' | 'color'>;
 
 function Segment({ segment, ...typography }: Typography & { segment: MathSegment }) {
   const barStyle = { backgroundColor: useThemeColors()[typography.color ?? 'foreground'] };
+  const isLarge = typography.variant === 'arabicLarge';
+  const termClassName = isLarge ? '-my-2.5' : '-my-2';
+  const arabicExponentVariant = isLarge ? 'arabic' : 'exponent';
+  const exponentVariant = useDirection() === 'rtl' ? arabicExponentVariant : 'label';
   switch (segment.type) {
     case 'text':
       return <Text {...typography}>{segment.text}</Text>;
     case 'fraction':
       return (
         <View testID="stacked-fraction" className="mx-0.5 min-w-6">
-          <Text {...typography} isCentered className="-my-1.5">
+          <Text {...typography} isCentered className={termClassName}>
             {segment.numerator}
           </Text>
           <View className="h-0.5" style={barStyle} />
-          <Text {...typography} isCentered className="-my-1.5">
+          <Text {...typography} isCentered className={termClassName}>
             {segment.denominator}
           </Text>
         </View>
@@ -28,7 +33,7 @@ function Segment({ segment, ...typography }: Typography & { segment: MathSegment
       return (
         <View className="flex-row items-start">
           <Text {...typography}>{segment.base}</Text>
-          <Text variant="label" color={typography.color} className="-mt-1">
+          <Text variant={exponentVariant} color={typography.color} className={isLarge ? '-mt-2' : '-mt-1'}>
             {segment.exponent}
           </Text>
         </View>
@@ -47,6 +52,19 @@ function Segment({ segment, ...typography }: Typography & { segment: MathSegment
   }
 }
 
+/** Words joined by no-break spaces. They wrap only if they are wider than a whole line. */
+function WordGroup({ text, ...typography }: Typography & { text: string }) {
+  const words = splitWords(text).map((word, wordIndex) => (
+    <View key={wordIndex} className="flex-row items-center">
+      {parseMathText(word).map((segment, index) => (
+        <Segment key={index} segment={segment} {...typography} />
+      ))}
+    </View>
+  ));
+  if (words.length <= 1) return words;
+  return <View className="max-w-full flex-row flex-wrap items-center gap-x-1.5">{words}</View>;
+}
+
 interface MathTextProps extends Typography, Pick<TextProps, 'isCentered' | 'className' | 'testID'> {
   text: string;
   direction: TextDirection;
@@ -63,12 +81,8 @@ export function MathText({ text, direction, isCentered, className, testID, ...ty
       direction={direction}
       className={clsx('flex-row flex-wrap items-center gap-x-1.5', isCentered && 'justify-center', className)}
     >
-      {splitWords(text).map((word, wordIndex) => (
-        <View key={wordIndex} className="flex-row items-center">
-          {parseMathText(word).map((segment, index) => (
-            <Segment key={index} segment={segment} {...typography} />
-          ))}
-        </View>
+      {text.split(/[^\S\u00A0]+/).map((group, index) => (
+        <WordGroup key={index} text={group} {...typography} />
       ))}
     </DirectionView>
   );

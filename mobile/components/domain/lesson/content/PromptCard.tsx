@@ -1,14 +1,15 @@
-import { memo, type PropsWithChildren } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { usePlayback } from '@/lib/audio/hooks';
 import { useLessonSession } from '@/lib/lesson/hooks';
 import { useStepActivation } from '@/lib/lesson/use-step-activation';
+import { Caption } from './Caption';
 import { ContentPicture } from './ContentPicture';
 import { ContentText } from './ContentText';
 import { SpeakerButton } from './SpeakerButton';
 
-interface PromptCardProps extends PropsWithChildren {
+interface PromptCardProps {
   stepIndex: number;
   text: string;
   audio: string | null;
@@ -23,7 +24,6 @@ export const PromptCard = memo(function PromptCard({
   audio,
   image,
   caption,
-  children,
 }: PromptCardProps) {
   const { store } = useLessonSession();
   const playback = usePlayback(audio);
@@ -32,16 +32,13 @@ export const PromptCard = memo(function PromptCard({
     () => audio && !store.getState().stepStates[stepIndex]?.isCompleted && playback.play({ fromMs: 0 }),
   );
   return (
-    <Card className="gap-2">
-      <View className="flex-row items-center gap-3">
+    <Card className="gap-1 px-3 py-2">
+      <View className="flex-row items-center gap-2">
         {audio ? <SpeakerButton testID="prompt-audio" playback={playback} className="self-start" /> : null}
         <ContentText testID="prompt-text" text={text} className="flex-1" />
       </View>
-      {image ? <ContentPicture url={image} maxHeightRatio={0.24} /> : null}
-      {caption ? (
-        <ContentText text={caption} isLarge={caption.length <= 40} isCentered color="accent-text" />
-      ) : null}
-      {children}
+      {image ? <ContentPicture url={image} isCompact /> : null}
+      {caption ? <Caption text={caption} /> : null}
     </Card>
   );
 });

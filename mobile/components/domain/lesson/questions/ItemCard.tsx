@@ -62,8 +62,8 @@ export interface ItemCardProps {
   position: number;
   status?: CardStatus;
   isLarge?: boolean;
-  /** Puts the speaker button under the item, leaving the card's width to its text. */
-  isNarrow?: boolean;
+  /** `wide` puts the picture beside the text; `narrow` puts the speaker button under both. */
+  layout?: 'wide' | 'regular' | 'narrow';
   label?: string;
   className?: string;
   /** Without it the card only displays the item. */
@@ -75,7 +75,7 @@ export const ItemCard = memo(function ItemCard({
   position,
   status = 'idle',
   isLarge,
-  isNarrow,
+  layout = 'regular',
   label: ownLabel,
   className,
   onPress,
@@ -83,12 +83,15 @@ export const ItemCard = memo(function ItemCard({
   const { t } = useTranslation();
   const label = ownLabel ?? getItemLabel(item, position, t);
   const verdict = status === 'correct' || status === 'incorrect' ? status : undefined;
-  const bodyClassName =
-    'min-h-touch min-w-touch shrink grow justify-center self-stretch rounded-lg px-2 py-1';
+  const isRow = layout === 'wide' && Boolean(item.image && item.text);
+  const bodyClassName = clsx(
+    'min-h-touch min-w-touch shrink grow justify-center self-stretch rounded-lg px-1.5',
+    isRow && 'flex-row items-center gap-1',
+  );
   const body = (
     <>
       {item.image ? (
-        <View className="my-1 min-w-14 rounded-md bg-white">
+        <View className={clsx('my-1 min-w-14 rounded-md bg-white', isRow && 'w-18')}>
           <MediaImage
             url={item.image}
             label={onPress ? undefined : item.label}
@@ -96,7 +99,15 @@ export const ItemCard = memo(function ItemCard({
           />
         </View>
       ) : null}
-      {item.text ? <ContentText text={item.text} isLarge={isLarge} isCentered /> : null}
+      {item.text ? (
+        <ContentText
+          text={item.text}
+          isLarge={isLarge}
+          isNarrow={layout !== 'wide' || isRow}
+          isCentered
+          className={isRow ? 'flex-1' : undefined}
+        />
+      ) : null}
       {!item.image && !item.text && (
         <Text variant="title" color="muted" isCentered>
           {t('common.number', { value: position })}
@@ -109,7 +120,7 @@ export const ItemCard = memo(function ItemCard({
     <View
       className={clsx(
         'max-w-full items-center rounded-lg border-2 border-b-4',
-        isNarrow ? 'flex-col-reverse' : 'flex-row',
+        layout === 'narrow' ? 'flex-col-reverse' : 'flex-row',
         CARD_STATUS_CLASSES[status],
         className,
       )}

@@ -9,9 +9,19 @@ import {
 import { useMemo } from 'react';
 import { useDirection } from '@/lib/hooks/use-direction';
 
+const LARGE_DIGITS_PER_ROW = 15;
+
 /** The visible length of the longest item, which decides between columns and rows. */
 export function getMaxTextLength(items: readonly QuestionItem[]): number {
-  return Math.max(...items.map(({ text = '' }) => stripTashkeel(text).length));
+  return Math.max(...items.map(({ text = '' }) => stripTashkeel(text).replace(/[[\]^]/g, '').length));
+}
+
+/** Arabic-Indic digits are small and zero is a dot, so numbers and sums are enlarged whenever they fit. */
+export function areShortNumbers(items: readonly QuestionItem[], columnCount = 2): boolean {
+  return (
+    getMaxTextLength(items) * columnCount <= LARGE_DIGITS_PER_ROW &&
+    items.every(({ text = '', audio }) => !audio && !/\p{L}/u.test(text))
+  );
 }
 
 /** Cards run in the direction of their own words: an English sentence is ordered left to right. */

@@ -1,4 +1,4 @@
-import { createInitialOrder } from '@sunbula/core';
+import { createInitialOrder, type QuestionItem } from '@sunbula/core';
 import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import IconArrowRight from '@tabler/icons-react-native/IconArrowRight';
 import clsx from 'clsx';
@@ -9,13 +9,21 @@ import { DirectionView } from '@/components/layout/DirectionView';
 import { Icon } from '@/components/ui/Icon';
 import { playHaptic } from '@/lib/haptics';
 import { InputHelp } from '../InputHelp';
-import { getMaxTextLength, useItemsDirection, useShuffledItems } from '../item-layout';
+import { areShortNumbers, getMaxTextLength, useItemsDirection, useShuffledItems } from '../item-layout';
 import { getItemLabel, ItemCard, type CardStatus } from '../ItemCard';
 import { selectItems, type QuestionInputProps, type QuestionView } from '../question-view';
 import { Draggable } from './Draggable';
 import { findDropIndex, moveItem, swapItems } from './reorder';
 
 const MAX_ROW_TEXT_LENGTH = 10;
+const MAX_ROW_DIGIT_COUNT = 12;
+
+/** Words wrap like a sentence. Numbers that need more than one row go in a column, where they compare by place. */
+function isRowLayout(items: readonly QuestionItem[]): boolean {
+  const maxTextLength = getMaxTextLength(items);
+  if (areShortNumbers(items)) return maxTextLength * items.length <= MAX_ROW_DIGIT_COUNT;
+  return maxTextLength <= MAX_ROW_TEXT_LENGTH && !items.some(({ audio }) => audio);
+}
 
 /** Cards move by dragging, by tapping two of them, or with the arrow keys. */
 function DragOrderInput({
@@ -35,8 +43,7 @@ function DragOrderInput({
   const [selectedId, setSelectedId] = useState<string>();
   const [draggedId, setDraggedId] = useState<string>();
   const { order } = draft;
-  const isRow =
-    getMaxTextLength(question.items) <= MAX_ROW_TEXT_LENGTH && !question.items.some(({ audio }) => audio);
+  const isRow = isRowLayout(question.items);
 
   function changeOrder(newOrder: string[]) {
     setSelectedId(undefined);
@@ -92,7 +99,7 @@ function DragOrderInput({
         <View className="self-start">
           <Icon icon={isRow ? IconArrowRight : IconArrowDown} color="accent-text" size={30} isDirectional />
         </View>
-        <View className={clsx('gap-2', isRow ? 'flex-row flex-wrap' : 'flex-1')}>
+        <View className={clsx('gap-1.5', isRow ? 'flex-row flex-wrap' : 'flex-1')}>
           {selectItems(question.items, order).map((item, index) => {
             const position = numberedItems.indexOf(item) + 1;
             return (
@@ -116,7 +123,8 @@ function DragOrderInput({
                       position: index + 1,
                     })}
                     status={getStatus(item.id, index)}
-                    isLarge={getMaxTextLength(question.items) <= 3}
+                    isLarge={getMaxTextLength(question.items) <= 3 || areShortNumbers(question.items)}
+                    layout={isRow ? 'regular' : 'wide'}
                     onPress={handlePress}
                     className={isRow ? 'min-h-22 grow' : undefined}
                   />

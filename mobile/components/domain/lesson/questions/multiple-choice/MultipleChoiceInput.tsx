@@ -1,7 +1,7 @@
 import type { QuestionItem } from '@sunbula/core';
 import { useCallback } from 'react';
 import { Grid } from '@/components/ui/Grid';
-import { getMaxTextLength, useShuffledItems } from '../item-layout';
+import { areShortNumbers, getMaxTextLength, useShuffledItems } from '../item-layout';
 import { ItemCard } from '../ItemCard';
 import { selectItems, type QuestionInputProps, type QuestionView } from '../question-view';
 
@@ -9,7 +9,9 @@ function getColumnCount(options: readonly QuestionItem[], maxTextLength: number)
   const hasAudio = options.some(({ audio }) => audio);
   if (maxTextLength > (hasAudio ? 4 : 9)) return 1;
   const isCompact = maxTextLength <= 3 && !hasAudio && !options.some(({ image }) => image);
-  return isCompact && options.length === 3 ? 3 : 2;
+  if (options.length !== 3) return 2;
+  if (isCompact) return 3;
+  return maxTextLength > 0 ? 1 : 2;
 }
 
 function MultipleChoiceInput({
@@ -23,6 +25,7 @@ function MultipleChoiceInput({
   const submitOption = useCallback((optionId: string) => onSubmit({ optionId }), [onSubmit]);
   const maxTextLength = getMaxTextLength(options);
   const columnCount = getColumnCount(options, maxTextLength);
+  const isLarge = maxTextLength <= (columnCount === 1 ? 9 : 6) || areShortNumbers(options, columnCount);
   return (
     <Grid columnCount={columnCount}>
       {options.map((option, index) => (
@@ -31,9 +34,10 @@ function MultipleChoiceInput({
           item={option}
           position={index + 1}
           status={option.id === draft.optionId ? verdict : undefined}
-          isLarge={maxTextLength <= 6}
+          isLarge={isLarge}
+          layout={columnCount === 1 ? 'wide' : 'regular'}
           onPress={submitOption}
-          className={columnCount > 1 ? 'min-h-22 grow' : 'grow'}
+          className={columnCount > 1 ? 'min-h-19 grow' : 'grow'}
         />
       ))}
     </Grid>

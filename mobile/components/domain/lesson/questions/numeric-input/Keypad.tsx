@@ -45,12 +45,13 @@ export const Keypad = memo(function Keypad({
               testID={`key-${id}`}
               aria-label={label}
               onPress={() => onPress(character)}
-              className="min-h-16 flex-1 justify-center rounded-md border-2 border-b-4 border-border bg-card"
+              className="min-h-touch flex-1 justify-center rounded-md border-2 border-b-4 border-border bg-card"
             >
               <Text
                 variant={id === 'mixedNumber' ? 'label' : isArabic ? 'glyph' : 'display'}
                 isCentered
                 maxFontSizeMultiplier={1.4}
+                className={isArabic && id !== 'mixedNumber' ? '-mb-3.5 -mt-1.5' : undefined}
               >
                 {id === 'mixedNumber' ? label : character}
               </Text>

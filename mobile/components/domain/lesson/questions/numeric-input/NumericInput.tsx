@@ -29,7 +29,11 @@ function NumericInput({
   const symbolKeys = useMemo(() => listSymbolKeys(question), [question]);
 
   // The field takes focus for a hardware keyboard; the system's on-screen keyboard stays closed.
-  useStepActivation(stepIndex, () => !isReadOnly && inputRef.current?.focus());
+  useStepActivation(stepIndex, () => {
+    const input: Pick<HTMLElement, 'focus'> | null = inputRef.current;
+    // A browser would scroll the start of a long prompt out of view.
+    if (!isReadOnly) input?.focus({ preventScroll: true });
+  });
 
   const appendCharacter = useStableCallback((character: string) => {
     if (isReadOnly) return;
@@ -43,7 +47,7 @@ function NumericInput({
       <View className="flex-row items-center gap-2">
         <View
           className={clsx(
-            'flex-1 flex-row items-center rounded-lg border-2',
+            'flex-1 flex-row items-center overflow-hidden rounded-lg border-2',
             CARD_STATUS_CLASSES[verdict ?? 'linked'],
           )}
         >
@@ -62,7 +66,7 @@ function NumericInput({
             onSubmitEditing={() => onSubmit(draft)}
             className={clsx(
               'min-h-16 min-w-0 flex-1 rounded-lg px-3 py-0 text-foreground web:outline-none',
-              direction === 'rtl' ? 'font-naskh text-glyph' : 'font-strong text-display',
+              direction === 'rtl' ? '-my-1.5 font-naskh text-glyph' : 'font-strong text-display',
             )}
             style={{ textAlign: 'center', writingDirection: direction }}
           />

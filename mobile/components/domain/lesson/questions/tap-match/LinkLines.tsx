@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 
-export const GUTTER_WIDTH = 40;
+export const GUTTER_WIDTH = 32;
 
 const LINE_COLORS = { linked: 'accent-text', correct: 'success-border', incorrect: 'danger-border' } as const;
 export type LinkStatus = keyof typeof LINE_COLORS;

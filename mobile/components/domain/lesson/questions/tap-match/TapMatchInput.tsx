@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { playHaptic } from '@/lib/haptics';
 import { InputHelp } from '../InputHelp';
-import { getMaxTextLength, useShuffledItems } from '../item-layout';
+import { areShortNumbers, getMaxTextLength, useShuffledItems } from '../item-layout';
 import { getItemLabel, ItemCard } from '../ItemCard';
 import { selectItems, type QuestionInputProps, type QuestionView } from '../question-view';
 import { GUTTER_WIDTH, LinkLines, type LinkStatus } from './LinkLines';
@@ -86,8 +86,8 @@ function TapMatchInput({
             ? 'selected'
             : link && getLinkStatus(link)
         }
-        isLarge={getMaxTextLength(columns[column]) <= 3}
-        isNarrow={getMaxTextLength(columns[column]) > 4}
+        isLarge={getMaxTextLength(columns[column]) <= 3 || areShortNumbers(columns[column])}
+        layout={getMaxTextLength(columns[column]) > 4 ? 'narrow' : 'regular'}
         onPress={(itemId) => handlePress(column, itemId)}
         className="grow"
       />

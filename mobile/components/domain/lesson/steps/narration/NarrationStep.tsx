@@ -15,10 +15,14 @@ import { usePlayback, usePlaybackStatus } from '@/lib/audio/hooks';
 import { isRunning } from '@/lib/audio/playback';
 import { useLessonSession } from '@/lib/lesson/hooks';
 import { useStepActivation } from '@/lib/lesson/use-step-activation';
+import { Caption } from '../../content/Caption';
 import { ContentPicture } from '../../content/ContentPicture';
 import { ContentText } from '../../content/ContentText';
 import type { StepViewProps } from '../step-view';
 import { StepScrollView } from '../StepScrollView';
+
+/** Under a full-size picture, a longer caption would push the controls off a small screen. */
+const LONG_CAPTION_LENGTH = 120;
 
 export function NarrationStep({ step, stepIndex }: StepViewProps<'narration'>) {
   const { t } = useTranslation();
@@ -44,17 +48,15 @@ export function NarrationStep({ step, stepIndex }: StepViewProps<'narration'>) {
 
   return (
     <StepScrollView>
-      <Card className="grow justify-center gap-4">
+      <Card className="grow justify-center gap-3 px-3">
         {image ? (
-          <ContentPicture url={image} />
+          <ContentPicture url={image} isCompact={(caption?.length ?? 0) > LONG_CAPTION_LENGTH} />
         ) : (
           <View className="items-center">
             <Illustration name="teacher" size={128} />
           </View>
         )}
-        {caption ? (
-          <ContentText text={caption} isLarge={caption.length <= 40} isCentered color="accent-text" />
-        ) : null}
+        {caption ? <Caption text={caption} /> : null}
         <View className="flex-row flex-wrap items-center justify-center gap-3">
           {step.narrationAudio ? (
             <>

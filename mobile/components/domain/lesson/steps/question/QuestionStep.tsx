@@ -1,13 +1,17 @@
 import { findSourceText, type Answer } from '@sunbula/core';
 import { useCallback, useMemo, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { describeCorrection, findLastAnswer } from '@/lib/lesson/feedback';
 import { useLessonSession, useStepState } from '@/lib/lesson/hooks';
+import { TOUCH_TARGET_SIZE } from '@/lib/theme';
 import { ReopenTextButton } from '../../../listening/ReopenTextButton';
 import { PromptCard } from '../../content/PromptCard';
 import { createInitialDraft, renderQuestionInput } from '../../questions/registry';
 import type { StepViewProps } from '../step-view';
 import { StepScrollView } from '../StepScrollView';
+
+/** The button that reopens a listening text, with the gap above it. */
+const TEXT_BUTTON_HEIGHT = TOUCH_TARGET_SIZE + 12;
 
 function AnswerArea({ step, stepIndex }: StepViewProps<'question'>) {
   const session = useLessonSession();
@@ -36,27 +40,33 @@ function AnswerArea({ step, stepIndex }: StepViewProps<'question'>) {
 export function QuestionStep({ step, stepIndex }: StepViewProps<'question'>) {
   const { store, steps } = useLessonSession();
   const scrollViewRef = useRef<ScrollView>(null);
+  const contentHeightRef = useRef(0);
   const { prompt, image, caption } = step.payload;
   const sourceText = findSourceText(steps, step);
 
   // The feedback panel takes height from the step; the marked answer must stay in view.
-  function revealAnswer() {
-    if (store.getState().stepStates[stepIndex]?.tries.length)
-      scrollViewRef.current?.scrollToEnd({ animated: false });
+  function revealAnswer({ nativeEvent: { layout } }: LayoutChangeEvent) {
+    if (!store.getState().stepStates[stepIndex]?.tries.length) return;
+    const answerBottom = contentHeightRef.current - (sourceText ? TEXT_BUTTON_HEIGHT : 0);
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, answerBottom - layout.height), animated: false });
   }
 
   return (
-    <StepScrollView ref={scrollViewRef} onLayout={revealAnswer}>
+    <StepScrollView
+      ref={scrollViewRef}
+      optionalHeight={sourceText && !step.payload.sourceSentence ? TEXT_BUTTON_HEIGHT : 0}
+      onLayout={revealAnswer}
+      onContentSizeChange={(_width, height) => (contentHeightRef.current = height)}
+    >
       <PromptCard
         stepIndex={stepIndex}
         text={prompt}
         audio={step.narrationAudio}
         image={image}
         caption={caption}
-      >
-        {sourceText && <ReopenTextButton source={sourceText} stepIndex={stepIndex} />}
-      </PromptCard>
+      />
       <AnswerArea step={step} stepIndex={stepIndex} />
+      {sourceText && <ReopenTextButton source={sourceText} stepIndex={stepIndex} />}
     </StepScrollView>
   );
 }
