@@ -15,7 +15,7 @@ export const simulations = {
     sharpImage: 'الصورة واضحة',
     sunlight: 'ضوء الشمس',
     water: 'اسقِ النبتة',
-    arrivedDrops: 'قطرات وصلت إلى الأوراق: {{current, digits}} من {{total, digits}}',
+    arrivedDrops: 'القطرات في الأوراق: {{current, digits}} من {{total, digits}}',
     root: 'الجذر',
     stem: 'الساق',
     leaf: 'الورقة',

@@ -2,8 +2,7 @@ import { findSourceText, getSentenceRange, type StepOf } from '@sunbula/core';
 import IconEar from '@tabler/icons-react-native/IconEar';
 import IconPlayerPauseFilled from '@tabler/icons-react-native/IconPlayerPauseFilled';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
 import { usePlayback, usePlaybackStatus } from '@/lib/audio/hooks';
 import { isRunning } from '@/lib/audio/playback';
 import { useLessonSession } from '@/lib/lesson/hooks';
@@ -11,7 +10,7 @@ import { ContentText } from '../lesson/content/ContentText';
 
 /**
  * Plays the question's `sourceSentence`. If the audio fails, or has no timings and so plays whole,
- * the sentence is also shown.
+ * the sentence is also shown, on its own line of the parent's wrapping row.
  */
 export function ListenAgain({ question }: { question: StepOf<'question'> }) {
   const { t } = useTranslation();
@@ -24,8 +23,8 @@ export function ListenAgain({ question }: { question: StepOf<'question'> }) {
   const range = getSentenceRange(step.payload.sentences, sentenceIndex);
   const isPlaying = isRunning(status);
   return (
-    <View className="gap-1 py-1">
-      <Button
+    <>
+      <IconButton
         testID="listen-again"
         variant="gold"
         icon={isPlaying ? IconPlayerPauseFilled : IconEar}
@@ -38,9 +37,9 @@ export function ListenAgain({ question }: { question: StepOf<'question'> }) {
         <ContentText
           testID="source-sentence"
           text={sentence.text}
-          className="rounded-md bg-gold-background px-2"
+          className="w-full rounded-md bg-gold-background px-2"
         />
       )}
-    </View>
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import type { StepOf } from '@sunbula/core';
+import { detectTextDirection, type StepOf } from '@sunbula/core';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
@@ -24,13 +24,14 @@ export const CorrectionDetails = memo(function CorrectionDetails({
   correction?: Correction;
 }) {
   const { lesson } = useLessonSession();
+  const direction = step ? getStepDirection(step, lesson.subjectId) : 'rtl';
   return (
-    <DirectionView
-      direction={step ? getStepDirection(step, lesson.subjectId) : 'rtl'}
-      className={correction ? 'flex' : 'hidden'}
-    >
+    <DirectionView direction={direction} className={correction ? 'flex' : 'hidden'}>
       {correction?.feedback ? <ContentText text={correction.feedback} /> : null}
-      <View className="flex-row gap-2">
+      <DirectionView
+        direction={detectTextDirection(correction?.guidance ?? '', direction)}
+        className="flex-row gap-2"
+      >
         {GUIDANCE_ICON}
         {correction && (
           <ContentText
@@ -39,7 +40,7 @@ export const CorrectionDetails = memo(function CorrectionDetails({
             className="flex-1"
           />
         )}
-      </View>
+      </DirectionView>
       {correction?.stage === 'solution' && step && !step.payload.solution && (
         <ExpectedAnswer question={step.payload} />
       )}

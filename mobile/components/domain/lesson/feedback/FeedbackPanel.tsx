@@ -77,8 +77,8 @@ export function FeedbackPanel({ step, stepIndex, tries }: FeedbackPanelProps) {
         {clips.length > 0 && (
           <IconButton icon={IconVolume} label={t('player.replay')} onPress={() => playClips(...clips)} />
         )}
+        {correction && step.payload.sourceSentence && <ListenAgain question={step} />}
       </View>
-      {correction && step.payload.sourceSentence && <ListenAgain question={step} />}
       <CorrectionDetails step={correction && step} correction={correction} />
     </ScrollView>
   );

@@ -11,7 +11,7 @@ export function LanguagePicker() {
   const currentLanguage = useLanguage();
   return (
     <FormField label={t('account.language')} hint={t('account.languageHint')}>
-      <View role="radiogroup" aria-label={t('account.language')} className="flex-row gap-3">
+      <View role="radiogroup" aria-label={t('account.language')} className="flex-row flex-wrap gap-3">
         {languageSchema.options.map((language) => {
           const isSelected = language === currentLanguage;
           return (
@@ -24,7 +24,7 @@ export function LanguagePicker() {
               icon={isSelected ? IconCheck : undefined}
               label={t(`account.languages.${language}`)}
               onPress={() => setLanguage(language)}
-              className="flex-1"
+              className="grow"
             />
           );
         })}

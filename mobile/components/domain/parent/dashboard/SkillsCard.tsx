@@ -27,7 +27,7 @@ function SkillGroup({ name, skills }: { name: keyof typeof GROUPS; skills: Skill
       )}
       {skills.map(({ skillId, title, value }) => (
         <View key={skillId} accessible className="flex-row flex-wrap items-center gap-x-2">
-          <View className="grow-[9] basis-[11rem]">
+          <View className="shrink grow-[9] basis-[11rem]">
             <TitleText variant="caption" text={title} />
           </View>
           <View className="grow basis-[7.5rem] flex-row items-center gap-1">
