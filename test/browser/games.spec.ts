@@ -1,4 +1,5 @@
 import { expect, signIn, test } from '../support/browser';
+import { solveTasks } from '../support/games';
 
 const ARABIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
 
@@ -40,13 +41,7 @@ test('a letters floor is played offline and its result is sent on reconnect', as
   for (const testId of ['games-card', 'game-letters', 'floor-1']) await page.getByTestId(testId).tap();
   await context.setOffline(true);
 
-  for (let taskIndex = 0; taskIndex < 8; taskIndex++) {
-    await page.getByTestId(`task-${taskIndex}`).waitFor();
-    // Trying every choice solves the task; taps after the correct one have no effect.
-    await page.getByTestId(/^option-/).evaluateAll(async (choices) => {
-      for (const choice of choices) await choice.click();
-    });
-  }
+  await solveTasks(page, 8);
   await expect(page.getByTestId('stars-summary')).toBeVisible();
   await expect(page.getByTestId('offline-banner')).toBeVisible();
   await context.setOffline(false);

@@ -27,9 +27,9 @@ export async function submitPinForm(
   await page.getByTestId('pin-submit').tap();
 }
 
-/** Screens under the top one keep their elements in the DOM. */
-export function tapVisible(page: Page, testId: string): Promise<void> {
-  return page.getByTestId(testId).filter({ visible: true }).tap();
+/** Taps `testIds` in order. Screens under the top one keep their elements in the DOM. */
+export async function tapVisible(page: Page, ...testIds: string[]): Promise<void> {
+  for (const testId of testIds) await page.getByTestId(testId).filter({ visible: true }).tap();
 }
 
 /** Goes back from the Result summary, through Subject, to Home. */
