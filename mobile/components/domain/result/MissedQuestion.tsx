@@ -31,7 +31,7 @@ export function MissedQuestion({ step, subjectId }: { step: StepOf<'question'>; 
         </View>
         {image ? <ContentPicture url={image} maxHeightRatio={0.18} /> : null}
         {caption ? <ContentText text={caption} isCentered color="accent-text" /> : null}
-        <ExpectedAnswer question={step.payload} />
+        <ExpectedAnswer step={step} />
         {solution ? <ContentText text={solution} color="muted" /> : null}
       </Card>
     </DirectionView>

@@ -41,9 +41,7 @@ export const CorrectionDetails = memo(function CorrectionDetails({
           />
         )}
       </DirectionView>
-      {correction?.stage === 'solution' && step && !step.payload.solution && (
-        <ExpectedAnswer question={step.payload} />
-      )}
+      {correction?.stage === 'solution' && step && !step.payload.solution && <ExpectedAnswer step={step} />}
     </DirectionView>
   );
 });

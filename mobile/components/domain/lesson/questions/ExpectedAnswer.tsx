@@ -1,13 +1,14 @@
-import type { Question, QuestionItem } from '@sunbula/core';
+import type { QuestionItem, StepOf } from '@sunbula/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Text } from '@/components/ui/Text';
+import { useLessonSession } from '@/lib/lesson/hooks';
 import { useItemsDirection } from './item-layout';
 import { ItemCard } from './ItemCard';
 import { getQuestionView } from './registry';
 
-function AnswerRow({ items }: { items: QuestionItem[] }) {
+function AnswerRow({ items, positions }: { items: QuestionItem[]; positions: Map<QuestionItem, number> }) {
   return (
     <DirectionView direction={useItemsDirection(items)} className="flex-row flex-wrap justify-center gap-2">
       {items.map((item, index) => (
@@ -15,7 +16,7 @@ function AnswerRow({ items }: { items: QuestionItem[] }) {
         <View key={index} className="max-w-full">
           <ItemCard
             item={item}
-            position={index + 1}
+            position={positions.get(item) ?? index + 1}
             className={item.image && items.length < 3 ? 'min-w-32 grow' : 'grow'}
           />
         </View>
@@ -24,18 +25,23 @@ function AnswerRow({ items }: { items: QuestionItem[] }) {
   );
 }
 
-export function ExpectedAnswer({ question }: { question: Question }) {
+export function ExpectedAnswer({ step }: { step: StepOf<'question'> }) {
   const { t } = useTranslation();
+  const seed = useLessonSession().getShuffleSeed(step);
+  const view = getQuestionView(step.payload.type);
+  const positions = new Map(
+    view
+      .listNumberedItems?.(step.payload, seed)
+      .flatMap((items) => items.map((item, index) => [item, index + 1] as const)),
+  );
   return (
     <View testID="expected-answer" className="gap-2">
       <Text variant="label" color="success-text" isCentered>
         {t('player.correctAnswer')}
       </Text>
-      {getQuestionView(question.type)
-        .listAnswerRows(question)
-        .map((items, index) => (
-          <AnswerRow key={index} items={items} />
-        ))}
+      {view.listAnswerRows(step.payload).map((items, index) => (
+        <AnswerRow key={index} items={items} positions={positions} />
+      ))}
     </View>
   );
 }

@@ -29,6 +29,10 @@ export function useItemsDirection(items: readonly QuestionItem[]): TextDirection
   return detectTextDirection(items.map(({ text }) => text).join(' '), useDirection());
 }
 
+export function shuffleBySeed<Item>(items: readonly Item[], seed: string): Item[] {
+  return shuffleItems(items, createSeededRandom(seed));
+}
+
 export function useShuffledItems<Item>(items: readonly Item[], seed: string): Item[] {
-  return useMemo(() => shuffleItems(items, createSeededRandom(seed)), [items, seed]);
+  return useMemo(() => shuffleBySeed(items, seed), [items, seed]);
 }

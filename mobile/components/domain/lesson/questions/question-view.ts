@@ -25,6 +25,8 @@ export interface QuestionView<Type extends QuestionType> {
   createDraft(question: QuestionOf<Type>, random: RandomSource): AnswerByType[Type];
   /** The expected answer as rows of cards, for the worked solution and the review. */
   listAnswerRows(question: QuestionOf<Type>): QuestionItem[][];
+  /** The lists by whose order `Input` numbers the cards that have only audio. */
+  listNumberedItems?(question: QuestionOf<Type>, seed: string): readonly QuestionItem[][];
 }
 
 export function selectItems(items: readonly QuestionItem[], ids: readonly string[]): QuestionItem[] {

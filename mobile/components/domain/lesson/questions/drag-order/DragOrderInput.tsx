@@ -9,7 +9,13 @@ import { DirectionView } from '@/components/layout/DirectionView';
 import { Icon } from '@/components/ui/Icon';
 import { playHaptic } from '@/lib/haptics';
 import { InputHelp } from '../InputHelp';
-import { areShortNumbers, getMaxTextLength, useItemsDirection, useShuffledItems } from '../item-layout';
+import {
+  areShortNumbers,
+  getMaxTextLength,
+  shuffleBySeed,
+  useItemsDirection,
+  useShuffledItems,
+} from '../item-layout';
 import { getItemLabel, ItemCard, type CardStatus } from '../ItemCard';
 import { selectItems, type QuestionInputProps, type QuestionView } from '../question-view';
 import { Draggable } from './Draggable';
@@ -143,5 +149,6 @@ export const dragOrderView: QuestionView<'dragOrder'> = {
   Input: DragOrderInput,
   hasCheckButton: true,
   createDraft: (question, random) => ({ order: createInitialOrder(question, random) }),
+  listNumberedItems: ({ items }, seed) => [shuffleBySeed(items, seed)],
   listAnswerRows: ({ items, correctOrder }) => [selectItems(items, correctOrder)],
 };

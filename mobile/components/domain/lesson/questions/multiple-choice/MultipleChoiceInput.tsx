@@ -1,7 +1,7 @@
 import type { QuestionItem } from '@sunbula/core';
 import { useCallback } from 'react';
 import { Grid } from '@/components/ui/Grid';
-import { areShortNumbers, getMaxTextLength, useShuffledItems } from '../item-layout';
+import { areShortNumbers, getMaxTextLength, shuffleBySeed, useShuffledItems } from '../item-layout';
 import { ItemCard } from '../ItemCard';
 import { selectItems, type QuestionInputProps, type QuestionView } from '../question-view';
 
@@ -48,5 +48,6 @@ export const multipleChoiceView: QuestionView<'multipleChoice'> = {
   Input: MultipleChoiceInput,
   hasCheckButton: false,
   createDraft: () => ({ optionId: '' }),
+  listNumberedItems: ({ options }, seed) => [shuffleBySeed(options, seed)],
   listAnswerRows: ({ options, correctOptionId }) => [selectItems(options, [correctOptionId])],
 };

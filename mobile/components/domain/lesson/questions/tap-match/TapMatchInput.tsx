@@ -1,12 +1,12 @@
-import { hasSharedTarget, type MatchPair } from '@sunbula/core';
+import { hasSharedTarget, type MatchPair, type TapMatchQuestion } from '@sunbula/core';
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { playHaptic } from '@/lib/haptics';
 import { InputHelp } from '../InputHelp';
-import { areShortNumbers, getMaxTextLength, useShuffledItems } from '../item-layout';
+import { areShortNumbers, getMaxTextLength, shuffleBySeed } from '../item-layout';
 import { getItemLabel, ItemCard } from '../ItemCard';
 import { selectItems, type QuestionInputProps, type QuestionView } from '../question-view';
 import { GUTTER_WIDTH, LinkLines, type LinkStatus } from './LinkLines';
@@ -15,6 +15,13 @@ import { addLink, computeRowCenters, includesLink } from './links';
 const ROW_GAP = 8;
 /** A column's index is also the index of its item's id in a `MatchPair`. */
 type ColumnIndex = 0 | 1;
+
+function shuffleColumns({ sourceItems, targetItems }: TapMatchQuestion, seed: string) {
+  return [
+    shuffleBySeed(sourceItems, `${seed}:sources`),
+    shuffleBySeed(targetItems, `${seed}:targets`),
+  ] as const;
+}
 
 /** Tap one card in each column to link them. Tapping a linked card undoes its link. */
 function TapMatchInput({
@@ -27,10 +34,7 @@ function TapMatchInput({
   onChange,
 }: QuestionInputProps<'tapMatch'>) {
   const { t } = useTranslation();
-  const columns = [
-    useShuffledItems(question.sourceItems, `${seed}:sources`),
-    useShuffledItems(question.targetItems, `${seed}:targets`),
-  ] as const;
+  const columns = useMemo(() => shuffleColumns(question, seed), [question, seed]);
   const [selection, setSelection] = useState<{ column: ColumnIndex; itemId: string }>();
   const [rowHeights, setRowHeights] = useState(() =>
     Array<number>(Math.max(columns[0].length, columns[1].length)).fill(0),
@@ -142,6 +146,7 @@ export const tapMatchView: QuestionView<'tapMatch'> = {
   Input: TapMatchInput,
   hasCheckButton: true,
   createDraft: () => ({ pairs: [] }),
+  listNumberedItems: shuffleColumns,
   listAnswerRows: ({ sourceItems, targetItems, correctPairs }) =>
     correctPairs.map(([sourceId, targetId]) => [
       ...selectItems(sourceItems, [sourceId]),
