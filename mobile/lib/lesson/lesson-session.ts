@@ -17,7 +17,7 @@ import { createStore } from 'zustand/vanilla';
 import { findLastAnswer } from './feedback';
 
 /** The same answer again within this interval is a double tap. */
-const DOUBLE_TAP_INTERVAL_MS = 600;
+export const DOUBLE_TAP_INTERVAL_MS = 600;
 
 export interface StepState {
   isCompleted: boolean;

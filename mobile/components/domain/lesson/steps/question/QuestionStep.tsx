@@ -1,12 +1,14 @@
 import { findSourceText, type Answer } from '@sunbula/core';
 import { useCallback, useMemo, useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import { useDebouncedCallback } from '@/lib/hooks/use-debounced-callback';
 import { describeCorrection, findLastAnswer } from '@/lib/lesson/feedback';
 import { useLessonSession, useStepState } from '@/lib/lesson/hooks';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/lesson/lesson-session';
 import { TOUCH_TARGET_SIZE } from '@/lib/theme';
 import { ReopenTextButton } from '../../../listening/ReopenTextButton';
 import { PromptCard } from '../../content/PromptCard';
-import { createInitialDraft, renderQuestionInput } from '../../questions/registry';
+import { createInitialDraft, getQuestionView, renderQuestionInput } from '../../questions/registry';
 import type { StepViewProps } from '../step-view';
 import { StepScrollView } from '../StepScrollView';
 
@@ -50,12 +52,15 @@ export function QuestionStep({ step, stepIndex }: StepViewProps<'question'>) {
     const answerBottom = contentHeightRef.current - (sourceText ? TEXT_BUTTON_HEIGHT : 0);
     scrollViewRef.current?.scrollTo({ y: Math.max(0, answerBottom - layout.height), animated: false });
   }
+  // Where a tap submits, scrolling at once would move another option under the second tap of a double tap.
+  const revealAnswerLater = useDebouncedCallback(revealAnswer, DOUBLE_TAP_INTERVAL_MS);
+  const { hasCheckButton } = getQuestionView(step.payload.type);
 
   return (
     <StepScrollView
       ref={scrollViewRef}
       optionalHeight={sourceText && !step.payload.sourceSentence ? TEXT_BUTTON_HEIGHT : 0}
-      onLayout={revealAnswer}
+      onLayout={hasCheckButton ? revealAnswer : revealAnswerLater}
       onContentSizeChange={(_width, height) => (contentHeightRef.current = height)}
     >
       <PromptCard
