@@ -1,6 +1,6 @@
 import { findSourceText, type Answer } from '@sunbula/core';
 import { useCallback, useMemo, useRef } from 'react';
-import type { LayoutChangeEvent, ScrollView } from 'react-native';
+import type { ScrollView } from 'react-native';
 import { useDebouncedCallback } from '@/lib/hooks/use-debounced-callback';
 import { describeCorrection, findLastAnswer } from '@/lib/lesson/feedback';
 import { useLessonSession, useStepState } from '@/lib/lesson/hooks';
@@ -47,20 +47,20 @@ export function QuestionStep({ step, stepIndex }: StepViewProps<'question'>) {
   const sourceText = findSourceText(steps, step);
 
   // The feedback panel takes height from the step; the marked answer must stay in view.
-  function revealAnswer({ nativeEvent: { layout } }: LayoutChangeEvent) {
+  function revealAnswer(viewportHeight: number) {
     if (!store.getState().stepStates[stepIndex]?.tries.length) return;
     const answerBottom = contentHeightRef.current - (sourceText ? TEXT_BUTTON_HEIGHT : 0);
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, answerBottom - layout.height), animated: false });
+    scrollViewRef.current?.scrollTo({ y: Math.max(0, answerBottom - viewportHeight), animated: false });
   }
   // Where a tap submits, scrolling at once would move another option under the second tap of a double tap.
   const revealAnswerLater = useDebouncedCallback(revealAnswer, DOUBLE_TAP_INTERVAL_MS);
-  const { hasCheckButton } = getQuestionView(step.payload.type);
+  const handleResize = getQuestionView(step.payload.type).hasCheckButton ? revealAnswer : revealAnswerLater;
 
   return (
     <StepScrollView
       ref={scrollViewRef}
       optionalHeight={sourceText && !step.payload.sourceSentence ? TEXT_BUTTON_HEIGHT : 0}
-      onLayout={hasCheckButton ? revealAnswer : revealAnswerLater}
+      onLayout={({ nativeEvent }) => handleResize(nativeEvent.layout.height)}
       onContentSizeChange={(_width, height) => (contentHeightRef.current = height)}
     >
       <PromptCard
