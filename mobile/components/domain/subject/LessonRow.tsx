@@ -12,6 +12,7 @@ import { TitleText } from '@/components/ui/TitleText';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { getPhraseClip } from '@/lib/audio/phrases';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { useIsLessonAvailableOffline } from '@/lib/offline/hooks';
 import { useSyncStatus } from '@/lib/sync/hooks';
 import { LessonDownloadButton } from '../downloads/LessonDownloadButton';
@@ -30,6 +31,7 @@ function getLessonStatus(
 
 export function LessonRow({ lesson }: { lesson: ChildLesson }) {
   const { t } = useTranslation();
+  const isNarrow = useWidthClass() === 'narrow';
   const navigation = useNavigation<FamilyNavigation>();
   const playClips = usePlayClips();
   const isAvailableOffline = useIsLessonAvailableOffline(lesson.id);
@@ -54,7 +56,10 @@ export function LessonRow({ lesson }: { lesson: ChildLesson }) {
       <Touchable
         testID={`lesson-${lesson.id}`}
         onPress={openLesson}
-        className="flex-1 flex-row items-center gap-3 rounded-xl py-3 ps-3"
+        className={clsx(
+          'flex-1 gap-3 rounded-xl py-3 ps-3',
+          isNarrow ? 'items-start pe-3' : 'flex-row items-center',
+        )}
       >
         <View>
           <LessonRing lesson={lesson} mastery={lesson.mastery} />
@@ -64,7 +69,7 @@ export function LessonRow({ lesson }: { lesson: ChildLesson }) {
             </View>
           )}
         </View>
-        <View className="flex-1">
+        <View className={isNarrow ? 'self-stretch' : 'flex-1'}>
           <TitleText text={lesson.title} />
           <View className="flex-row flex-wrap gap-x-2">
             {!lesson.isLocked && (
@@ -80,7 +85,9 @@ export function LessonRow({ lesson }: { lesson: ChildLesson }) {
           </View>
         </View>
       </Touchable>
-      <LessonDownloadButton lesson={lesson} />
+      <View className={isNarrow ? 'absolute end-0 top-4' : 'flex-row self-stretch'}>
+        <LessonDownloadButton lesson={lesson} />
+      </View>
     </View>
   );
 }
