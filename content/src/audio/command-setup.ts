@@ -3,7 +3,6 @@ import { LESSON_AUDIO_DIRECTORY, readClipManifest } from './clip-manifest';
 import type { ClipStore } from './clip-store';
 import { transcribeWithEspeak } from './synthesis/english-tokens';
 import { createKokoroModel } from './synthesis/kokoro-model';
-import { speakLetterWithEspeak } from './synthesis/letter-voice';
 import { createSynthesizer, type SynthesizeSpeech } from './synthesis/synthesize-speech';
 
 export const MODEL_OPTIONS = { 'model-directory': { type: 'string' }, threads: { type: 'string' } } as const;
@@ -22,6 +21,5 @@ export function createSynthesizerFromOptions(options: {
   return createSynthesizer({
     runModel: createKokoroModel({ modelDirectory, threadCount: Number(threads) }),
     transcribeLines: transcribeWithEspeak,
-    speakLetter: speakLetterWithEspeak,
   });
 }

@@ -25,17 +25,9 @@ export function encodeMp3(samples: Float32Array): Uint8Array {
   }
 }
 
-function toSamples(bytes: Uint8Array): Float32Array {
-  return new Float32Array(new Uint8Array(bytes).buffer);
-}
-
-export function decodeWav(bytes: Uint8Array): Float32Array {
-  return toSamples(runProgram('ffmpeg', ['-v', 'error', '-f', 'wav', '-i', '-', ...RAW_FORMAT, '-'], bytes));
-}
-
 /** Decodes at most `maxDurationMs` of any audio file that ffmpeg reads, without rumble below the voice. */
 export function decodeAudioFile(filePath: string, maxDurationMs: number): Float32Array {
   const inputOptions = ['-v', 'error', '-i', path.resolve(filePath)];
   const outputOptions = ['-t', `${maxDurationMs}ms`, '-af', 'highpass=70', ...RAW_FORMAT, '-'];
-  return toSamples(runProgram('ffmpeg', [...inputOptions, ...outputOptions]));
+  return new Float32Array(new Uint8Array(runProgram('ffmpeg', [...inputOptions, ...outputOptions])).buffer);
 }

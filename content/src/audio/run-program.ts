@@ -4,7 +4,7 @@ import { ContentError } from '../finding';
 const MAX_OUTPUT_BYTE_SIZE = 128 * 1024 * 1024;
 
 /** Runs `program` without a shell and returns its standard output. */
-export function runProgram(program: string, args: string[], input?: string | NodeJS.TypedArray): Buffer {
+export function runProgram(program: string, args: string[], input?: string | Float32Array): Buffer {
   const { error, status, stdout, stderr } = spawnSync(program, args, {
     input,
     maxBuffer: MAX_OUTPUT_BYTE_SIZE,

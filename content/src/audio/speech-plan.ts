@@ -64,7 +64,7 @@ function splitSentence(tokens: string[], sentenceIndex: number): SpokenWord[] {
 }
 
 /** Whether `text` is one Arabic letter, with or without a short or long vowel. */
-export function isSyllable(text: string): boolean {
+function isSyllable(text: string): boolean {
   return /^[\u0621-\u064A](\p{M}*|\u064Eا|\u064Fو|\u0650ي)$/u.test(text);
 }
 

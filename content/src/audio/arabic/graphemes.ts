@@ -59,11 +59,6 @@ const UNWRITTEN_ALIF_PATTERNS = [
 ];
 const SILENT_WAW_PATTERN = /(?<=^[وفبل]?عمر)و$|(?<=^[وفبل]?أ)و(?=(لئك|لو|لي|لات)$)/;
 
-/** Whether `word` is the name of a letter without a case ending. */
-export function isLetterName(word: string): boolean {
-  return Object.values(LETTER_NAMES).includes(word.replace(/\u0652$/, ''));
-}
-
 function parseGrapheme(cluster: string): Grapheme {
   const vowelMarks: [ShortVowel, RegExp][] = [
     ['a', /[\u064B\u064E\u0670]/],

@@ -33,6 +33,11 @@ const BACKED_VOWELS: Partial<Record<Vowel, ModelToken['symbol']>> = {
   i: { ɪ: 0.6, ə: 0.4 },
   u: { u: 0.4, o: 0.6 },
 };
+const EMPHATIC_SYLLABLE_VOWELS: Record<ShortVowel, ModelToken[]> = {
+  a: [{ symbol: { ɑ: 0.6, ɔ: 0.4 } }],
+  i: [{ symbol: { ə: 0.6, o: 0.4 } }, { symbol: { i: 0.7, e: 0.3 }, lengthScale: 0.7 }],
+  u: [{ symbol: 'o' }, { symbol: { u: 0.7, o: 0.3 }, lengthScale: 0.7 }],
+};
 const LENGTH_TOKEN: ModelToken = { symbol: 'ː', lengthScale: 1.6 };
 
 function tokenizeVowel(vowel: Vowel, previous?: Phoneme, next?: Phoneme): ModelToken[] {
@@ -61,12 +66,31 @@ function tokenizeWord(phonemes: Phoneme[], stressSymbol: string): ModelToken[] {
   });
 }
 
+/** A lone syllable teaches its sounds, so emphasis and vowel length are exaggerated. */
+function tokenizeSyllable(consonant: Consonant, vowel: Vowel): ModelToken[] {
+  const quality = shortenVowel(vowel);
+  const isBacked = isEmphatic(consonant) || consonant === 'q';
+  const vowelTokens = isBacked ? EMPHATIC_SYLLABLE_VOWELS[quality] : tokenizeVowel(quality, consonant);
+  const sustainTokens = vowelTokens.slice(-1).map(({ symbol }) => ({ symbol, lengthScale: 3 }));
+  return [
+    CONSONANT_TOKENS[consonant] ?? { symbol: consonant },
+    { symbol: 'ˈ', lengthScale: isBacked && quality !== 'a' ? 0.7 : 1.3 },
+    ...vowelTokens,
+    ...(isShortVowel(vowel) ? [] : [LENGTH_TOKEN, ...sustainTokens, LENGTH_TOKEN]),
+  ];
+}
+
 export function tokenizeArabic(utterance: Utterance): ModelToken[] {
   return convertArabicUtterance(utterance).flatMap((phonemes, wordIndex) => {
     const punctuation = utterance.words[wordIndex]?.punctuation;
     const startsPhrase = utterance.words[wordIndex - 1]?.punctuation !== '';
     const isParticle = phonemes.length <= 3 && !punctuation && wordIndex < utterance.words.length - 1;
-    const tokens = tokenizeWord(phonemes, isParticle ? 'ˌ' : 'ˈ');
+    const [onset, nucleus, coda] = phonemes;
+    const isLoneSyllable =
+      utterance.words.length === 1 && onset && !isVowel(onset) && isVowel(nucleus) && !coda;
+    const tokens = isLoneSyllable
+      ? tokenizeSyllable(onset, nucleus)
+      : tokenizeWord(phonemes, isParticle ? 'ˌ' : 'ˈ');
     // A vowel after silence already starts with a glottal stop.
     if (startsPhrase && phonemes[0] === 'ʔ') tokens.shift();
     const isLinked = !startsPhrase && (phonemes[0] === 'ʔ' || !isVowel(phonemes[1]));

@@ -1,5 +1,6 @@
 import { runProgram } from '../run-program';
 import { splitPhrases, type Utterance } from '../speech-plan';
+import { findPronunciation } from './english-lexicon';
 import type { ModelToken } from './speech-model';
 
 /** Returns the IPA of each line, with `^` inside diphthongs and affricates. */
@@ -28,6 +29,7 @@ const SYMBOL_REPLACEMENTS = Object.entries({
   r: 'ɹ',
   x: 'k',
   ɬ: 'l',
+  ˈɐ: 'ˈæ',
   ɾ: 'T',
   ʔ: 't',
 });
@@ -37,6 +39,10 @@ export function transcribeWithEspeak(lines: string[]): string[] {
   return String(runProgram('espeak-ng', ['-q', '--ipa', '--tie=^', '-v', 'en-us'], input))
     .trim()
     .split('\n');
+}
+
+function convertToModelSymbols(ipa: string): string {
+  return SYMBOL_REPLACEMENTS.reduce((text, [source, target]) => text.replaceAll(source, target), ipa);
 }
 
 /** One transcription per word, read in context so that "a", "the" and "live" get the right form. */
@@ -55,12 +61,10 @@ export function transcribeEnglishPhrase(words: string[], transcribeLines: Transc
   const phraseParts = transcribe([separatedWords.join(' ')]).flat();
   const wordParts = isolatedParts.slice(0, words.length);
   const isAligned = phraseParts.length === wordParts.flat().length;
-  return wordParts.map((parts) =>
-    SYMBOL_REPLACEMENTS.reduce(
-      (text, [source, target]) => text.replaceAll(source, target),
-      (isAligned ? phraseParts.splice(0, parts.length) : parts).join(' '),
-    ),
-  );
+  return wordParts.map((parts, index) => {
+    const ipa = (isAligned ? phraseParts.splice(0, parts.length) : parts).join(' ');
+    return findPronunciation(words[index] ?? '') ?? convertToModelSymbols(ipa);
+  });
 }
 
 export function tokenizeEnglish({ words }: Utterance, transcribeLines: TranscribeLines): ModelToken[] {

@@ -1,5 +1,4 @@
 import { convertArabicUtterance } from '../arabic/convert-utterance';
-import { isLetterName } from '../arabic/graphemes';
 import { computeHash, type SpeechRequest } from '../clip-manifest';
 import {
   concatenateSamples,
@@ -8,12 +7,13 @@ import {
   toMilliseconds,
   toSampleCount,
 } from '../samples';
-import { isSyllable, type Language, planUtterances, type Utterance } from '../speech-plan';
+import { type Language, planUtterances, type Utterance } from '../speech-plan';
 import type { TimedWord } from '../timings';
 import { tokenizeArabic } from './arabic-tokens';
 import { applyArticulations } from './articulation';
+import { runWithCarrier } from './carrier-sentence';
+import { findPronunciation } from './english-lexicon';
 import { tokenizeEnglish, type TranscribeLines } from './english-tokens';
-import type { SpeakLetter } from './letter-voice';
 import type { ModelOutput, ModelToken, RunSpeechModel, Voice } from './speech-model';
 
 export interface Speech {
@@ -26,7 +26,6 @@ export type SynthesizeSpeech = (request: SpeechRequest) => Promise<Speech>;
 export interface SpeechEngine {
   runModel: RunSpeechModel;
   transcribeLines: TranscribeLines;
-  speakLetter: SpeakLetter;
 }
 
 /** Increment to regenerate every clip after a change to tokens, articulation or encoding. */
@@ -34,6 +33,10 @@ const SYNTHESIS_REVISION = 1;
 const VOICES: Record<Language, Voice> = {
   ar: { styles: { if_sara: 0.4, hf_beta: 0.2, ff_siwis: 0.2, af_heart: 0.2 }, speed: 0.92 },
   en: { styles: { af_heart: 1 }, speed: 0.85 },
+};
+const CARRIERS: Record<Language, string> = {
+  ar: 'kˈaːna jˈaktubu dˈaɾsahu.',
+  en: 'kˈip ðə bˈʊks ɑn ðə dˈɛsk.',
 };
 const AUDIBLE_RANGE_DB = 42;
 const TRIM_MARGIN = toSampleCount(20);
@@ -45,6 +48,7 @@ export function computeInputHash(request: SpeechRequest): string {
     utterance,
     VOICES[utterance.language],
     utterance.language === 'ar' && convertArabicUtterance(utterance),
+    ...utterance.words.flatMap(({ text }) => findPronunciation(text) ?? []),
   ]);
   return computeHash(JSON.stringify([SYNTHESIS_REVISION, inputs]));
 }
@@ -53,21 +57,18 @@ async function renderUtterance(
   utterance: Utterance,
   engine: SpeechEngine,
 ): Promise<ModelOutput & { tokens: ModelToken[] }> {
-  const [word, ...otherWords] = utterance.words;
-  if (word && otherWords.length === 0 && (isSyllable(word.text) || isLetterName(word.text))) {
-    return {
-      samples: engine.speakLetter(convertArabicUtterance(utterance).flat()),
-      tokens: [],
-      tokenEnds: [],
-    };
-  }
   const tokens =
     utterance.language === 'ar'
       ? tokenizeArabic(utterance)
       : tokenizeEnglish(utterance, engine.transcribeLines);
   // The model cuts off the last phoneme of an input without final punctuation.
   if (!utterance.words.at(-1)?.punctuation) tokens.push({ symbol: '.' });
-  const output = await engine.runModel(tokens, VOICES[utterance.language]);
+  const output = await runWithCarrier(
+    engine.runModel,
+    tokens,
+    VOICES[utterance.language],
+    CARRIERS[utterance.language],
+  );
   return { samples: applyArticulations(tokens, output), tokens, tokenEnds: output.tokenEnds };
 }
 
