@@ -79,6 +79,8 @@ export function StepScrollView({
     <>
       <ScrollView
         ref={scrollViewRef}
+        // A step without controls must still scroll by keyboard.
+        tabIndex={0}
         keyboardShouldPersistTaps="always"
         className="web:touch-pan-y"
         contentContainerClassName="grow"
