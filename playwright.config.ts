@@ -13,7 +13,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE_CONTEXT_OPTIONS,
-    launchOptions: { executablePath: findChromiumPath() },
+    // Without a GPU, software compositing takes less CPU time than an emulated one.
+    launchOptions: { executablePath: findChromiumPath(), args: ['--disable-gpu'] },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
