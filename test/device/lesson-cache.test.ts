@@ -177,3 +177,9 @@ describe('downloading', () => {
     expect(device.disk.files.has(SHARED_IMAGE_URL)).toBe(true);
   });
 });
+
+test("a bundled clip's browser path is not sent to the API's origin", async () => {
+  const { device } = await createScenario();
+  for (const assetPath of ['/app/assets/correct.mp3', '/assets/?unstable_path=correct.mp3'])
+    expect(await device.services.media.resolveUri(assetPath)).toBe(assetPath);
+});

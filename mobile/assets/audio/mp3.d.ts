@@ -1,5 +1,5 @@
 declare module '*.mp3' {
-  /** The bundler's asset reference, which expo-audio accepts as a source. */
+  /** An expo-audio source: an asset id on a phone and, despite this type, a path in a browser. */
   const assetId: number;
   export default assetId;
 }

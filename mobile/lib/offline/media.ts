@@ -6,8 +6,9 @@ import type { LessonIndex } from './lesson-index';
 const STALL_TIMEOUT_MS = 20_000;
 
 export function createMedia(apiUrl: string, fileCache: FileCache, index: LessonIndex) {
+  /** Other paths stay on the app's origin: in a browser, a bundled clip is such a path. */
   function toAbsoluteUrl(url: string): string {
-    return url.startsWith('/') ? apiUrl.replace(/\/+$/, '') + url : url;
+    return url.startsWith('/media/') ? apiUrl.replace(/\/+$/, '') + url : url;
   }
 
   function isCached(url: string): boolean {
