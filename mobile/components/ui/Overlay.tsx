@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -33,7 +33,8 @@ export function Overlay({ label, onClose, isAnimated, children }: OverlayProps) 
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      animationType={isAnimated && !isReducedMotion ? 'fade' : 'none'}
+      // react-native-web ignores Escape and traps no focus until a modal's animation ends.
+      animationType={isAnimated && !isReducedMotion && Platform.OS !== 'web' ? 'fade' : 'none'}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
