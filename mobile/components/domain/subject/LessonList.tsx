@@ -1,5 +1,5 @@
 import { computeLessonStates, type ChildLesson, type Lesson, type ProgressSnapshot } from '@sunbula/core';
-import { Fragment } from 'react';
+import { Fragment, memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -8,6 +8,9 @@ import { TitleText } from '@/components/ui/TitleText';
 import { useLesson } from '@/lib/queries/lessons';
 import { UnitDownloadButton } from '../downloads/UnitDownloadButton';
 import { LessonRow } from './LessonRow';
+
+/** More than a phone shows at once. The other rows render after the first paint. */
+const INITIAL_LESSON_COUNT = 8;
 
 interface Unit extends Pick<Lesson, 'semester' | 'unit' | 'unitTitle'> {
   lessons: ChildLesson[];
@@ -54,10 +57,11 @@ function RecommendedLessonRow({
   return childLesson ? <LessonRow lesson={childLesson} /> : null;
 }
 
-export function LessonList({ subjectId, lessons, progress }: LessonListProps) {
+export const LessonList = memo(function LessonList({ subjectId, lessons, progress }: LessonListProps) {
   const { t } = useTranslation();
   const recommendedIds = [...new Set(progress.recommendations.map(({ lessonId }) => lessonId))];
-  const units = groupByUnit(computeLessonStates(lessons, progress));
+  const lessonCount = useDeferredValue(Infinity, INITIAL_LESSON_COUNT);
+  const units = groupByUnit(computeLessonStates(lessons.slice(0, lessonCount), progress));
   return (
     <>
       {recommendedIds.map((lessonId) => (
@@ -77,4 +81,4 @@ export function LessonList({ subjectId, lessons, progress }: LessonListProps) {
       })}
     </>
   );
-}
+});
