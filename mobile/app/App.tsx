@@ -10,6 +10,7 @@ import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { ThemeScope } from '@/components/layout/ThemeScope';
+import { TranslatorContext, TRANSLATORS } from '@/lib/hooks/use-translation';
 import { PlatformContext, usePlatform, type PlatformAdapters } from '@/lib/platform/adapters';
 import { ServicesProvider, type Services } from '@/lib/services';
 import {
@@ -41,9 +42,11 @@ function AppShell() {
       <View role="main" className="flex-1 bg-background">
         <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1 }}>
           <DirectionView direction={direction} className="flex-1">
-            <ErrorBoundary>
-              <RootNavigator />
-            </ErrorBoundary>
+            <TranslatorContext value={TRANSLATORS[language]}>
+              <ErrorBoundary>
+                <RootNavigator />
+              </ErrorBoundary>
+            </TranslatorContext>
           </DirectionView>
         </SafeAreaView>
       </View>

@@ -1,6 +1,5 @@
 import { toArabicIndicDigits } from '@sunbula/core';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import * as areas from './locales';
 
 type Translations = { [Area in keyof typeof areas]: (typeof areas)[Area]['en'] };
@@ -19,7 +18,7 @@ function collectTranslations(language: 'ar' | 'en') {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: 'ar',
   fallbackLng: 'ar',
   initAsync: false,

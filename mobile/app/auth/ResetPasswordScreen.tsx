@@ -1,7 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SignInRequest } from '@sunbula/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ResetConfirmForm } from '@/components/domain/password-reset/ResetConfirmForm';
 import { ResetRequestForm } from '@/components/domain/password-reset/ResetRequestForm';
 import { FormError } from '@/components/forms/FormError';
@@ -9,6 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useSignIn } from '@/lib/queries/account';
 import type { ResetRoutes } from '../navigation/routes';
 

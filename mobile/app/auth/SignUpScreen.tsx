@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { signUpRequestSchema } from '@sunbula/core';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormError } from '@/components/forms/FormError';
 import { TextField } from '@/components/forms/TextField';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useSignUp } from '@/lib/queries/account';
 import { useLanguage } from '@/lib/store/preferences';
 import type { AuthScreenProps } from '../navigation/routes';

@@ -1,12 +1,12 @@
 import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { lazy, Suspense, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScreenSkeleton } from '@/components/ui/QueryState';
 import { ApiError } from '@/lib/api';
 import { useBackHandler } from '@/lib/hooks/use-back-handler';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useSession } from '@/lib/store/session';
 import { ResetPasswordScreen } from '../auth/ResetPasswordScreen';
 import { SignUpScreen } from '../auth/SignUpScreen';

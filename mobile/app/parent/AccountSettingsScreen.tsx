@@ -1,6 +1,5 @@
 import IconLock from '@tabler/icons-react-native/IconLock';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
-import { useTranslation } from 'react-i18next';
 import { RemoveDownloadsButton } from '@/components/domain/downloads/RemoveDownloadsButton';
 import { DeleteAccountButton } from '@/components/domain/parent/account/DeleteAccountButton';
 import { LanguagePicker } from '@/components/domain/parent/account/LanguagePicker';
@@ -14,6 +13,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useChildren } from '@/lib/queries/children';
 import { useSession } from '@/lib/store/session';
 import type { ParentScreenProps } from '../navigation/routes';

@@ -1,10 +1,10 @@
 import { AVATAR_IDS } from '@sunbula/core';
-import { useTranslation } from 'react-i18next';
 import { ChildForm } from '@/components/domain/children/ChildForm';
 import { ParentAccessProvider } from '@/components/domain/parent/pin/ParentAccessProvider';
 import { PinGate } from '@/components/domain/parent/pin/PinGate';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useChildren, useCreateChild } from '@/lib/queries/children';
 import { useSession } from '@/lib/store/session';
 import type { FamilyScreenProps, ParentScreenProps } from '../navigation/routes';

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { PinForm } from '@/components/domain/parent/pin/PinForm';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import type { ParentScreenProps } from '../navigation/routes';
 
 export function ChangePinScreen({ navigation }: ParentScreenProps<'ChangePin'>) {

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChildForm } from '@/components/domain/children/ChildForm';
 import { DeleteChildButton } from '@/components/domain/parent/account/DeleteChildButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useChildren, useUpdateChild } from '@/lib/queries/children';
 import type { ParentScreenProps } from '../navigation/routes';
 

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ChallengeList } from '@/components/domain/challenges/ChallengeList';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useSyncStatus } from '@/lib/sync/hooks';
 import type { PupilTabScreenProps } from '../navigation/routes';
 

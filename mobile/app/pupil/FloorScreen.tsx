@@ -3,7 +3,6 @@ import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
 import IconRotate from '@tabler/icons-react-native/IconRotate';
 import IconTower from '@tabler/icons-react-native/IconTower';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { effectsClips } from '@/assets/audio/effects';
 import { gamesClips } from '@/assets/audio/games';
 import { FloorHeader } from '@/components/domain/games/FloorHeader';
@@ -17,6 +16,7 @@ import { Button } from '@/components/ui/Button';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { createId } from '@/lib/create-id';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useRecorder } from '@/lib/sync/hooks';
 import type { FamilyScreenProps } from '../navigation/routes';
 

@@ -1,10 +1,10 @@
 import { computeFloorStates, GAME_IDS } from '@sunbula/core';
-import { useTranslation } from 'react-i18next';
 import { GameBackground } from '@/components/domain/games/GameBackground';
 import { GameTile } from '@/components/domain/games/GameTile';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useGameResults } from '@/lib/sync/hooks';
 import type { FamilyScreenProps } from '../navigation/routes';
 

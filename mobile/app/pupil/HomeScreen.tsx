@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { GamesCard } from '@/components/domain/games/GamesCard';
 import { ContinueCard } from '@/components/domain/home/ContinueCard';
 import { PointsBadge } from '@/components/domain/home/PointsBadge';
@@ -13,6 +12,7 @@ import { QueryState } from '@/components/ui/QueryState';
 import { Touchable } from '@/components/ui/Touchable';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useScreenProgress } from '@/lib/hooks/use-screen-progress';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useSubjects } from '@/lib/queries/subjects';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
 import type { FamilyNavigation } from '../navigation/routes';

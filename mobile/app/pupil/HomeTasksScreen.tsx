@@ -1,7 +1,6 @@
 import type { HomeTaskEntry } from '@sunbula/core';
 import IconBook from '@tabler/icons-react-native/IconBook';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { HomeTaskCard } from '@/components/domain/home-tasks/HomeTaskCard';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -11,6 +10,7 @@ import { IllustrationBadge } from '@/components/ui/Illustration';
 import { QueryState } from '@/components/ui/QueryState';
 import { pauseAudio } from '@/lib/audio/audio-focus';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useHomeTasks } from '@/lib/sync/hooks';
 import type { PupilTabScreenProps } from '../navigation/routes';
 

@@ -1,5 +1,4 @@
 import { memo, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { TextbookNotationContext } from '@/components/domain/lesson/content/content-context';
 import { LessonPlayer } from '@/components/domain/lesson/LessonPlayer';
@@ -12,6 +11,7 @@ import { ErrorState, isUnreachableError, Skeleton } from '@/components/ui/QueryS
 import { usePlayClips } from '@/lib/audio/hooks';
 import { getPhraseClip } from '@/lib/audio/phrases';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { LessonSessionContext } from '@/lib/lesson/hooks';
 import { useAttemptSession } from '@/lib/lesson/use-attempt-session';
 import { useLesson, useLessonBundle, type LessonBundle } from '@/lib/queries/lessons';

@@ -1,6 +1,5 @@
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -11,6 +10,7 @@ import { Illustration } from '@/components/ui/Illustration';
 import { QueryState } from '@/components/ui/QueryState';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useChildren } from '@/lib/queries/children';
 import { useSession } from '@/lib/store/session';
 import { useWidthClass } from '@/lib/hooks/use-width-class';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { LessonList } from '@/components/domain/subject/LessonList';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -9,6 +8,7 @@ import { getSubjectIllustration } from '@/lib/constants/subjects';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useScreenProgress } from '@/lib/hooks/use-screen-progress';
 import { useSubjectName } from '@/lib/hooks/use-subject-name';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useLessons } from '@/lib/queries/lessons';
 import { useSubjects } from '@/lib/queries/subjects';
 import type { FamilyScreenProps } from '../navigation/routes';

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { gamesClips } from '@/assets/audio/games';
 import { GAME_STYLES } from '@/components/domain/games/game-styles';
 import { GameBackground } from '@/components/domain/games/GameBackground';
@@ -8,6 +7,7 @@ import { AccentScope } from '@/components/layout/ThemeScope';
 import { QueryState } from '@/components/ui/QueryState';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useGameResults } from '@/lib/sync/hooks';
 import { computeFloorStates } from '@sunbula/core';
 import type { FamilyScreenProps } from '../navigation/routes';

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useTranslation } from '@/lib/hooks/use-translation';
 
 /** Asks before its screen closes while `hasUnsavedChanges`. */
 export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }) {

@@ -3,10 +3,10 @@ import IconEyeOff from '@tabler/icons-react-native/IconEyeOff';
 import clsx from 'clsx';
 import { useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { useDirection } from '@/lib/hooks/use-direction';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { FormField } from './FormField';
 
 const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false } as const;

@@ -1,10 +1,10 @@
 import IconArrowLeft from '@tabler/icons-react-native/IconArrowLeft';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gradient } from '@/components/ui/Gradient';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { BRAND_GRADIENT, createGradient } from '@/lib/theme';
 import { Column } from './Column';

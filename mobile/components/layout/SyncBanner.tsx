@@ -1,10 +1,10 @@
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconDeviceMobileCheck from '@tabler/icons-react-native/IconDeviceMobileCheck';
 import clsx from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useSyncStatus } from '@/lib/sync/hooks';
 
 /** Says where results are while the server is unreachable, and never claims a write that failed. */

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';

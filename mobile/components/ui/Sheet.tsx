@@ -1,8 +1,8 @@
 import IconX from '@tabler/icons-react-native/IconX';
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';

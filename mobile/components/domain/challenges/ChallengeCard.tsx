@@ -1,6 +1,5 @@
 import type { Challenge } from '@sunbula/core';
 import clsx from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
@@ -9,6 +8,7 @@ import { getDisplayedTime } from '@/lib/challenges/schedule';
 import { getSubjectIllustration } from '@/lib/constants/subjects';
 import { formatDateTime } from '@/lib/dates';
 import { useSubjectName } from '@/lib/hooks/use-subject-name';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useSubjects } from '@/lib/queries/subjects';
 
 interface ChallengeCardProps {

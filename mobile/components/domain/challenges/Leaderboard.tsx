@@ -1,12 +1,12 @@
 import type { Challenge } from '@sunbula/core';
 import IconBook from '@tabler/icons-react-native/IconBook';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useLiveLeaderboard } from '@/lib/queries/challenges';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { LeaderboardRow } from './LeaderboardRow';

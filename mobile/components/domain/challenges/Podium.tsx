@@ -1,9 +1,9 @@
 import { detectTextDirection, type LeaderboardEntry } from '@sunbula/core';
 import clsx from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { EntryPoints } from './EntryPoints';
 
 /** Entry indexes in layout order: the leader is in the middle. */

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { AVATAR_IDS, childRequestSchema, type ChildRequest } from '@sunbula/core';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '@/components/forms/ChoiceField';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { FormError } from '@/components/forms/FormError';
@@ -13,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { ApiError } from '@/lib/api';
 import { getAvatarName } from '@/lib/constants/avatars';
 import { getErrorMessage } from '@/lib/error-message';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { NicknameSuggestions } from './NicknameSuggestions';
 
 const GRADES = [1, 2, 3, 4, 5, 6];

@@ -1,8 +1,8 @@
 import { containsFirstName, shuffleItems } from '@sunbula/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { useTranslation } from '@/lib/hooks/use-translation';
 
 const SUGGESTION_COUNT = 2;
 

@@ -1,9 +1,9 @@
 import type { Lesson } from '@sunbula/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useDownloadState } from '@/lib/offline/download-hooks';
 import { DownloadSheet } from './DownloadSheet';
 import { STATUS_ICONS } from './status-icons';

@@ -1,8 +1,8 @@
 import IconDownloadOff from '@tabler/icons-react-native/IconDownloadOff';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Icon } from '@/components/ui/Icon';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useStoredByteSize } from '@/lib/offline/download-hooks';
 import { useServices } from '@/lib/services';
 import { SettingsRow } from '../parent/account/SettingsRow';

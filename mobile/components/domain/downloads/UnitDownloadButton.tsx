@@ -1,7 +1,7 @@
 import type { Lesson } from '@sunbula/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useDownloadState } from '@/lib/offline/download-hooks';
 import { DownloadSheet } from './DownloadSheet';
 import { STATUS_ICONS } from './status-icons';

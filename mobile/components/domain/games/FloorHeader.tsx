@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import IconX from '@tabler/icons-react-native/IconX';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 
 /** `progress` runs from 0 to 1. */
 export function FloorHeader({ floor, progress }: { floor: number; progress: number }) {

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { getSeriesColor } from '@/lib/theme';
 import { StarRating } from './StarRating';
 

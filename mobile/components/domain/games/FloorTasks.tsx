@@ -1,7 +1,6 @@
 import { applyChoice, INITIAL_FLOOR_PLAY, toArabicIndicDigits, type GameTask } from '@sunbula/core';
 import IconVolume from '@tabler/icons-react-native/IconVolume';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { effectsClips } from '@/assets/audio/effects';
 import { gamesClips } from '@/assets/audio/games';
@@ -13,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { playHaptic } from '@/lib/haptics';
 import { useStableCallback } from '@/lib/hooks/use-stable-callback';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { FloorHeader } from './FloorHeader';
 import { GameChoice } from './GameChoice';
 import { ObjectGroups } from './ObjectGroups';

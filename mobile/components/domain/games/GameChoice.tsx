@@ -1,8 +1,8 @@
 import clsx from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { CARD_STATUS_CLASSES, VerdictBadge } from '../lesson/questions/ItemCard';
 import type { Verdict } from '../lesson/questions/question-view';
 import { Balloon } from './Balloon';

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Gradient } from '@/components/ui/Gradient';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { GOLD_GRADIENT } from '@/lib/theme';
 
 export function GamesCard({ onPress }: { onPress(): void }) {

@@ -1,8 +1,8 @@
 import IconStarFilled from '@tabler/icons-react-native/IconStarFilled';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Illustration } from '@/components/ui/Illustration';
+import { useTranslation } from '@/lib/hooks/use-translation';
 
 export function StarRating({ starCount, size }: { starCount: number; size: number }) {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import { toArabicIndicDigits, type FloorState } from '@sunbula/core';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconLock from '@tabler/icons-react-native/IconLock';
 import clsx from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { getAvatarName } from '@/lib/constants/avatars';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { StarRating } from './StarRating';
 import { StoneWall } from './TowerParts';
 

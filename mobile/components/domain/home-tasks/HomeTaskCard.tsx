@@ -1,7 +1,6 @@
 import type { HomeTaskEntry } from '@sunbula/core';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { effectsClips } from '@/assets/audio/effects';
 import { Button } from '@/components/ui/Button';
@@ -11,6 +10,7 @@ import { TitleText } from '@/components/ui/TitleText';
 import { usePlayback, usePlayClips } from '@/lib/audio/hooks';
 import { getSubjectIllustration } from '@/lib/constants/subjects';
 import { playHaptic } from '@/lib/haptics';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { TextbookNotationContext } from '../lesson/content/content-context';
 import { ContentPicture } from '../lesson/content/ContentPicture';
 import { ContentText } from '../lesson/content/ContentText';

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { homeTaskRequestSchema, MAX_NOTE_LENGTH, type HomeTaskEntry } from '@sunbula/core';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useRecorder } from '@/lib/sync/hooks';
 
 const noteFormSchema = homeTaskRequestSchema.pick({ note: true });

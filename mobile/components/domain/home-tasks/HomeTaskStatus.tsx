@@ -3,10 +3,10 @@ import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconCircleDashed from '@tabler/icons-react-native/IconCircleDashed';
 import IconHourglass from '@tabler/icons-react-native/IconHourglass';
 import clsx from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 
 const STATE_STYLES = {
   todo: { icon: IconCircleDashed, color: 'muted', className: 'bg-inset' },

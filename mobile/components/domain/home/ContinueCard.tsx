@@ -1,12 +1,12 @@
 import { computeLessonMastery, type ProgressSnapshot } from '@sunbula/core';
 import IconArrowRight from '@tabler/icons-react-native/IconArrowRight';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { LessonRing } from '@/components/domain/subject/LessonRing';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { useContinueLesson } from '@/lib/queries/lessons';
 

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 
 export function PointsBadge({ points }: { points: number }) {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import IconX from '@tabler/icons-react-native/IconX';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TextbookButton, useHasTextbookPage } from '@/components/domain/textbook/TextbookButton';
 import { Column } from '@/components/layout/Column';
 import { IconButton } from '@/components/ui/IconButton';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useLessonSession, useSessionState } from '@/lib/lesson/hooks';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
 

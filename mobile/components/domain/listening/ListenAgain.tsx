@@ -1,10 +1,10 @@
 import { findSourceText, getSentenceRange, type StepOf } from '@sunbula/core';
 import IconEar from '@tabler/icons-react-native/IconEar';
 import IconPlayerPauseFilled from '@tabler/icons-react-native/IconPlayerPauseFilled';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePlayback, usePlaybackStatus } from '@/lib/audio/hooks';
 import { isRunning } from '@/lib/audio/playback';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useLessonSession } from '@/lib/lesson/hooks';
 import { ContentText } from '../lesson/content/ContentText';
 

@@ -1,8 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Column } from '@/components/layout/Column';
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { ReaderContext, useCreateReader } from '@/lib/listening/hooks';
 import type { ReaderOptions } from '@/lib/listening/reader';
 import { useAutoScroll } from '@/lib/listening/use-auto-scroll';

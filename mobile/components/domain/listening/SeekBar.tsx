@@ -1,9 +1,9 @@
 import { memo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View, type ViewProps } from 'react-native';
 import { useStore } from 'zustand';
 import { DragTrack } from '@/components/ui/DragTrack';
 import { useDirection } from '@/lib/hooks/use-direction';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useReader } from '@/lib/listening/hooks';
 
 const SEEK_STEP_MS = 5000;

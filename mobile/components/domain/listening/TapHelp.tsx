@@ -1,9 +1,9 @@
 import IconHandFinger from '@tabler/icons-react-native/IconHandFinger';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { InterfaceView } from '@/components/layout/InterfaceView';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useReader, useReaderState } from '@/lib/listening/hooks';
 
 export const TapHelp = memo(function TapHelp() {

@@ -1,11 +1,11 @@
 import { detectTextDirection } from '@sunbula/core';
 import clsx from 'clsx';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BUTTON_VARIANTS } from '@/components/ui/button-variants';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTranslation } from '@/lib/hooks/use-translation';
 
 const LANGUAGE_NAMES = { rtl: 'عربي', ltr: 'EN' };
 

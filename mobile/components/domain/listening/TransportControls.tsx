@@ -2,7 +2,6 @@ import IconPlayerPauseFilled from '@tabler/icons-react-native/IconPlayerPauseFil
 import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
 import IconRepeat from '@tabler/icons-react-native/IconRepeat';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { Column } from '@/components/layout/Column';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,6 +10,7 @@ import { KeepAwake } from '@/components/ui/KeepAwake';
 import { usePlaybackStatus } from '@/lib/audio/hooks';
 import { isRunning } from '@/lib/audio/playback';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useReader, useReaderState } from '@/lib/listening/hooks';
 import { SeekBar } from './SeekBar';
 import { ToggleButton } from './ToggleButton';

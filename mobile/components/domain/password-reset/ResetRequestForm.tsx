@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { resetRequestSchema } from '@sunbula/core';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormError } from '@/components/forms/FormError';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useRequestResetCode } from '@/lib/queries/password-reset';
 
 interface ResetRequestFormProps {

@@ -1,11 +1,11 @@
 import type { StepOf } from '@sunbula/core';
 import IconVolume from '@tabler/icons-react-native/IconVolume';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePlayClips } from '@/lib/audio/hooks';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { getStepDirection } from '../lesson/content/content-context';
 import { ContentPicture } from '../lesson/content/ContentPicture';
 import { ContentText } from '../lesson/content/ContentText';

@@ -1,10 +1,10 @@
 import type { AttemptSummary } from '@sunbula/core';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Illustration } from '@/components/ui/Illustration';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 
 export function ScoreCard({ summary: { score, correct, total, points } }: { summary: AttemptSummary }) {
   const { t } = useTranslation();

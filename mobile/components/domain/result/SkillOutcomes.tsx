@@ -1,10 +1,10 @@
 import { MASTERED_THRESHOLD, PASS_THRESHOLD, type LessonSkill, type ProgressSnapshot } from '@sunbula/core';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
+import { useTranslation } from '@/lib/hooks/use-translation';
 
 function getSkillStatus(value: number) {
   if (value >= MASTERED_THRESHOLD) return 'mastered';

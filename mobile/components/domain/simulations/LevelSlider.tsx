@@ -1,11 +1,11 @@
 import IconMinus from '@tabler/icons-react-native/IconMinus';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DragTrack } from '@/components/ui/DragTrack';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useDirection } from '@/lib/hooks/use-direction';
+import { useTranslation } from '@/lib/hooks/use-translation';
 
 interface LevelSliderProps {
   testID: string;

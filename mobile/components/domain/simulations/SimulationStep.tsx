@@ -1,5 +1,4 @@
 import { createElement, type ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
 import { effectsClips } from '@/assets/audio/effects';
 import { Column } from '@/components/layout/Column';
 import { InterfaceView } from '@/components/layout/InterfaceView';
@@ -8,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { playHaptic } from '@/lib/haptics';
 import { useStableCallback } from '@/lib/hooks/use-stable-callback';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useLessonSession, useStepState } from '@/lib/lesson/hooks';
 import { PromptCard } from '../lesson/content/PromptCard';
 import type { StepViewProps } from '../lesson/steps/step-view';

@@ -1,10 +1,10 @@
 import { computeLessonStates, type ChildLesson, type Lesson, type ProgressSnapshot } from '@sunbula/core';
 import { Fragment, memo, useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useLesson } from '@/lib/queries/lessons';
 import { UnitDownloadButton } from '../downloads/UnitDownloadButton';
 import { LessonRow } from './LessonRow';

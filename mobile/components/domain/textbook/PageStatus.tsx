@@ -2,7 +2,6 @@ import IconBookOff from '@tabler/icons-react-native/IconBookOff';
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Button } from '@/components/ui/Button';
@@ -10,6 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useInterfaceDirection } from '@/lib/store/preferences';
 import { useSyncStatus } from '@/lib/sync/hooks';
 

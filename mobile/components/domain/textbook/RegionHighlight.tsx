@@ -1,8 +1,8 @@
 import type { TextbookRegion } from '@sunbula/core';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
+import { useTranslation } from '@/lib/hooks/use-translation';
 
 const BORDER_WIDTH = 3;
 const BORDER_RADIUS = 10;

@@ -1,12 +1,12 @@
 import { getBookDirection, type LessonDetail, type TextbookView } from '@sunbula/core';
 import clsx from 'clsx';
 import { StatusBar } from 'expo-status-bar';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from '@/components/ui/Overlay';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useSubjectName } from '@/lib/hooks/use-subject-name';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { getSubjectsOptions } from '@/lib/queries/options';
 import { useServices } from '@/lib/services';
 import { PageViewport } from './PageViewport';

@@ -3,12 +3,12 @@ import IconBook from '@tabler/icons-react-native/IconBook';
 import IconX from '@tabler/icons-react-native/IconX';
 import clsx from 'clsx';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
+import { useTranslation } from '@/lib/hooks/use-translation';
 
 /** Larger header text would leave a small phone no room for the page. */
 const MAX_FONT_SCALE = 1.3;

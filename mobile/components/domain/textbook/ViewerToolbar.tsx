@@ -6,9 +6,9 @@ import IconFileText from '@tabler/icons-react-native/IconFileText';
 import IconZoomIn from '@tabler/icons-react-native/IconZoomIn';
 import IconZoomOut from '@tabler/icons-react-native/IconZoomOut';
 import clsx from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { IconButton } from '@/components/ui/IconButton';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import type { Viewer } from './use-viewer';
 
 interface ViewerToolbarProps {

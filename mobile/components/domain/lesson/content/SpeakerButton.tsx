@@ -1,10 +1,10 @@
 import IconPlayerPauseFilled from '@tabler/icons-react-native/IconPlayerPauseFilled';
 import IconVolume from '@tabler/icons-react-native/IconVolume';
 import IconVolumeOff from '@tabler/icons-react-native/IconVolumeOff';
-import { useTranslation } from 'react-i18next';
 import { IconButton, type IconButtonProps } from '@/components/ui/IconButton';
 import { usePlaybackStatus } from '@/lib/audio/hooks';
 import { isRunning, type Playback } from '@/lib/audio/playback';
+import { useTranslation } from '@/lib/hooks/use-translation';
 
 /** Plays a short clip from its start, or stops it. */
 export function SpeakerButton({

@@ -1,12 +1,12 @@
 import { summarizeAttempt, type StepAnswer, type StepOf } from '@sunbula/core';
 import IconVolume from '@tabler/icons-react-native/IconVolume';
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { describeCorrection, getPhraseVariant, type Correction } from '@/lib/lesson/feedback';
 import { runAfterPaint } from '@/lib/run-after-paint';
 import { ListenAgain } from '../../listening/ListenAgain';

@@ -1,8 +1,8 @@
 import type { QuestionItem, StepOf } from '@sunbula/core';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useLessonSession } from '@/lib/lesson/hooks';
 import { useItemsDirection } from './item-layout';
 import { ItemCard } from './ItemCard';

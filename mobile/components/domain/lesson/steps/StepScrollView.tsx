@@ -1,11 +1,11 @@
 import IconChevronsDown from '@tabler/icons-react-native/IconChevronsDown';
 import { useRef, useState, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Column } from '@/components/layout/Column';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { TOUCH_TARGET_SIZE } from '@/lib/theme';
 
 /** With less than this below the viewport, the last card or line is partly visible. */

@@ -1,9 +1,9 @@
 import type { Child } from '@sunbula/core';
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FormError } from '@/components/forms/FormError';
 import { Icon } from '@/components/ui/Icon';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useDeleteChild } from '@/lib/queries/children';
 import { ParentDialog } from '../pin/ParentDialog';
 import { SettingsRow } from './SettingsRow';

@@ -1,9 +1,9 @@
 import { languageSchema } from '@sunbula/core';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormField } from '@/components/forms/FormField';
 import { Button } from '@/components/ui/Button';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { setLanguage, useLanguage } from '@/lib/store/preferences';
 
 export function LanguagePicker() {

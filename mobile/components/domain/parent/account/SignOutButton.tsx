@@ -1,8 +1,8 @@
 import IconLogout from '@tabler/icons-react-native/IconLogout';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useSignOut } from '@/lib/queries/account';
 import { useSyncStatus } from '@/lib/sync/hooks';
 import { ParentDialog } from '../pin/ParentDialog';

@@ -1,6 +1,5 @@
 import { ATTEMPT_PAGE_SIZE, type Attempt, type Child } from '@sunbula/core';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HomeTaskReview } from '@/components/domain/home-tasks/HomeTaskReview';
@@ -10,6 +9,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { isUnreachableError } from '@/components/ui/QueryState';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useActivityHistory } from '@/lib/queries/dashboard';
 import { SettingsRow } from '../account/SettingsRow';
 import { ChildOverview } from './ChildOverview';

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Child } from '@sunbula/core';
 import IconBook from '@tabler/icons-react-native/IconBook';
-import { useTranslation } from 'react-i18next';
 import type { FamilyNavigation } from '@/app/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
 import { formatDateTime } from '@/lib/dates';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useDashboardSummary } from '@/lib/queries/dashboard';
 import { useSession } from '@/lib/store/session';
 import { useSyncStatus } from '@/lib/sync/hooks';

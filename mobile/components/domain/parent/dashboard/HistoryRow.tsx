@@ -1,11 +1,11 @@
 import type { Attempt } from '@sunbula/core';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
 import { formatDate, formatMinutes } from '@/lib/dates';
+import { useTranslation } from '@/lib/hooks/use-translation';
 
 export const HistoryRow = memo(function HistoryRow({ attempt }: { attempt: Attempt }) {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { detectTextDirection, type Recommendation } from '@sunbula/core';
 import IconX from '@tabler/icons-react-native/IconX';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FormError } from '@/components/forms/FormError';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,6 +7,7 @@ import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
 import { useDirection } from '@/lib/hooks/use-direction';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useDismissRecommendation } from '@/lib/queries/dashboard';
 
 /** Keeps the final punctuation of a title such as "Hello!" at the title's own end. */

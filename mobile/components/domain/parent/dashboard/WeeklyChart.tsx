@@ -1,12 +1,12 @@
 import type { Dashboard } from '@sunbula/core';
 import { parseISO } from 'date-fns/parseISO';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { formatMinutes, formatWeekday } from '@/lib/dates';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
 
 const BAR_WIDTH = 28;

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { FormError } from '@/components/forms/FormError';
 import { Illustration } from '@/components/ui/Illustration';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { formatCountdown } from '@/lib/dates';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { MAX_PIN_ATTEMPTS } from '@/lib/pin/lock-state';
 import { usePinEntry } from '@/lib/pin/use-pin-entry';
 import { PinInput } from './PinInput';

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { FamilyNavigation } from '@/app/navigation/routes';
 import { FormError } from '@/components/forms/FormError';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { pinFormSchema } from '@/lib/pin/pin-schema';
 import { useUpdatePin } from '@/lib/queries/family';
 import { useSession } from '@/lib/store/session';

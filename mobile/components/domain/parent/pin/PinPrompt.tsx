@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FamilyNavigation } from '@/app/navigation/routes';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Button } from '@/components/ui/Button';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useParentAccess } from '@/lib/pin/use-parent-access';
 import { useSession } from '@/lib/store/session';
 import { PinEntry } from './PinEntry';

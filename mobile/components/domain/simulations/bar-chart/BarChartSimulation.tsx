@@ -1,11 +1,11 @@
 import { snapBarValue } from '@sunbula/core';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { DragTrack } from '@/components/ui/DragTrack';
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { getSeriesColor } from '@/lib/theme';
 import type { SimulationProps } from '../simulation-view';
 import { BarControls } from './BarControls';

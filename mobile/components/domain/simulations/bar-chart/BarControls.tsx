@@ -2,11 +2,11 @@ import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconMinus from '@tabler/icons-react-native/IconMinus';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import clsx from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { getSeriesColor } from '@/lib/theme';
 
 /** Unlike an IconButton, these narrow to their column: five columns share a small phone's width. */

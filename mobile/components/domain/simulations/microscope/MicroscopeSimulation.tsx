@@ -8,10 +8,10 @@ import {
 import IconBulb from '@tabler/icons-react-native/IconBulb';
 import IconRectangle from '@tabler/icons-react-native/IconRectangle';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { LevelSlider } from '../LevelSlider';
 import type { SimulationProps } from '../simulation-view';
 import { Eyepiece } from './Eyepiece';

@@ -1,6 +1,5 @@
 import { listReachablePositions } from '@sunbula/core';
 import { useMemo, useState, type PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { DirectionView } from '@/components/layout/DirectionView';
@@ -9,6 +8,7 @@ import { DragTrack } from '@/components/ui/DragTrack';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import type { SimulationProps } from '../simulation-view';
 
 const WIDTH = 300;

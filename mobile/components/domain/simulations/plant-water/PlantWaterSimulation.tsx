@@ -9,11 +9,11 @@ import {
 import IconDroplet from '@tabler/icons-react-native/IconDroplet';
 import clsx from 'clsx';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { LevelSlider } from '../LevelSlider';
 import type { SimulationProps } from '../simulation-view';
 import { PlantScene } from './PlantScene';

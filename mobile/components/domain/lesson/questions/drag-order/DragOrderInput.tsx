@@ -3,11 +3,11 @@ import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import IconArrowRight from '@tabler/icons-react-native/IconArrowRight';
 import clsx from 'clsx';
 import { useRef, useState, type KeyboardEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Icon } from '@/components/ui/Icon';
 import { playHaptic } from '@/lib/haptics';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { InputHelp } from '../InputHelp';
 import {
   areShortNumbers,

@@ -1,10 +1,10 @@
 import { toArabicIndicDigits, type SymbolKey } from '@sunbula/core';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useDirection } from '@/lib/hooks/use-direction';
+import { useTranslation } from '@/lib/hooks/use-translation';
 
 const DIGIT_ROWS = [
   ['1', '2', '3', '4', '5'],

@@ -1,10 +1,10 @@
 import { hasSharedTarget, type MatchPair, type TapMatchQuestion } from '@sunbula/core';
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { playHaptic } from '@/lib/haptics';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { InputHelp } from '../InputHelp';
 import { areShortNumbers, getMaxTextLength, shuffleBySeed } from '../item-layout';
 import { getItemLabel, ItemCard } from '../ItemCard';

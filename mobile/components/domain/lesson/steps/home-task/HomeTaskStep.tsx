@@ -1,11 +1,11 @@
 import IconHomePlus from '@tabler/icons-react-native/IconHomePlus';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Illustration } from '@/components/ui/Illustration';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { playHaptic } from '@/lib/haptics';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useLessonSession, useStepState } from '@/lib/lesson/hooks';
 import { createId } from '@/lib/create-id';
 import { useRecorder } from '@/lib/sync/hooks';

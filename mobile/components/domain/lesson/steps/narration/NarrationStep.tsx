@@ -3,7 +3,6 @@ import IconPlayerPauseFilled from '@tabler/icons-react-native/IconPlayerPauseFil
 import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
 import IconRotate from '@tabler/icons-react-native/IconRotate';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,6 +12,7 @@ import { KeepAwake } from '@/components/ui/KeepAwake';
 import { Notice } from '@/components/ui/Notice';
 import { usePlayback, usePlaybackStatus } from '@/lib/audio/hooks';
 import { isRunning } from '@/lib/audio/playback';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useLessonSession } from '@/lib/lesson/hooks';
 import { useStepActivation } from '@/lib/lesson/use-step-activation';
 import { Caption } from '../../content/Caption';

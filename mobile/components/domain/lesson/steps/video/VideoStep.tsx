@@ -1,11 +1,11 @@
 import IconPlayerSkipForward from '@tabler/icons-react-native/IconPlayerSkipForward';
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+import { useTranslation } from '@/lib/hooks/use-translation';
 import { useIsStepActive, useLessonSession } from '@/lib/lesson/hooks';
 import { useStepActivation } from '@/lib/lesson/use-step-activation';
 import { useServices } from '@/lib/services';
