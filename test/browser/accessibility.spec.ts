@@ -10,7 +10,7 @@ const CONFIGURATIONS = [
 
 for (const { language, colorScheme, viewport } of CONFIGURATIONS) {
   test.describe(`${language}, ${colorScheme}, ${viewport.width}x${viewport.height}`, () => {
-    test.use({ colorScheme, viewport });
+    test.use({ colorScheme, viewport, contextOptions: { reducedMotion: 'reduce' } });
     test.slow();
 
     for (const [walkName, walkScreens] of Object.entries(SCREEN_WALKS)) {

@@ -1,5 +1,7 @@
 import { expect, openLesson, signIn, test } from '../support/browser';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('the app stores an answer under its content security policy, using only its own origin', async ({
   page,
   context,
@@ -17,6 +19,7 @@ test('the app stores an answer under its content security policy, using only its
   const lesson = await insertLesson();
 
   await signIn(page, family, await family.createChild());
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await openLesson(page, lesson);
   await page.getByTestId('option-a').tap();
 

@@ -4,6 +4,8 @@ import { buildNarrationStep, buildQuestionStep, insertSkill } from '../support/l
 import { addLessonMedia, NEEDS_INTERNET, restartOffline } from '../support/offline';
 import { getStep, tapItems } from '../support/player';
 
+test.use({ serviceWorkers: 'allow' });
+
 async function answerStep(page: Page, step: { id: string }, optionIds = ['a']): Promise<void> {
   for (const optionId of optionIds) {
     await tapItems(getStep(page, step), [optionId]);

@@ -6,6 +6,8 @@ import { getStep, passSteps, tapItems } from '../support/player';
 
 test.beforeEach(({ family }) => setPin(family));
 
+test.use({ serviceWorkers: 'allow' });
+
 test('acceptance check 7: a finished lesson shows its result and enters the parent history', async ({
   page,
   database,

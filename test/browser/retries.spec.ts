@@ -4,7 +4,7 @@ import { NEEDS_INTERNET } from '../support/offline';
 import { getStep, passSteps, readItemIds, readStoredVerdicts, tapItems } from '../support/player';
 import { buildNumericStep } from '../support/questions';
 
-test.use({ viewport: { width: 360, height: 640 }, serviceWorkers: 'block' });
+test.use({ viewport: { width: 360, height: 640 } });
 
 function buildChoiceStep(createOption: (id: string) => object) {
   const options = [...'abcdef'].map((id) => ({ id, ...createOption(id) }));

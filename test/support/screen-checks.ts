@@ -15,8 +15,10 @@ export async function waitForScreen(page: Page, readyTestId: string): Promise<vo
 }
 
 export async function listAxeViolations(page: Page): Promise<string[]> {
+  // AxeBuilder evaluates its source twice for each analysis, and a document needs it only once.
+  const axeSource = (await page.evaluate(() => 'axe' in window)) ? 'window.axe' : undefined;
   // Legacy mode runs the same rules without opening a second page, which only frames need.
-  const { violations } = await new AxeBuilder({ page })
+  const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
     .withTags(WCAG_22_AA_TAGS)
