@@ -9,6 +9,7 @@ import {
 } from './lib/platform/browser-document';
 import { createBrowserFileCache } from './lib/platform/browser-file-cache';
 import { BrowserPager } from './lib/platform/BrowserPager';
+import './lib/platform/browser-resets.css';
 import { registerServiceWorker } from './lib/platform/browser-service-worker';
 import { createServices } from './lib/services';
 

@@ -16,6 +16,8 @@ module.exports = {
   content: ['./{app,components,lib}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
+  // Otherwise every element declares about 50 CSS variables.
+  experimental: { optimizeUniversalDefaults: true },
   safelist: COLOR_NAMES.map((name) => `text-${name}`),
   theme: {
     colors: {

@@ -5,11 +5,12 @@ import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { ThemeScope } from '@/components/layout/ThemeScope';
+import { View } from '@/components/ui/View';
 import { TranslatorContext, TRANSLATORS } from '@/lib/hooks/use-translation';
 import { PlatformContext, usePlatform, type PlatformAdapters } from '@/lib/platform/adapters';
 import { ServicesProvider, type Services } from '@/lib/services';
@@ -41,7 +42,8 @@ function AppShell() {
       <StatusBar style="auto" />
       <View role="main" className="flex-1 bg-background">
         <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1 }}>
-          <DirectionView direction={direction} className="flex-1">
+          {/* With `style`, react-native-web renders the view and passes its direction to the navigators. */}
+          <DirectionView direction={direction} style={{ flex: 1 }}>
             <TranslatorContext value={TRANSLATORS[language]}>
               <ErrorBoundary>
                 <RootNavigator />

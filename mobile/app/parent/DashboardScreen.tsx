@@ -1,7 +1,6 @@
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import IconSettings from '@tabler/icons-react-native/IconSettings';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { ChildDashboard } from '@/components/domain/parent/dashboard/ChildDashboard';
 import { ChildTabs } from '@/components/domain/parent/dashboard/ChildTabs';
 import { Screen } from '@/components/layout/Screen';
@@ -10,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { QueryState } from '@/components/ui/QueryState';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useChildren } from '@/lib/queries/children';
 import { useFamilyLanguageSync } from '@/lib/queries/family';

@@ -1,6 +1,5 @@
 import IconPlus from '@tabler/icons-react-native/IconPlus';
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { Avatar } from '@/components/ui/Avatar';
@@ -10,6 +9,7 @@ import { Illustration } from '@/components/ui/Illustration';
 import { QueryState } from '@/components/ui/QueryState';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useChildren } from '@/lib/queries/children';
 import { useSession } from '@/lib/store/session';

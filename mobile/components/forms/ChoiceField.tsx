@@ -1,9 +1,9 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
 import { Grid } from '@/components/ui/Grid';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { FormField } from './FormField';
 
 interface ChoiceFieldProps<Values extends FieldValues> {

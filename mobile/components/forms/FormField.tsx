@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 
 interface FormFieldProps extends PropsWithChildren {
   label: string;

@@ -1,6 +1,7 @@
 import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View, type ViewProps } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from '@/components/ui/View';
 import { Column } from './Column';
 
 interface ScreenProps extends PropsWithChildren {

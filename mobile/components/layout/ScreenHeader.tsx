@@ -1,9 +1,9 @@
 import IconArrowLeft from '@tabler/icons-react-native/IconArrowLeft';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
 import { Gradient } from '@/components/ui/Gradient';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { BRAND_GRADIENT, createGradient } from '@/lib/theme';

@@ -1,9 +1,9 @@
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconDeviceMobileCheck from '@tabler/icons-react-native/IconDeviceMobileCheck';
 import clsx from 'clsx';
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useSyncStatus } from '@/lib/sync/hooks';
 

@@ -1,6 +1,7 @@
 import { vars } from 'nativewind';
 import { useMemo, type PropsWithChildren } from 'react';
-import { useColorScheme, View } from 'react-native';
+import { useColorScheme } from 'react-native';
+import { View } from '@/components/ui/View';
 import { ThemeColorsContext, useThemeColors } from '@/lib/hooks/use-theme-colors';
 import { createAccentColors, type ThemeColors } from '@/lib/theme';
 

@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStableCallback } from '@/lib/hooks/use-stable-callback';
+import { View } from './View';
 
 /** Less than the pager's swipe threshold, so that the track takes the gesture. */
 const ACTIVATION_DISTANCE = 4;

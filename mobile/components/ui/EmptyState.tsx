@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
 import { Illustration, type IllustrationName } from './Illustration';
 import { Text } from './Text';
+import { View } from './View';
 
 interface EmptyStateProps extends PropsWithChildren {
   illustration: IllustrationName;

@@ -1,5 +1,5 @@
 import { Children, type PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { View } from './View';
 
 /** Lays out its children in equal columns; a child with `grow` takes the height of its row. */
 export function Grid({ columnCount, children }: PropsWithChildren<{ columnCount: number }>) {

@@ -1,9 +1,11 @@
 import type { Icon as TablerIcon } from '@tabler/icons-react-native';
-import { memo } from 'react';
-import { View } from 'react-native';
+import clsx from 'clsx';
+import { memo, useMemo } from 'react';
+import { Platform } from 'react-native';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 import type { ColorName } from '@/lib/theme';
+import { View } from './View';
 
 export type { TablerIcon };
 
@@ -25,9 +27,16 @@ export const Icon = memo(function Icon({
 }: IconProps) {
   const colors = useThemeColors();
   const isMirrored = useDirection() === 'rtl' && isDirectional;
+  // In a browser the paths inherit the colour, so changing it does not render them again.
+  const glyphColor = Platform.OS === 'web' ? 'currentColor' : colors[color];
+  const glyph = useMemo(() => <Glyph color={glyphColor} size={size} />, [Glyph, glyphColor, size]);
+  const styleProps =
+    Platform.OS === 'web'
+      ? { className: clsx(`text-${color}`, isMirrored && 'web:[scale:-1_1]') }
+      : { style: isMirrored ? MIRRORED_STYLE : undefined };
   return (
-    <View aria-hidden style={isMirrored ? MIRRORED_STYLE : undefined}>
-      <Glyph color={colors[color]} size={size} />
+    <View aria-hidden {...styleProps}>
+      {glyph}
     </View>
   );
 });

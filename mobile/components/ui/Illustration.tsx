@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
-import { View } from 'react-native';
 import { illustrations } from '@/assets/images';
+import { View } from './View';
 
 export type IllustrationName = keyof typeof illustrations;
 

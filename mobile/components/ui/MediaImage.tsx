@@ -1,6 +1,6 @@
 import { Image, type ImageProps } from 'expo-image';
-import { View } from 'react-native';
 import { useMediaUri } from '@/lib/offline/hooks';
+import { View } from './View';
 
 interface MediaImageProps extends Omit<ImageProps, 'source'> {
   url: string;

@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 import type { ColorName } from '@/lib/theme';
+import { View } from './View';
 
 /** A decorative bar for a `value` from 0 to 1 that adjacent text states. */
 export function ProgressBar({ value, color = 'success-border' }: { value: number; color?: ColorName }) {

@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 import type { ColorName } from '@/lib/theme';
+import { View } from './View';
 
 interface ProgressRingProps extends PropsWithChildren {
   /** From 0 to 1. */

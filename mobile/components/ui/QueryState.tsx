@@ -1,12 +1,12 @@
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Column } from '@/components/layout/Column';
 import { ApiError } from '@/lib/api';
 import { getErrorMessage } from '@/lib/error-message';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { View } from './View';
 
 export function Skeleton({ rowCount = 3 }: { rowCount?: number }) {
   const { t } = useTranslation();

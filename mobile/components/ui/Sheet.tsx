@@ -1,11 +1,12 @@
 import IconX from '@tabler/icons-react-native/IconX';
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { View } from './View';
 
 interface SheetProps extends PropsWithChildren {
   title: string;

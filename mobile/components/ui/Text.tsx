@@ -3,6 +3,7 @@ import clsx from 'clsx';
 import { Text as NativeText, Platform, type TextProps as NativeTextProps } from 'react-native';
 import { useDirection } from '@/lib/hooks/use-direction';
 import type { ColorName } from '@/lib/theme';
+import { toDomProps } from './dom-props';
 
 const VARIANT_CLASSES = {
   /** For parents only: pupil text is at least 18 pt. */
@@ -44,7 +45,12 @@ export function Text({
   const layoutDirection = useDirection();
   const direction = ownDirection ?? layoutDirection;
   const classes = clsx(VARIANT_CLASSES[variant], `text-${color}`, isCentered && 'text-center', className);
-  if (Platform.OS === 'web') return <NativeText {...props} {...{ dir: direction }} className={classes} />;
+  if (Platform.OS === 'web') {
+    const browserProps = { ...props, dir: direction, className: classes };
+    const domProps = toDomProps(browserProps, 'text');
+    const Element = props.role === 'heading' ? 'h1' : 'div';
+    return domProps ? <Element {...domProps} /> : <NativeText {...browserProps} />;
+  }
 
   // Native text mirrors `textAlign` under RTL, so `left` is the start of the line. Android ignores
   // `writingDirection` and takes the first strong character, which the direction mark supplies.

@@ -1,31 +1,38 @@
 import clsx from 'clsx';
-import type { Ref } from 'react';
-import {
-  Platform,
-  Pressable,
-  View,
-  type GestureResponderEvent,
-  type PressableProps,
-  type ViewProps,
-} from 'react-native';
+import type { Ref, SyntheticEvent } from 'react';
+import { Platform, Pressable, View, type ViewProps } from 'react-native';
+import { toDomProps } from './dom-props';
 
-export type TouchableProps = ViewProps & Pick<PressableProps, 'onPress' | 'disabled'> & { ref?: Ref<View> };
+export interface TouchableProps extends ViewProps {
+  ref?: Ref<View>;
+  disabled?: boolean;
+  onPress?(): unknown;
+}
 
 /** The base of everything tappable: a button role and a visible pressed state. */
-export function Touchable({ className, role = 'button', onPress, disabled, ...props }: TouchableProps) {
-  const classes = clsx(
-    'active:opacity-70 web:cursor-pointer web:touch-manipulation web:select-none',
-    className,
-  );
+export function Touchable({ className, role = 'button', onPress, disabled, ...ownProps }: TouchableProps) {
+  const props = {
+    ...ownProps,
+    className: clsx('active:opacity-70 web:cursor-pointer web:touch-manipulation web:select-none', className),
+  };
   if (Platform.OS !== 'web' || role !== 'button')
-    return <Pressable {...props} role={role} onPress={onPress} disabled={disabled} className={classes} />;
+    return <Pressable {...props} role={role} onPress={onPress} disabled={disabled} />;
 
-  // In a browser this view is a <button>. Pressable would re-render on every hover, focus and press.
-  function onClick(event: GestureResponderEvent) {
+  // Pressable would re-render on every hover, focus and press.
+  function onClick(event: SyntheticEvent) {
     event.stopPropagation();
-    if (!disabled) onPress?.(event);
+    if (!disabled) onPress?.();
   }
-  return (
-    <View {...props} {...{ onClick }} role={role} aria-disabled={disabled ?? undefined} className={classes} />
+  const domProps = toDomProps(props, 'view');
+  return domProps ? (
+    <button
+      {...domProps}
+      type="button"
+      disabled={disabled}
+      aria-disabled={disabled || undefined}
+      onClick={onClick}
+    />
+  ) : (
+    <View {...props} {...{ onClick }} role={role} aria-disabled={disabled} />
   );
 }

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
 import PagerView from 'react-native-pager-view';
 import { useReducedMotion } from 'react-native-reanimated';
+import { View } from '@/components/ui/View';
 import type { PagerProps } from './adapters';
 
 /** Pages beyond `lastReachableIndex` are not children of the pager, so no swipe can reach them. */

@@ -1,9 +1,9 @@
 import type { Challenge } from '@sunbula/core';
 import clsx from 'clsx';
-import { View } from 'react-native';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { getDisplayedTime } from '@/lib/challenges/schedule';
 import { getSubjectIllustration } from '@/lib/constants/subjects';
 import { formatDateTime } from '@/lib/dates';

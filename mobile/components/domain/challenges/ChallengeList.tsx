@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryState } from '@/components/ui/QueryState';
+import { View } from '@/components/ui/View';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useChallenges } from '@/lib/queries/challenges';

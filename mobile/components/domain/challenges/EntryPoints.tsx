@@ -1,6 +1,6 @@
-import { View } from 'react-native';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 
 export function EntryPoints({ points }: { points: number }) {

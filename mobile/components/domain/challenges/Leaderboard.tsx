@@ -1,10 +1,10 @@
 import type { Challenge } from '@sunbula/core';
 import IconBook from '@tabler/icons-react-native/IconBook';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
+import { View } from '@/components/ui/View';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useLiveLeaderboard } from '@/lib/queries/challenges';

@@ -1,10 +1,10 @@
 import type { LeaderboardEntry } from '@sunbula/core';
 import clsx from 'clsx';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { EntryPoints } from './EntryPoints';

@@ -1,8 +1,8 @@
 import { detectTextDirection, type LeaderboardEntry } from '@sunbula/core';
 import clsx from 'clsx';
-import { View } from 'react-native';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { EntryPoints } from './EntryPoints';
 

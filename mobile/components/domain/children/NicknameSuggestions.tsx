@@ -1,7 +1,7 @@
 import { containsFirstName, shuffleItems } from '@sunbula/core';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 
 const SUGGESTION_COUNT = 2;

@@ -1,7 +1,7 @@
 import { useEffect, type PropsWithChildren } from 'react';
-import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
+import { View } from '@/components/ui/View';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 import { getSeriesColor, mixColors } from '@/lib/theme';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import IconX from '@tabler/icons-react-native/IconX';
-import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 
 /** `progress` runs from 0 to 1. */

@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { getSeriesColor } from '@/lib/theme';
 import { StarRating } from './StarRating';

@@ -1,7 +1,6 @@
 import { applyChoice, INITIAL_FLOOR_PLAY, toArabicIndicDigits, type GameTask } from '@sunbula/core';
 import IconVolume from '@tabler/icons-react-native/IconVolume';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { effectsClips } from '@/assets/audio/effects';
 import { gamesClips } from '@/assets/audio/games';
 import { lettersClips } from '@/assets/audio/letters';
@@ -9,6 +8,7 @@ import { DirectionView } from '@/components/layout/DirectionView';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { playHaptic } from '@/lib/haptics';
 import { useStableCallback } from '@/lib/hooks/use-stable-callback';

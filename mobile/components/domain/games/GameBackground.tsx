@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { View } from '@/components/ui/View';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 
 const CLOUD_PATH = 'M16 40a16 16 0 0 1 2-32a22 22 0 0 1 40-4a18 18 0 0 1 14 36Z';

@@ -1,11 +1,11 @@
 import type { FloorState, GameId } from '@sunbula/core';
 import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
-import { View } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { createGradient } from '@/lib/theme';
 import { GAME_STYLES } from './game-styles';

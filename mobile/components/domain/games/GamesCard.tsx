@@ -1,8 +1,8 @@
-import { View } from 'react-native';
 import { Gradient } from '@/components/ui/Gradient';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { GOLD_GRADIENT } from '@/lib/theme';
 

@@ -1,6 +1,7 @@
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Illustration } from '@/components/ui/Illustration';
+import { View } from '@/components/ui/View';
 
 const MAX_OBJECT_SIZE = 44;
 const OBJECTS_PER_ROW = 5;

@@ -1,7 +1,7 @@
 import IconStarFilled from '@tabler/icons-react-native/IconStarFilled';
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Illustration } from '@/components/ui/Illustration';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 
 export function StarRating({ starCount, size }: { starCount: number; size: number }) {

@@ -1,7 +1,8 @@
 import type { FloorState } from '@sunbula/core';
 import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from '@/components/ui/View';
 import { TowerFloor } from './TowerFloor';
 import { TowerDoor, TowerRoof } from './TowerParts';
 

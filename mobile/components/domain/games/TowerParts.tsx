@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
+import { View } from '@/components/ui/View';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 
 export function TowerRoof() {

@@ -1,12 +1,12 @@
 import type { HomeTaskEntry } from '@sunbula/core';
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import { memo, useState } from 'react';
-import { View } from 'react-native';
 import { effectsClips } from '@/assets/audio/effects';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Illustration } from '@/components/ui/Illustration';
 import { TitleText } from '@/components/ui/TitleText';
+import { View } from '@/components/ui/View';
 import { usePlayback, usePlayClips } from '@/lib/audio/hooks';
 import { getSubjectIllustration } from '@/lib/constants/subjects';
 import { playHaptic } from '@/lib/haptics';

@@ -1,6 +1,6 @@
 import type { HomeTaskEntry } from '@sunbula/core';
-import { View } from 'react-native';
 import { TitleText } from '@/components/ui/TitleText';
+import { View } from '@/components/ui/View';
 
 export function HomeTaskNote({ note }: Pick<HomeTaskEntry, 'note'>) {
   if (!note) return null;

@@ -1,11 +1,11 @@
 import type { HomeTaskEntry } from '@sunbula/core';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useHomeTasks, useRecorder } from '@/lib/sync/hooks';
 import { HomeTaskNote } from './HomeTaskNote';

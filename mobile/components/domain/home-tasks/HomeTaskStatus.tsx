@@ -3,9 +3,9 @@ import IconCircleCheck from '@tabler/icons-react-native/IconCircleCheck';
 import IconCircleDashed from '@tabler/icons-react-native/IconCircleDashed';
 import IconHourglass from '@tabler/icons-react-native/IconHourglass';
 import clsx from 'clsx';
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 
 const STATE_STYLES = {

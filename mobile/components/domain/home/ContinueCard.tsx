@@ -1,11 +1,11 @@
 import { computeLessonMastery, type ProgressSnapshot } from '@sunbula/core';
 import IconArrowRight from '@tabler/icons-react-native/IconArrowRight';
-import { View } from 'react-native';
 import { LessonRing } from '@/components/domain/subject/LessonRing';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { useContinueLesson } from '@/lib/queries/lessons';

@@ -1,11 +1,12 @@
 import { detectTextDirection, type GlossaryEntry } from '@sunbula/core';
 import IconVolume from '@tabler/icons-react-native/IconVolume';
 import IconX from '@tabler/icons-react-native/IconX';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Column } from '@/components/layout/Column';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { IconButton } from '@/components/ui/IconButton';
 import { MediaImage } from '@/components/ui/MediaImage';
+import { View } from '@/components/ui/View';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useReader, useReaderState } from '@/lib/listening/hooks';

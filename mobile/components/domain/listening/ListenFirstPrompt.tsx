@@ -1,10 +1,10 @@
 import IconEar from '@tabler/icons-react-native/IconEar';
 import IconEye from '@tabler/icons-react-native/IconEye';
-import { View } from 'react-native';
 import { InterfaceView } from '@/components/layout/InterfaceView';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useReader } from '@/lib/listening/hooks';
 

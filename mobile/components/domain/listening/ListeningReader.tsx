@@ -1,7 +1,7 @@
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Column } from '@/components/layout/Column';
 import { Notice } from '@/components/ui/Notice';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { ReaderContext, useCreateReader } from '@/lib/listening/hooks';
 import type { ReaderOptions } from '@/lib/listening/reader';

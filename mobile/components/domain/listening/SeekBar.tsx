@@ -1,7 +1,8 @@
 import { memo, useState } from 'react';
-import { Platform, View, type ViewProps } from 'react-native';
+import { Platform, type ViewProps } from 'react-native';
 import { useStore } from 'zustand';
 import { DragTrack } from '@/components/ui/DragTrack';
+import { View } from '@/components/ui/View';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useReader } from '@/lib/listening/hooks';

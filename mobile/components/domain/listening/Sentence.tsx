@@ -2,11 +2,12 @@ import { toArabicIndicDigits, type LayoutSentence, type LayoutWord, type TextDir
 import IconMessageCircleFilled from '@tabler/icons-react-native/IconMessageCircleFilled';
 import clsx from 'clsx';
 import { memo, useCallback, useState, type RefCallback } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useReader, useReaderState, useTextFormatter } from '@/lib/listening/hooks';
 import { ContentText } from '../lesson/content/ContentText';

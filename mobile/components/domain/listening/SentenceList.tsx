@@ -1,7 +1,7 @@
 import { createTextLayout } from '@sunbula/core';
 import { useDeferredValue, useMemo, type RefCallback } from 'react';
-import { View } from 'react-native';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useReader } from '@/lib/listening/hooks';
 import { ContentText } from '../lesson/content/ContentText';

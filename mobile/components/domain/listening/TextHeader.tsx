@@ -1,9 +1,9 @@
 import { detectTextDirection, stripTashkeel } from '@sunbula/core';
 import IconHandClick from '@tabler/icons-react-native/IconHandClick';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useReader, useReaderState, useTextFormatter } from '@/lib/listening/hooks';
 import { ContentPicture } from '../lesson/content/ContentPicture';

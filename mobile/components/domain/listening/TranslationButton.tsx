@@ -1,10 +1,10 @@
 import { detectTextDirection } from '@sunbula/core';
 import clsx from 'clsx';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { BUTTON_VARIANTS } from '@/components/ui/button-variants';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 
 const LANGUAGE_NAMES = { rtl: 'عربي', ltr: 'EN' };

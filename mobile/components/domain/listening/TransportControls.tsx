@@ -2,11 +2,12 @@ import IconPlayerPauseFilled from '@tabler/icons-react-native/IconPlayerPauseFil
 import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
 import IconRepeat from '@tabler/icons-react-native/IconRepeat';
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { Column } from '@/components/layout/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { Illustration } from '@/components/ui/Illustration';
 import { KeepAwake } from '@/components/ui/KeepAwake';
+import { View } from '@/components/ui/View';
 import { usePlaybackStatus } from '@/lib/audio/hooks';
 import { isRunning } from '@/lib/audio/playback';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';

@@ -1,10 +1,11 @@
 import type { LayoutWord } from '@sunbula/core';
 import clsx from 'clsx';
 import { memo, type RefCallback } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 import { useReader } from '@/lib/listening/hooks';

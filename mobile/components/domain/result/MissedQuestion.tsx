@@ -1,9 +1,9 @@
 import type { StepOf } from '@sunbula/core';
 import IconVolume from '@tabler/icons-react-native/IconVolume';
-import { View } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { View } from '@/components/ui/View';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { getStepDirection } from '../lesson/content/content-context';

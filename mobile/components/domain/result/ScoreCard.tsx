@@ -1,9 +1,9 @@
 import type { AttemptSummary } from '@sunbula/core';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Illustration } from '@/components/ui/Illustration';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 
 export function ScoreCard({ summary: { score, correct, total, points } }: { summary: AttemptSummary }) {

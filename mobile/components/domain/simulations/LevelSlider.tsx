@@ -1,9 +1,9 @@
 import IconMinus from '@tabler/icons-react-native/IconMinus';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
-import { View } from 'react-native';
 import { DragTrack } from '@/components/ui/DragTrack';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useTranslation } from '@/lib/hooks/use-translation';
 

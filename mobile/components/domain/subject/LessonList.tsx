@@ -1,9 +1,9 @@
 import { computeLessonStates, type ChildLesson, type Lesson, type ProgressSnapshot } from '@sunbula/core';
 import { Fragment, memo, useDeferredValue } from 'react';
-import { View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useLesson } from '@/lib/queries/lessons';
 import { UnitDownloadButton } from '../downloads/UnitDownloadButton';

@@ -1,9 +1,9 @@
 import { MASTERED_THRESHOLD, type Lesson } from '@sunbula/core';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Illustration } from '@/components/ui/Illustration';
 import { MediaImage } from '@/components/ui/MediaImage';
 import { ProgressRing } from '@/components/ui/ProgressRing';
+import { View } from '@/components/ui/View';
 import { getSubjectIllustration } from '@/lib/constants/subjects';
 
 const IMAGE_SIZE = 38;

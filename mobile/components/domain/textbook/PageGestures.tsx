@@ -1,8 +1,8 @@
 import { memo, useMemo } from 'react';
-import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { View } from '@/components/ui/View';
 import { TIMING_CONFIG, type PageZoom } from './use-page-zoom';
 import {
   clampTransform,

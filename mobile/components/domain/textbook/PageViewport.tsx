@@ -1,8 +1,9 @@
 import type { TextbookView, TextDirection } from '@sunbula/core';
 import { useCallback, useDeferredValue, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { clamp, useSharedValue, withSequence, withTiming } from 'react-native-reanimated';
 import { DirectionView } from '@/components/layout/DirectionView';
+import { View } from '@/components/ui/View';
 import { useBrowserInput } from './use-browser-input';
 import { TIMING_CONFIG } from './use-page-zoom';
 import type { Viewer } from './use-viewer';

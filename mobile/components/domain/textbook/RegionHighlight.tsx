@@ -1,6 +1,6 @@
 import type { TextbookRegion } from '@sunbula/core';
 import { memo } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/View';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 import { useTranslation } from '@/lib/hooks/use-translation';
 

@@ -1,9 +1,10 @@
 import { getBookDirection, type LessonDetail, type TextbookView } from '@sunbula/core';
 import clsx from 'clsx';
 import { StatusBar } from 'expo-status-bar';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from '@/components/ui/Overlay';
+import { View } from '@/components/ui/View';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useSubjectName } from '@/lib/hooks/use-subject-name';
 import { useTranslation } from '@/lib/hooks/use-translation';

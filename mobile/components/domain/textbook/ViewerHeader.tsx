@@ -3,10 +3,10 @@ import IconBook from '@tabler/icons-react-native/IconBook';
 import IconX from '@tabler/icons-react-native/IconX';
 import clsx from 'clsx';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useAnnouncement } from '@/lib/hooks/use-announcement';
 import { useTranslation } from '@/lib/hooks/use-translation';
 

@@ -1,8 +1,8 @@
 import { languageSchema } from '@sunbula/core';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
-import { View } from 'react-native';
 import { FormField } from '@/components/forms/FormField';
 import { Button } from '@/components/ui/Button';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { setLanguage, useLanguage } from '@/lib/store/preferences';
 

@@ -1,10 +1,10 @@
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import type { ColorName } from '@/lib/theme';
 
 interface SettingsRowProps {

@@ -1,10 +1,10 @@
 import type { Child } from '@sunbula/core';
 import clsx from 'clsx';
-import { View } from 'react-native';
 import { BUTTON_VARIANTS } from '@/components/ui/button-variants';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { getAvatarName } from '@/lib/constants/avatars';
 
 interface ChildTabsProps {

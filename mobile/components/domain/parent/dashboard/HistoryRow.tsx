@@ -1,9 +1,9 @@
 import type { Attempt } from '@sunbula/core';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
+import { View } from '@/components/ui/View';
 import { formatDate, formatMinutes } from '@/lib/dates';
 import { useTranslation } from '@/lib/hooks/use-translation';
 

@@ -1,11 +1,11 @@
 import { detectTextDirection, type Recommendation } from '@sunbula/core';
 import IconX from '@tabler/icons-react-native/IconX';
-import { View } from 'react-native';
 import { FormError } from '@/components/forms/FormError';
 import { IconButton } from '@/components/ui/IconButton';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
+import { View } from '@/components/ui/View';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useDismissRecommendation } from '@/lib/queries/dashboard';

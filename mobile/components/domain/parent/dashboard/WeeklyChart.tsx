@@ -1,9 +1,9 @@
 import type { Dashboard } from '@sunbula/core';
 import { parseISO } from 'date-fns/parseISO';
-import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { formatMinutes, formatWeekday } from '@/lib/dates';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 import { useTranslation } from '@/lib/hooks/use-translation';

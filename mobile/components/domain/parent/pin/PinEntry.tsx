@@ -1,8 +1,9 @@
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { FormError } from '@/components/forms/FormError';
 import { Illustration } from '@/components/ui/Illustration';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { formatCountdown } from '@/lib/dates';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { MAX_PIN_ATTEMPTS } from '@/lib/pin/lock-state';

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { View } from '@/components/ui/View';
 import { useParentAccess } from '@/lib/pin/use-parent-access';
 import { PinPrompt } from './PinPrompt';
 

@@ -1,8 +1,9 @@
 import { toWesternDigits } from '@sunbula/core';
 import clsx from 'clsx';
 import { useState } from 'react';
-import { TextInput, View } from 'react-native';
+import { TextInput } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
+import { View } from '@/components/ui/View';
 import { PIN_LENGTH } from '@/lib/pin/pin-schema';
 
 interface PinInputProps {

@@ -1,9 +1,9 @@
 import { snapBarValue } from '@sunbula/core';
 import { useState } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { DragTrack } from '@/components/ui/DragTrack';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { getSeriesColor } from '@/lib/theme';

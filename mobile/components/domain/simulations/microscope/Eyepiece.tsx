@@ -1,7 +1,7 @@
 import { getFocusError, type MicroscopeConfig, type MicroscopeState } from '@sunbula/core';
 import { useId } from 'react';
-import { View } from 'react-native';
 import Svg, { Defs, FeGaussianBlur, Filter, G, Pattern, Rect } from 'react-native-svg';
+import { View } from '@/components/ui/View';
 import { SPECIMEN_TILES, TILE_SIZE } from './specimens';
 
 const MAX_OBJECTIVE = 40;

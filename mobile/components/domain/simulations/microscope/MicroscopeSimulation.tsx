@@ -8,9 +8,9 @@ import {
 import IconBulb from '@tabler/icons-react-native/IconBulb';
 import IconRectangle from '@tabler/icons-react-native/IconRectangle';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { LevelSlider } from '../LevelSlider';
 import type { SimulationProps } from '../simulation-view';

@@ -1,12 +1,12 @@
 import { listReachablePositions } from '@sunbula/core';
 import { useMemo, useState, type PropsWithChildren } from 'react';
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Button } from '@/components/ui/Button';
 import { DragTrack } from '@/components/ui/DragTrack';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import type { SimulationProps } from '../simulation-view';

@@ -9,10 +9,10 @@ import {
 import IconDroplet from '@tabler/icons-react-native/IconDroplet';
 import clsx from 'clsx';
 import { useEffect, useState } from 'react';
-import { View } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { LevelSlider } from '../LevelSlider';
 import type { SimulationProps } from '../simulation-view';
