@@ -1,31 +1,38 @@
 import {
   gradeAnswer,
   parseAnswer,
+  summarizeAttempt,
   type Answer,
   type IncorrectGrade,
   type InvalidReason,
   type Question,
   type StepAnswer,
+  type StepOf,
 } from '@sunbula/core';
 
 const TRY_COUNT_FOR_SOLUTION = 2;
 const PHRASE_VARIANTS = [0, 1, 2, 3] as const;
 
-export interface Correction extends Omit<IncorrectGrade, 'status'> {
+export type Verdict = 'correct' | 'incorrect';
+
+interface Guidance {
   /** The hint follows the first incorrect try, the worked solution every later one. */
   stage: 'hint' | 'solution';
   guidance: string;
   guidanceAudio: string | undefined;
 }
 
-/** Returns the answer of the last of `tries`, unless an edit of `question` has changed its grade or its items. */
-export function findLastAnswer(question: Question, tries: readonly StepAnswer[]): Answer | undefined {
-  const lastTry = tries.at(-1);
-  if (!lastTry) return undefined;
-  const storedStatus = lastTry.isCorrect ? 'correct' : 'incorrect';
-  return gradeAnswer(question, lastTry.answer).status === storedStatus
-    ? parseAnswer(question, lastTry.answer)
-    : undefined;
+/** What the player shows and speaks about a question's last try. */
+export interface Feedback {
+  step: StepOf<'question'>;
+  verdict: Verdict;
+  /** Consecutive steps and tries get different wording. */
+  phraseVariant: (typeof PHRASE_VARIANTS)[number];
+  points: number;
+  /** Undefined if an edit of the question has changed the try's grade or its items. */
+  answer: Answer | undefined;
+  /** Undefined once any try is correct. */
+  correction: (Omit<IncorrectGrade, 'status'> & Guidance) | undefined;
 }
 
 /** False for a complete number that is ambiguous or not in the required format. */
@@ -33,23 +40,33 @@ export function isAnswerUnfinished(reason: InvalidReason): boolean {
   return reason === 'empty' || reason === 'unparsable' || reason === 'incomplete';
 }
 
-/** Describes the last of `tries` if it is incorrect. */
-export function describeCorrection(question: Question, tries: readonly StepAnswer[]): Correction | undefined {
-  const lastTry = tries.at(-1);
-  if (!lastTry || tries.some(({ isCorrect }) => isCorrect)) return undefined;
-  const grade = gradeAnswer(question, lastTry.answer);
-  const stage = tries.length >= TRY_COUNT_FOR_SOLUTION ? 'solution' : 'hint';
-  return {
-    // A resumed try can grade differently after an edit of the question; it then marks nothing.
-    ...(grade.status === 'incorrect' ? grade : { incorrectItemIds: [] }),
-    stage,
-    ...(stage === 'solution' && question.solution
-      ? { guidance: question.solution, guidanceAudio: question.solutionAudio }
-      : { guidance: question.hint, guidanceAudio: question.hintAudio }),
-  };
+function selectGuidance(question: Question, tryCount: number): Guidance {
+  const stage = tryCount >= TRY_COUNT_FOR_SOLUTION ? 'solution' : 'hint';
+  return stage === 'solution' && question.solution
+    ? { stage, guidance: question.solution, guidanceAudio: question.solutionAudio }
+    : { stage, guidance: question.hint, guidanceAudio: question.hintAudio };
 }
 
-/** Consecutive steps and tries get different wording. */
-export function getPhraseVariant(stepIndex: number, tryCount: number) {
-  return PHRASE_VARIANTS[(stepIndex + tryCount) % PHRASE_VARIANTS.length] ?? 0;
+/** Returns undefined if `tries` is empty. */
+export function createFeedback(
+  step: StepOf<'question'>,
+  stepIndex: number,
+  tries: readonly StepAnswer[],
+): Feedback | undefined {
+  const lastTry = tries.at(-1);
+  if (!lastTry) return undefined;
+  const question = step.payload;
+  const grade = gradeAnswer(question, lastTry.answer);
+  const isGradeUnchanged = grade.status === (lastTry.isCorrect ? 'correct' : 'incorrect');
+  // A resumed try can grade differently after an edit of the question; it then marks nothing.
+  const mistakes = grade.status === 'incorrect' ? grade : { incorrectItemIds: [] };
+  const isCorrect = tries.some((stepAnswer) => stepAnswer.isCorrect);
+  return {
+    step,
+    verdict: isCorrect ? 'correct' : 'incorrect',
+    phraseVariant: PHRASE_VARIANTS[(stepIndex + tries.length) % PHRASE_VARIANTS.length] ?? 0,
+    points: isCorrect ? summarizeAttempt([step], tries).points : 0,
+    answer: isGradeUnchanged ? parseAnswer(question, lastTry.answer) : undefined,
+    correction: isCorrect ? undefined : { ...mistakes, ...selectGuidance(question, tries.length) },
+  };
 }

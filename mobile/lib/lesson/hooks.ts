@@ -1,3 +1,4 @@
+import type { Step } from '@sunbula/core';
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import type { LessonSession, SessionState, StepState } from './lesson-session';
@@ -18,6 +19,18 @@ export function useStepState(stepIndex: number): StepState {
   const stepState = useSessionState(({ stepStates }) => stepStates[stepIndex]);
   if (!stepState) throw new RangeError(`stepIndex ${stepIndex} is outside the lesson`);
   return stepState;
+}
+
+export function useDisplayedStep<Selection>(
+  selector: (step: Step, state: StepState) => Selection,
+): Selection {
+  const { steps, store } = useLessonSession();
+  return useStore(store, ({ stepIndex, stepStates }) => {
+    const step = steps[stepIndex];
+    const stepState = stepStates[stepIndex];
+    if (!step || !stepState) throw new RangeError(`stepIndex ${stepIndex} is outside the lesson`);
+    return selector(step, stepState);
+  });
 }
 
 /** Whether the step is the displayed one. The pager also mounts its neighbours. */

@@ -1,6 +1,6 @@
 import { EMPTY_PROGRESS, reduceProgress } from '@sunbula/core';
 import { expect, test } from 'vitest';
-import { describeCorrection, isAnswerUnfinished } from './feedback';
+import { isAnswerUnfinished } from './feedback';
 import { createForegroundTimer } from './foreground-timer';
 import { createLessonSession } from './lesson-session';
 
@@ -68,10 +68,10 @@ test('a double tap is one try; the second try brings the solution', () => {
   session.submitAnswer(1, { value: '4' });
   device.timeMs += 200;
   session.submitAnswer(1, { value: '4' });
-  expect(describeCorrection(question, getQuestionState().tries).guidance).toBe('Count on');
+  expect(getQuestionState().feedback.correction.guidance).toBe('Count on');
   device.timeMs += 2000;
   session.submitAnswer(1, { value: '4' });
-  expect(describeCorrection(question, getQuestionState().tries).guidance).toBe('2 + 3 = 5');
+  expect(getQuestionState().feedback.correction.guidance).toBe('2 + 3 = 5');
 });
 
 test('a resumed attempt has its furthest step, tries and shuffle seed', () => {

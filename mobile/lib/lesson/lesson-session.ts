@@ -14,7 +14,7 @@ import {
   type UnfinishedAttempt,
 } from '@sunbula/core';
 import { createStore } from 'zustand/vanilla';
-import { findLastAnswer } from './feedback';
+import { createFeedback, type Feedback } from './feedback';
 
 /** The same answer again within this interval is a double tap. */
 export const DOUBLE_TAP_INTERVAL_MS = 600;
@@ -22,6 +22,7 @@ export const DOUBLE_TAP_INTERVAL_MS = 600;
 export interface StepState {
   isCompleted: boolean;
   tries: StepAnswer[];
+  feedback?: Feedback;
   /** The answer as currently entered. */
   draft?: Answer;
   /** True once `draft` has been edited since the last try, even back to the same value. */
@@ -55,10 +56,12 @@ function restoreState(steps: Step[], attempt: UnfinishedAttempt): SessionState {
   const stepIndex = findResumeIndex(steps, attempt);
   const stepStates = steps.map((step, index) => {
     const tries = attempt.answers.filter(({ stepId }) => stepId === step.id);
+    const feedback = step.kind === 'question' ? createFeedback(step, index, tries) : undefined;
     return {
       tries,
+      feedback,
       isCompleted: index < stepIndex || tries.some(({ isCorrect }) => isCorrect),
-      draft: step.kind === 'question' ? findLastAnswer(step.payload, tries) : undefined,
+      draft: feedback?.answer,
     };
   });
   return { stepIndex, furthestIndex: stepIndex, stepStates };
@@ -67,6 +70,12 @@ function restoreState(steps: Step[], attempt: UnfinishedAttempt): SessionState {
 /** The gate that Next and a forward swipe share. */
 export function selectLastReachableIndex({ furthestIndex, stepStates }: SessionState): number {
   return Math.min(stepStates.length - 1, furthestIndex + (stepStates[furthestIndex]?.isCompleted ? 1 : 0));
+}
+
+/** The displayed step's feedback, unless a later input was invalid. */
+export function selectFeedback({ stepIndex, stepStates }: SessionState): Feedback | undefined {
+  const stepState = stepStates[stepIndex];
+  return stepState?.invalidReason ? undefined : stepState?.feedback;
 }
 
 /** The state of one attempt at a lesson. Every result goes to `recorder` before the state changes. */
@@ -194,9 +203,11 @@ export function createLessonSession({
         answer: stepAnswer,
         skill: skill ? { id: skill.id, prerequisiteLessonId: skill.prerequisiteLessonId } : null,
       });
+      const tries = [...stepState.tries, stepAnswer];
       updateStep(stepIndex, {
         isCompleted: isCorrect,
-        tries: [...stepState.tries, stepAnswer],
+        tries,
+        feedback: createFeedback(step, stepIndex, tries),
         draft: answer,
         isDraftEdited: false,
         invalidReason: undefined,

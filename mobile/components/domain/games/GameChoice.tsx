@@ -1,10 +1,11 @@
 import clsx from 'clsx';
-import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
-import { CARD_STATUS_CLASSES, VerdictBadge } from '../lesson/questions/ItemCard';
-import type { Verdict } from '../lesson/questions/question-view';
+import type { Verdict } from '@/lib/lesson/feedback';
+import { VerdictBadge } from '../lesson/feedback/VerdictMark';
+import { CARD_STATUS_CLASSES } from '../lesson/questions/ItemCard';
 import { Balloon } from './Balloon';
 
 interface GameChoiceProps {

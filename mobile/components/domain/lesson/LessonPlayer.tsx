@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { View } from '@/components/ui/View';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useLessonSession, useSessionState } from '@/lib/lesson/hooks';
 import { selectLastReachableIndex } from '@/lib/lesson/lesson-session';

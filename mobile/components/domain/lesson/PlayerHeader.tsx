@@ -1,9 +1,9 @@
 import IconX from '@tabler/icons-react-native/IconX';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { TextbookButton, useHasTextbookPage } from '@/components/domain/textbook/TextbookButton';
 import { Column } from '@/components/layout/Column';
 import { IconButton } from '@/components/ui/IconButton';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useLessonSession, useSessionState } from '@/lib/lesson/hooks';
 import { useWidthClass } from '@/lib/hooks/use-width-class';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { MediaImage } from '@/components/ui/MediaImage';
+import { View } from '@/components/ui/View';
 
 /** A row of emoji, the most common picture, so that loading rarely moves the layout. */
 const INITIAL_SOURCE_SIZE = { width: 420, height: 176 };

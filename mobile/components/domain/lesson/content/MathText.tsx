@@ -1,8 +1,8 @@
 import { parseMathText, splitWords, type MathSegment, type TextDirection } from '@sunbula/core';
 import clsx from 'clsx';
-import { View } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Text, type TextProps } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
+import { View } from '@/components/ui/View';
 import { usePlayback } from '@/lib/audio/hooks';
 import { useLessonSession } from '@/lib/lesson/hooks';
 import { useStepActivation } from '@/lib/lesson/use-step-activation';

@@ -1,10 +1,10 @@
-import { detectTextDirection, type StepOf } from '@sunbula/core';
-import { memo } from 'react';
-import { View } from 'react-native';
+import { detectTextDirection } from '@sunbula/core';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Illustration } from '@/components/ui/Illustration';
-import type { Correction } from '@/lib/lesson/feedback';
-import { useLessonSession } from '@/lib/lesson/hooks';
+import { Prerendered } from '@/components/ui/Prerendered';
+import { View } from '@/components/ui/View';
+import { useLessonSession, useSessionState } from '@/lib/lesson/hooks';
+import { selectFeedback } from '@/lib/lesson/lesson-session';
 import { getStepDirection } from '../content/content-context';
 import { ContentText } from '../content/ContentText';
 import { ExpectedAnswer } from '../questions/ExpectedAnswer';
@@ -15,33 +15,31 @@ const GUIDANCE_ICON = (
   </View>
 );
 
-/** Explains the mistake, then gives the hint or the worked solution. It is hidden without a `correction`. */
-export const CorrectionDetails = memo(function CorrectionDetails({
-  step,
-  correction,
-}: {
-  step?: StepOf<'question'>;
-  correction?: Correction;
-}) {
+/** Explains the mistake of an incorrect try, then gives the hint or the worked solution. */
+export function CorrectionDetails() {
   const { lesson } = useLessonSession();
+  const { step, correction } =
+    useSessionState((state) => selectFeedback(state)?.correction && selectFeedback(state)) ?? {};
   const direction = step ? getStepDirection(step, lesson.subjectId) : 'rtl';
   return (
-    <DirectionView direction={direction} className={correction ? 'flex' : 'hidden'}>
-      {correction?.feedback ? <ContentText text={correction.feedback} /> : null}
-      <DirectionView
-        direction={detectTextDirection(correction?.guidance ?? '', direction)}
-        className="flex-row gap-2"
-      >
-        {GUIDANCE_ICON}
-        {correction && (
-          <ContentText
-            testID={`guidance-${correction.stage}`}
-            text={correction.guidance}
-            className="flex-1"
-          />
-        )}
+    <Prerendered isVisible={correction !== undefined}>
+      <DirectionView direction={direction}>
+        {correction?.feedback ? <ContentText text={correction.feedback} /> : null}
+        <DirectionView
+          direction={detectTextDirection(correction?.guidance ?? '', direction)}
+          className="flex-row gap-2"
+        >
+          {GUIDANCE_ICON}
+          {correction && (
+            <ContentText
+              testID={`guidance-${correction.stage}`}
+              text={correction.guidance}
+              className="flex-1"
+            />
+          )}
+        </DirectionView>
+        {correction?.stage === 'solution' && step && !step.payload.solution && <ExpectedAnswer step={step} />}
       </DirectionView>
-      {correction?.stage === 'solution' && step && !step.payload.solution && <ExpectedAnswer step={step} />}
-    </DirectionView>
+    </Prerendered>
   );
-});
+}

@@ -3,7 +3,7 @@ import { effectsClips } from '@/assets/audio/effects';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { getPhraseClip } from '@/lib/audio/phrases';
 import { playHaptic } from '@/lib/haptics';
-import { describeCorrection, getPhraseVariant, isAnswerUnfinished } from '@/lib/lesson/feedback';
+import { isAnswerUnfinished } from '@/lib/lesson/feedback';
 import { useLessonSession } from '@/lib/lesson/hooks';
 import { runAfterPaint } from '@/lib/run-after-paint';
 
@@ -17,20 +17,20 @@ export function useFeedbackEffects(): void {
     const unsubscribe = store.subscribe(({ stepIndex, stepStates }, previous) => {
       if (stepIndex !== previous.stepIndex) return cancelEffects?.();
       const step = steps[stepIndex];
-      const { tries, invalidReason } = stepStates[stepIndex] ?? {};
-      if (step?.kind !== 'question' || !tries || stepStates === previous.stepStates) return;
+      const { feedback, invalidReason } = stepStates[stepIndex] ?? {};
+      if (step?.kind !== 'question' || stepStates === previous.stepStates) return;
       // A spoken prompt marks a lesson for pupils who cannot read the interface's messages either.
       const isSpoken = step.narrationAudio !== null;
       if (isSpoken && invalidReason && isAnswerUnfinished(invalidReason))
         void playClips(getPhraseClip('incomplete'));
-      if (tries === previous.stepStates[stepIndex]?.tries) return;
+      if (!feedback || feedback === previous.stepStates[stepIndex]?.feedback) return;
 
       cancelEffects = runAfterPaint(() => {
-        const correction = describeCorrection(step.payload, tries);
-        playHaptic(correction ? 'incorrect' : 'correct');
+        const { verdict, correction, phraseVariant } = feedback;
+        playHaptic(verdict);
         if (correction)
           return playClips(effectsClips.incorrect, correction.feedbackAudio, correction.guidanceAudio);
-        const praiseClip = getPhraseClip(`praise${getPhraseVariant(stepIndex, tries.length)}`);
+        const praiseClip = getPhraseClip(`praise${phraseVariant}`);
         return playClips(effectsClips.correct, isSpoken ? praiseClip : undefined);
       });
     });

@@ -1,7 +1,7 @@
 import type { QuestionItem, StepOf } from '@sunbula/core';
-import { View } from 'react-native';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useLessonSession } from '@/lib/lesson/hooks';
 import { useItemsDirection } from './item-layout';

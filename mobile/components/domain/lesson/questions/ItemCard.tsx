@@ -1,19 +1,16 @@
 import type { QuestionItem } from '@sunbula/core';
-import IconCheck from '@tabler/icons-react-native/IconCheck';
-import IconX from '@tabler/icons-react-native/IconX';
 import clsx from 'clsx';
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
-import { View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
 import { MediaImage } from '@/components/ui/MediaImage';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { usePlayback } from '@/lib/audio/hooks';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { ContentText } from '../content/ContentText';
 import { SpeakerButton } from '../content/SpeakerButton';
-import type { Verdict } from './question-view';
+import { VerdictBadge } from '../feedback/VerdictMark';
 
 export const CARD_STATUS_CLASSES = {
   idle: 'border-border bg-card',
@@ -26,22 +23,6 @@ export type CardStatus = keyof typeof CARD_STATUS_CLASSES;
 
 export function getItemLabel(item: QuestionItem, position: number, t: TFunction): string {
   return item.text ?? item.label ?? t('player.item', { position });
-}
-
-/** Correct and incorrect differ by shape as well as by colour. */
-export function VerdictBadge({ verdict }: { verdict: Verdict }) {
-  const isCorrect = verdict === 'correct';
-  return (
-    <View
-      testID={`mark-${verdict}`}
-      className={clsx(
-        'pointer-events-none absolute end-1 top-1 rounded-full p-0.5',
-        isCorrect ? 'bg-primary' : 'bg-danger',
-      )}
-    >
-      <Icon icon={isCorrect ? IconCheck : IconX} color="white" size={18} />
-    </View>
-  );
 }
 
 function ItemSpeaker({ audio, position }: { audio: string; position: number }) {

@@ -1,7 +1,6 @@
 import type { AnswerByType, QuestionItem, QuestionOf, QuestionType, RandomSource } from '@sunbula/core';
 import type { ComponentType } from 'react';
-
-export type Verdict = 'correct' | 'incorrect';
+import type { Verdict } from '@/lib/lesson/feedback';
 
 export interface QuestionInputProps<Type extends QuestionType> {
   question: QuestionOf<Type>;

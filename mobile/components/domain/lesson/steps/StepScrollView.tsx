@@ -1,10 +1,11 @@
 import IconChevronsDown from '@tabler/icons-react-native/IconChevronsDown';
 import { useRef, useState, type RefObject } from 'react';
-import { ScrollView, View, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
+import { ScrollView, type LayoutChangeEvent, type ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Column } from '@/components/layout/Column';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { TOUCH_TARGET_SIZE } from '@/lib/theme';
 

@@ -1,8 +1,8 @@
 import { toArabicIndicDigits, type SymbolKey } from '@sunbula/core';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { View } from '@/components/ui/View';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useTranslation } from '@/lib/hooks/use-translation';
 

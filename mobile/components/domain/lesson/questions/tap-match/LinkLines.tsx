@@ -1,5 +1,5 @@
-import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { View } from '@/components/ui/View';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 

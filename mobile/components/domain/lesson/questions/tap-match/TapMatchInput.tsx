@@ -1,8 +1,8 @@
 import { hasSharedTarget, type MatchPair, type TapMatchQuestion } from '@sunbula/core';
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
 import { useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { View } from '@/components/ui/View';
 import { playHaptic } from '@/lib/haptics';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { InputHelp } from '../InputHelp';

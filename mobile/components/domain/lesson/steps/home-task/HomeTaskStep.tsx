@@ -1,9 +1,9 @@
 import IconHomePlus from '@tabler/icons-react-native/IconHomePlus';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Illustration } from '@/components/ui/Illustration';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import { View } from '@/components/ui/View';
 import { playHaptic } from '@/lib/haptics';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useLessonSession, useStepState } from '@/lib/lesson/hooks';

@@ -3,13 +3,13 @@ import IconPlayerPauseFilled from '@tabler/icons-react-native/IconPlayerPauseFil
 import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
 import IconRotate from '@tabler/icons-react-native/IconRotate';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
 import { Illustration } from '@/components/ui/Illustration';
 import { KeepAwake } from '@/components/ui/KeepAwake';
 import { Notice } from '@/components/ui/Notice';
+import { View } from '@/components/ui/View';
 import { usePlayback, usePlaybackStatus } from '@/lib/audio/hooks';
 import { isRunning } from '@/lib/audio/playback';
 import { useTranslation } from '@/lib/hooks/use-translation';

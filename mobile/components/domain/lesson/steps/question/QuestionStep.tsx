@@ -2,7 +2,6 @@ import { findSourceText, type Answer } from '@sunbula/core';
 import { useCallback, useMemo, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { useDebouncedCallback } from '@/lib/hooks/use-debounced-callback';
-import { describeCorrection, findLastAnswer } from '@/lib/lesson/feedback';
 import { useLessonSession, useStepState } from '@/lib/lesson/hooks';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/lesson/lesson-session';
 import { TOUCH_TARGET_SIZE } from '@/lib/theme';
@@ -17,22 +16,19 @@ const TEXT_BUTTON_HEIGHT = TOUCH_TARGET_SIZE + 12;
 
 function AnswerArea({ step, stepIndex }: StepViewProps<'question'>) {
   const session = useLessonSession();
-  const { tries, draft, isDraftEdited, isCompleted } = useStepState(stepIndex);
+  const { feedback, draft, isDraftEdited, isCompleted } = useStepState(stepIndex);
   const question = step.payload;
   const seed = session.getShuffleSeed(step);
   const initialDraft = useMemo(() => createInitialDraft(question, seed), [question, seed]);
-  const lastTry = tries.at(-1);
-  const lastAnswer = findLastAnswer(question, tries);
-  const isDraftGraded = lastTry && lastAnswer && !isDraftEdited;
 
   return renderQuestionInput(question.type, {
     question,
     stepIndex,
     seed,
     draft: draft ?? initialDraft,
-    verdict: isDraftGraded ? (lastTry.isCorrect ? 'correct' : 'incorrect') : undefined,
-    lastAnswer,
-    incorrectItemIds: describeCorrection(question, tries)?.incorrectItemIds ?? [],
+    verdict: feedback?.answer && !isDraftEdited ? feedback.verdict : undefined,
+    lastAnswer: feedback?.answer,
+    incorrectItemIds: feedback?.correction?.incorrectItemIds ?? [],
     isReadOnly: isCompleted,
     onChange: useCallback((answer: Answer) => session.setDraft(stepIndex, answer), [session, stepIndex]),
     onSubmit: useCallback((answer: Answer) => session.submitAnswer(stepIndex, answer), [session, stepIndex]),

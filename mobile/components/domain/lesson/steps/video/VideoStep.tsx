@@ -1,10 +1,10 @@
 import IconPlayerSkipForward from '@tabler/icons-react-native/IconPlayerSkipForward';
 import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Notice } from '@/components/ui/Notice';
+import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useIsStepActive, useLessonSession } from '@/lib/lesson/hooks';
 import { useStepActivation } from '@/lib/lesson/use-step-activation';

@@ -1,0 +1,106 @@
+import IconArrowLeft from '@tabler/icons-react-native/IconArrowLeft';
+import IconArrowRight from '@tabler/icons-react-native/IconArrowRight';
+import IconCheck from '@tabler/icons-react-native/IconCheck';
+import { useMemo } from 'react';
+import { TextbookButton, useHasTextbookPage } from '@/components/domain/textbook/TextbookButton';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Prerendered } from '@/components/ui/Prerendered';
+import { View } from '@/components/ui/View';
+import { useTranslation } from '@/lib/hooks/use-translation';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
+import { useDisplayedStep, useLessonSession, useSessionState } from '@/lib/lesson/hooks';
+import { createInitialDraft, getQuestionView } from './questions/registry';
+
+function PreviousButton() {
+  const { t } = useTranslation();
+  const { store, goToStep } = useLessonSession();
+  return (
+    <IconButton
+      testID="player-previous"
+      icon={IconArrowLeft}
+      isDirectional
+      label={t('player.previous')}
+      disabled={useSessionState(({ stepIndex }) => stepIndex === 0)}
+      onPress={() => goToStep(store.getState().stepIndex - 1)}
+      className="grow"
+    />
+  );
+}
+const PREVIOUS_BUTTON = <PreviousButton />;
+
+/** Previous, which the textbook replaces after an incorrect try. */
+function SecondaryButton({ isIconOnly }: { isIconOnly: boolean }) {
+  const { t } = useTranslation();
+  const isIncorrect = useDisplayedStep((_step, { feedback }) => feedback?.verdict === 'incorrect');
+  const isTextbookVisible = useHasTextbookPage() && isIncorrect;
+  const label = useMemo(() => t('textbook.seeInBook'), [t]);
+  return (
+    <>
+      <Prerendered isVisible={!isTextbookVisible}>{PREVIOUS_BUTTON}</Prerendered>
+      <Prerendered isVisible={isTextbookVisible} className={isIconOnly ? undefined : 'max-w-full grow'}>
+        <TextbookButton testID="see-in-book" label={label} isIconOnly={isIconOnly} className="grow" />
+      </Prerendered>
+    </>
+  );
+}
+
+function CheckButton() {
+  const { t } = useTranslation();
+  const session = useLessonSession();
+
+  function submitDraft() {
+    const { stepIndex, stepStates } = session.store.getState();
+    const step = session.steps[stepIndex];
+    if (step?.kind !== 'question') return;
+    const draft =
+      stepStates[stepIndex]?.draft ?? createInitialDraft(step.payload, session.getShuffleSeed(step));
+    session.submitAnswer(stepIndex, draft);
+  }
+
+  return (
+    <Button
+      testID="answer-submit"
+      variant="accent"
+      icon={IconCheck}
+      label={t('player.check')}
+      disabled={useDisplayedStep((_step, { isCompleted }) => isCompleted)}
+      onPress={submitDraft}
+      className="grow"
+    />
+  );
+}
+
+function NextButton({ isIconOnly }: { isIconOnly: boolean }) {
+  const { t } = useTranslation();
+  const { steps, goToNextStep } = useLessonSession();
+  const isLastStep = useSessionState(({ stepIndex }) => stepIndex === steps.length - 1);
+  const Control = isIconOnly ? IconButton : Button;
+  return (
+    <Control
+      testID="step-next"
+      variant="primary"
+      icon={IconArrowRight}
+      isDirectional
+      label={t(isLastStep ? 'player.finish' : 'player.next')}
+      disabled={useDisplayedStep((_step, { isCompleted }) => !isCompleted)}
+      onPress={goToNextStep}
+      className="grow"
+    />
+  );
+}
+
+export function PlayerButtons() {
+  const widthClass = useWidthClass();
+  const hasCheckButton = useDisplayedStep(
+    (step) => step.kind === 'question' && getQuestionView(step.payload.type).hasCheckButton,
+  );
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {/* A second row of buttons would take the hint's height. */}
+      <SecondaryButton isIconOnly={hasCheckButton || widthClass !== 'regular'} />
+      {hasCheckButton && <CheckButton />}
+      <NextButton isIconOnly={hasCheckButton && widthClass === 'narrow'} />
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import clsx from 'clsx';
+import { Platform } from 'react-native';
+import Animated, { BounceIn } from 'react-native-reanimated';
+import NativeSvg, { Path as NativePath } from 'react-native-svg';
+import { View } from '@/components/ui/View';
+import type { Verdict } from '@/lib/lesson/feedback';
+
+// A mark mounts on every answer, and in a browser plain elements mount fastest.
+const [Svg, Path] = Platform.OS === 'web' ? (['svg', 'path'] as const) : [NativeSvg, NativePath];
+
+/** Correct and incorrect differ by shape as well as by colour. */
+const MARKS = {
+  correct: { className: 'bg-primary', path: 'M6.5 12.5l4 4 7-8' },
+  incorrect: { className: 'bg-danger', path: 'M7.5 7.5l9 9m0-9l-9 9' },
+};
+
+interface VerdictMarkProps {
+  verdict: Verdict;
+  size: number;
+  testID?: string;
+  className?: string;
+}
+
+function VerdictMark({ verdict, size, testID, className }: VerdictMarkProps) {
+  return (
+    <View aria-hidden testID={testID} className={clsx('rounded-full', MARKS[verdict].className, className)}>
+      <Svg width={size} height={size} viewBox="0 0 24 24">
+        <Path
+          d={MARKS[verdict].path}
+          fill="none"
+          stroke="white"
+          strokeWidth={2.4}
+          strokeLinecap="round"
+          strokeLinejoin="round"
+        />
+      </Svg>
+    </View>
+  );
+}
+
+/** The mark in the corner of a graded card. */
+export function VerdictBadge({ verdict }: { verdict: Verdict }) {
+  return (
+    <VerdictMark
+      verdict={verdict}
+      size={22}
+      testID={`mark-${verdict}`}
+      className="pointer-events-none absolute end-1 top-1"
+    />
+  );
+}
+
+/** Each platform animates the entrance off the JavaScript thread, and neither under reduced motion. */
+export function VerdictIcon({ verdict }: { verdict: Verdict }) {
+  const mark = <VerdictMark verdict={verdict} size={32} className="web:motion-safe:animate-pop" />;
+  return Platform.OS === 'web' ? mark : <Animated.View entering={BounceIn}>{mark}</Animated.View>;
+}
