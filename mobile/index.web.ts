@@ -11,10 +11,12 @@ import { createBrowserFileCache } from './lib/platform/browser-file-cache';
 import { BrowserPager } from './lib/platform/BrowserPager';
 import './lib/platform/browser-resets.css';
 import { registerServiceWorker } from './lib/platform/browser-service-worker';
+import { clickButtonsOnRelease } from './lib/platform/browser-taps';
 import { createServices } from './lib/services';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL || window.location.origin;
 
+clickButtonsOnRelease();
 suppressPlayRejections();
 registerServiceWorker();
 registerRootComponent(
