@@ -10,4 +10,5 @@ function BrowserView(props: ViewProps) {
 }
 
 export type View = NativeView;
+// eslint-disable-next-line @typescript-eslint/no-redeclare -- like React Native's class, it is a type and a value
 export const View: ComponentType<ViewProps> = Platform.OS === 'web' ? BrowserView : NativeView;
