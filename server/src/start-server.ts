@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app';
 import { createCatalogCache } from './catalog/catalog-cache';
@@ -7,6 +6,7 @@ import type { Dependencies } from './context';
 import { createChallengeScheduler } from './lib/challenge-scheduler';
 import { CommandError } from './lib/command';
 import { createPool } from './lib/database';
+import { createHttpServer } from './lib/http-server';
 import { assertDatabaseIsMigrated } from './lib/migrations';
 import { createRankCache } from './lib/rank-cache';
 import { createRateLimits } from './lib/rate-limits';
@@ -16,8 +16,6 @@ import { createProgressBatcher } from './progress/progress-batcher';
 import { createLeaderboardServer } from './realtime/leaderboard-socket';
 
 const MAINTENANCE_INTERVAL_MS = 60_000;
-/** Longer than a proxy's usual 60 s, so that the proxy closes an idle connection first. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const DRAIN_TIMEOUT_MS = 5000;
 const DRAIN_POLL_INTERVAL_MS = 50;
 
@@ -71,7 +69,7 @@ export async function startServer({
     runMaintenance(dependencies).catch((error: unknown) => logger.warn({ error }, 'Maintenance failed'));
   }, MAINTENANCE_INTERVAL_MS);
 
-  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, createApp(dependencies));
+  const httpServer = createHttpServer(createApp(dependencies));
   leaderboardServer.attach(httpServer);
 
   async function close(): Promise<void> {
