@@ -1,36 +1,42 @@
-import type { StepAnswer } from '../api/attempts';
 import type { UnfinishedAttempt } from '../api/progress';
 import type { Step, StepOf } from '../steps/step';
-import { computePoints, computeScore, getStepOutcome } from './rules';
+import { computePoints, computeScore, getStepOutcome, type StepTry } from './rules';
 
-export interface AttemptSummary {
+export interface AttemptScore {
   correct: number;
   total: number;
   score: number;
-  points: number;
-  /** The questions whose first try was incorrect, each with that try. */
-  missedQuestions: { step: StepOf<'question'>; firstTry: StepAnswer }[];
 }
 
-export function summarizeAttempt(steps: readonly Step[], answers: readonly StepAnswer[]): AttemptSummary {
-  const questions = steps.filter((step) => step.kind === 'question');
-  const firstTries = questions.flatMap((step) => {
-    const firstTry = answers.find(({ stepId }) => stepId === step.id);
-    return firstTry ? [{ step, firstTry }] : [];
-  });
-  const missedQuestions = firstTries.filter(({ firstTry }) => !firstTry.isCorrect);
-  const correctCount = firstTries.length - missedQuestions.length;
-  const points = answers.reduce(
+export interface AttemptSummary extends AttemptScore {
+  points: number;
+  /** The questions whose first try was incorrect. */
+  missedQuestions: StepOf<'question'>[];
+}
+
+function listQuestionsByFirstTry(steps: readonly Step[], tries: readonly StepTry[], isCorrect: boolean) {
+  return steps.filter(
+    (step): step is StepOf<'question'> =>
+      step.kind === 'question' && tries.find(({ stepId }) => stepId === step.id)?.isCorrect === isCorrect,
+  );
+}
+
+export function scoreAttempt(steps: readonly Step[], tries: readonly StepTry[]): AttemptScore {
+  const correct = listQuestionsByFirstTry(steps, tries, true).length;
+  const total = steps.filter(({ kind }) => kind === 'question').length;
+  return { correct, total, score: computeScore(correct, total) };
+}
+
+export function summarizeAttempt(steps: readonly Step[], tries: readonly StepTry[]): AttemptSummary {
+  const points = tries.reduce(
     (sum, { stepId, isCorrect }, index) =>
-      sum + computePoints(getStepOutcome(answers.slice(0, index), stepId), isCorrect),
+      sum + computePoints(getStepOutcome(tries.slice(0, index), stepId), isCorrect),
     0,
   );
   return {
-    correct: correctCount,
-    total: questions.length,
-    score: computeScore(correctCount, questions.length),
+    ...scoreAttempt(steps, tries),
     points,
-    missedQuestions,
+    missedQuestions: listQuestionsByFirstTry(steps, tries, false),
   };
 }
 

@@ -11,13 +11,12 @@ const SUPPORT_THRESHOLD = 0.5;
 const RECOMMENDATION_THRESHOLD = 0.4;
 const STRENGTH_COUNT = 3;
 
+export type StepTry = Pick<StepAnswer, 'stepId' | 'isCorrect'>;
+
 /** The outcome of the tries of one step in one attempt. */
 export type StepOutcome = 'unanswered' | 'incorrect' | 'correct';
 
-export function getStepOutcome(
-  answers: readonly Pick<StepAnswer, 'stepId' | 'isCorrect'>[],
-  stepId: string,
-): StepOutcome {
+export function getStepOutcome(answers: readonly StepTry[], stepId: string): StepOutcome {
   const tries = answers.filter((answer) => answer.stepId === stepId);
   if (tries.length === 0) return 'unanswered';
   return tries.some(({ isCorrect }) => isCorrect) ? 'correct' : 'incorrect';

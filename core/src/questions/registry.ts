@@ -71,11 +71,15 @@ export function parseAnswer(question: Question, input: unknown): Answer | undefi
   return getRules(question.type).answerSchema.safeParse(input).data;
 }
 
-export function gradeAnswer(question: Question, input: unknown): GradeResult {
-  const answer = parseAnswer(question, input);
+/** `answer` must be the result of `parseAnswer` for `question`. */
+export function gradeParsedAnswer(question: Question, answer: Answer | undefined): GradeResult {
   return answer
     ? getRules(question.type).gradeAnswer(question, answer)
     : { status: 'invalid', reason: 'malformed' };
+}
+
+export function gradeAnswer(question: Question, input: unknown): GradeResult {
+  return gradeParsedAnswer(question, parseAnswer(question, input));
 }
 
 export function getExpectedAnswer(question: Question): Answer {

@@ -1,4 +1,4 @@
-import { reduceProgress, type Attempt, type AttemptRequest } from '@sunbula/core';
+import { reduceProgress, scoreAttempt, type Attempt, type AttemptRequest } from '@sunbula/core';
 import { listLessonSkillIds, type Catalog } from '../catalog/catalog';
 import type { FamilyContext } from '../context';
 import { ApiError, requireFound } from '../lib/api-error';
@@ -14,7 +14,7 @@ import {
 import { findChild, lockChild } from '../models/child.model';
 import { writeProgress } from '../models/progress-write.model';
 import { findProgress } from '../models/progress.model';
-import { buildBaseSnapshot, listCompletionChanges, scoreAttempt } from '../progress/snapshot';
+import { buildBaseSnapshot, listCompletionChanges } from '../progress/snapshot';
 import { requireChild } from './child.controller';
 
 function addLessonFields(catalog: Catalog, row: AttemptRow): Attempt {

@@ -1,7 +1,7 @@
-import { ATTEMPT_PAGE_SIZE, type Attempt, type Dashboard } from '@sunbula/core';
+import { ATTEMPT_PAGE_SIZE, type Attempt, type Dashboard, type StepTry } from '@sunbula/core';
 import { formatIsoSql, queryRow, queryRows, type Database } from '../lib/database';
 import { TIME_ZONE, type Week } from '../lib/time';
-import { selectDistinctTriesSql, type StoredTry } from './progress.model';
+import { selectDistinctTriesSql } from './progress.model';
 
 export type AttemptRow = Omit<Attempt, 'lessonTitle' | 'subjectId'>;
 
@@ -15,7 +15,7 @@ export function findAttempt(database: Database, attemptId: string) {
 }
 
 export function listDistinctTries(database: Database, attemptId: string) {
-  return queryRows<StoredTry>(database, selectDistinctTriesSql('$1'), [attemptId]);
+  return queryRows<StepTry>(database, selectDistinctTriesSql('$1'), [attemptId]);
 }
 
 /**

@@ -1,4 +1,4 @@
-import type { ProgressSnapshot, StepAnswer, UnfinishedAttempt } from '@sunbula/core';
+import type { ProgressSnapshot, StepTry, UnfinishedAttempt } from '@sunbula/core';
 import { formatIsoSql, queryRow, queryRows, type Database } from '../lib/database';
 import { CATALOG_VERSION_COLUMN } from './curriculum.model';
 import type { SessionRow } from './session.model';
@@ -26,8 +26,6 @@ const PROGRESS_COLUMNS = `children.id AS "childId", children.points, progress_ve
      SELECT skill_id AS "skillId", lesson_id AS "lessonId", source_lesson_id AS "sourceLessonId"
      FROM recommendations WHERE child_id = children.id AND closed_at IS NULL ORDER BY sequence_number
    ) recommendation) AS recommendations`;
-
-export type StoredTry = Pick<StepAnswer, 'stepId' | 'isCorrect'>;
 
 /**
  * Selects each step's first correct and first incorrect try, in stored order. They determine points and
@@ -66,7 +64,7 @@ export function findProgress(database: Database, familyId: string, childId: stri
 
 export interface AttemptState extends ProgressRow {
   lessonId: string;
-  tries: StoredTry[];
+  tries: StepTry[];
   /** The attempt of each requested answer id that is already stored. */
   attemptIdByAnswerId: Record<string, string>;
 }

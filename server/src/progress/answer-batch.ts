@@ -1,19 +1,22 @@
 import {
-  gradeAnswer,
+  gradeParsedAnswer,
   parseAnswer,
   reduceProgress,
+  scoreAttempt,
   type AnswerBatchResult,
   type AnswerEvent,
   type AnswerSubmission,
   type Language,
   type ProgressSnapshot,
+  type StepAnswer,
+  type StepTry,
 } from '@sunbula/core';
 import type { Catalog } from '../catalog/catalog';
 import { requireFound } from '../lib/api-error';
 import { MESSAGES } from '../lib/messages';
 import type { ProgressChanges } from '../models/progress-write.model';
 import type { AttemptState } from '../models/progress.model';
-import { buildBaseSnapshot, listCompletionChanges, scoreAttempt, toStepAnswer } from './snapshot';
+import { buildBaseSnapshot, listCompletionChanges } from './snapshot';
 
 export interface BatchItem {
   /** The id as the client sent it. */
@@ -35,23 +38,18 @@ export interface BatchScope {
  */
 function gradeSubmission(
   { catalog, attemptId, state }: BatchScope,
-  { id, stepId, answer, answeredAt }: AnswerSubmission,
+  { id, stepId, answer: input, answeredAt }: AnswerSubmission,
 ): AnswerEvent | undefined {
   const record = catalog.stepsById.get(stepId);
   if (record?.lessonId !== state.lessonId) return undefined;
   for (const question of record.questionRevisions) {
-    const { status } = gradeAnswer(question, answer);
+    const answer = parseAnswer(question, input);
+    const { status } = gradeParsedAnswer(question, answer);
     if (status === 'invalid') continue;
     return {
       type: 'answer',
       attemptId,
-      answer: {
-        id,
-        stepId,
-        answer: parseAnswer(question, answer),
-        answeredAt,
-        isCorrect: status === 'correct',
-      },
+      answer: { id, stepId, answer, answeredAt, isCorrect: status === 'correct' },
       skill: catalog.skillsById.get(record.skillId ?? '') ?? null,
     };
   }
@@ -73,6 +71,11 @@ export function gradeBatch(scope: BatchScope, items: readonly BatchItem[]) {
     return { id, status: 'stored' };
   });
   return { results, events };
+}
+
+/** The progress rules read only the step and the correctness of an earlier answer. */
+function toStepAnswer({ stepId, isCorrect }: StepTry): StepAnswer {
+  return { id: '', stepId, answer: null, answeredAt: '', isCorrect };
 }
 
 /** Presents the attempt as unfinished, so that answers count even if another device has completed it. */

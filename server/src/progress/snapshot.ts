@@ -1,14 +1,7 @@
-import {
-  EMPTY_PROGRESS,
-  summarizeAttempt,
-  type OpenRecommendation,
-  type ProgressSnapshot,
-  type Step,
-  type StepAnswer,
-} from '@sunbula/core';
+import { EMPTY_PROGRESS, type OpenRecommendation, type ProgressSnapshot } from '@sunbula/core';
 import { findListedLesson, listLessonSkillIds, type Catalog } from '../catalog/catalog';
 import type { ProgressChanges } from '../models/progress-write.model';
-import type { ProgressRow, StoredRecommendation, StoredTry } from '../models/progress.model';
+import type { ProgressRow, StoredRecommendation } from '../models/progress.model';
 
 /** Replaces a missing or unlisted lesson by the current best one. Returns undefined if none is listed. */
 export function resolveRecommendation(
@@ -45,14 +38,4 @@ export function listCompletionChanges(
       .filter(({ lessonId }) => !row.unpassedLessonIds.includes(lessonId))
       .map(({ lessonId }) => ({ lessonId, isPassed: false })),
   ];
-}
-
-/** The progress rules read only the step and the correctness of an earlier answer. */
-export function toStepAnswer({ stepId, isCorrect }: StoredTry): StepAnswer {
-  return { id: '', stepId, answer: null, answeredAt: '', isCorrect };
-}
-
-export function scoreAttempt(steps: readonly Step[], tries: readonly StoredTry[]) {
-  const { correct, total, score } = summarizeAttempt(steps, tries.map(toStepAnswer));
-  return { correct, total, score };
 }

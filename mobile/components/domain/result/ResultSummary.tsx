@@ -80,7 +80,7 @@ export function ResultSummary({ summary }: { summary: AttemptSummary }) {
           {t('result.review')}
         </Text>
       )}
-      {summary.missedQuestions.map(({ step }) => (
+      {summary.missedQuestions.map((step) => (
         <MissedQuestion key={step.id} step={step} subjectId={lesson.subjectId} />
       ))}
     </Screen>
