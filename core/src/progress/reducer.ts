@@ -67,6 +67,27 @@ function applyAttempt(
   return promotePassedLessons({ ...progress, unfinishedAttempts: otherAttempts, unpassedLessons });
 }
 
+function applySkillTry(
+  { mastery, recommendations }: ProgressSnapshot,
+  skill: NonNullable<AnswerEvent['skill']>,
+  sourceLessonId: string,
+  isCorrect: boolean,
+): Pick<ProgressSnapshot, 'mastery' | 'recommendations'> {
+  const wasOpen = recommendations.some(({ skillId }) => skillId === skill.id);
+  const { value, hasOpenRecommendation } = applyFirstTry(
+    { value: mastery[skill.id], hasOpenRecommendation: wasOpen },
+    isCorrect,
+  );
+  const openRecommendations = recommendations.filter(
+    ({ skillId }) => hasOpenRecommendation || skillId !== skill.id,
+  );
+  if (hasOpenRecommendation && !wasOpen) {
+    const lessonId = skill.prerequisiteLessonId ?? sourceLessonId;
+    openRecommendations.push({ skillId: skill.id, lessonId, sourceLessonId });
+  }
+  return { mastery: { ...mastery, [skill.id]: value }, recommendations: openRecommendations };
+}
+
 function applyAnswer(
   progress: ProgressSnapshot,
   { attemptId, answer, skill }: AnswerEvent,
@@ -75,32 +96,21 @@ function applyAnswer(
   if (!attempt || attempt.answers.some(({ id }) => id === answer.id)) return progress;
 
   const previousOutcome = getStepOutcome(attempt.answers, answer.stepId);
+  const movesMastery = skill && previousOutcome === 'unanswered';
+  const { mastery, recommendations } = movesMastery
+    ? applySkillTry(progress, skill, attempt.lessonId, answer.isCorrect)
+    : progress;
   const answered: ProgressSnapshot = {
-    ...progress,
     points: progress.points + computePoints(previousOutcome, answer.isCorrect),
+    mastery,
+    passedLessonIds: progress.passedLessonIds,
+    unpassedLessons: progress.unpassedLessons,
+    recommendations,
     unfinishedAttempts: progress.unfinishedAttempts.map((other) =>
       other === attempt ? { ...attempt, answers: [...attempt.answers, answer] } : other,
     ),
   };
-  if (!skill || previousOutcome !== 'unanswered') return answered;
-
-  const wasOpen = progress.recommendations.some(({ skillId }) => skillId === skill.id);
-  const { value, hasOpenRecommendation } = applyFirstTry(
-    { value: progress.mastery[skill.id], hasOpenRecommendation: wasOpen },
-    answer.isCorrect,
-  );
-  const recommendations = progress.recommendations.filter(
-    ({ skillId }) => hasOpenRecommendation || skillId !== skill.id,
-  );
-  if (hasOpenRecommendation && !wasOpen) {
-    const lessonId = skill.prerequisiteLessonId ?? attempt.lessonId;
-    recommendations.push({ skillId: skill.id, lessonId, sourceLessonId: attempt.lessonId });
-  }
-  return promotePassedLessons({
-    ...answered,
-    mastery: { ...progress.mastery, [skill.id]: value },
-    recommendations,
-  });
+  return movesMastery ? promotePassedLessons(answered) : answered;
 }
 
 /** Returns the snapshot that the server will hold once it has stored `event`. */

@@ -69,6 +69,8 @@ export function createCatalogCache(database: Database, logger: Logger) {
   }
 
   return {
+    /** Returns the last loaded catalog, which may be outdated. */
+    getCachedCatalog: (): Catalog => catalog,
     /** Returns a catalog that is at least as recent as `version`, which the request has just read. */
     async getCatalog(version: number): Promise<Catalog> {
       if (catalog.version !== version) await reloadCatalog();

@@ -35,16 +35,17 @@ async function recordCompletion(
   { catalog, familyId, now }: FamilyContext,
   attempt: AttemptRow,
 ) {
-  const progress = requireFound(await findProgress(transaction, familyId, attempt.childId), 'Child');
+  const { id: attemptId, childId, lessonId } = attempt;
+  const progress = requireFound(await findProgress(transaction, familyId, childId), 'Child');
   const reducedSnapshot = reduceProgress(buildBaseSnapshot(catalog, progress), {
     type: 'attempt',
-    attemptId: attempt.id,
+    attemptId,
     attempt,
-    skillIds: listLessonSkillIds(catalog, attempt.lessonId),
+    skillIds: listLessonSkillIds(catalog, lessonId),
   });
-  const { childId, progressVersion } = progress;
+  const { progressVersion } = progress;
   const changes = { completions: listCompletionChanges(progress, reducedSnapshot) };
-  await writeProgress(transaction, [{ childId, progressVersion, changes, now }]);
+  await writeProgress(transaction, [{ childId, attemptId, lessonId, progressVersion, changes, now }]);
 }
 
 export async function saveAttempt(

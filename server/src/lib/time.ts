@@ -23,8 +23,15 @@ export function getWeek(now: Date): Week {
   };
 }
 
-/** Shifts a device's timestamp by its clock error, `now - sentAt`, and clamps it to [1970, now]. */
-export function correctTimestamp(timestamp: string, sentAt: string | undefined, now: Date): Date {
+/**
+ * Returns a function that shifts a device's timestamp by its clock error, `now - sentAt`, clamps it to
+ * [1970, now] and returns it in epoch milliseconds.
+ */
+export function createTimeCorrector(sentAt: string | undefined, now: Date): (timestamp: string) => number {
   const clockErrorMs = sentAt === undefined ? 0 : now.getTime() - Date.parse(sentAt);
-  return new Date(Math.max(0, Math.min(Date.parse(timestamp) + clockErrorMs, now.getTime())));
+  return (timestamp) => Math.max(0, Math.min(Date.parse(timestamp) + clockErrorMs, now.getTime()));
+}
+
+export function correctTimestamp(timestamp: string, sentAt: string | undefined, now: Date): Date {
+  return new Date(createTimeCorrector(sentAt, now)(timestamp));
 }

@@ -14,7 +14,7 @@ import {
 import type { Catalog } from '../catalog/catalog';
 import { requireFound } from '../lib/api-error';
 import { MESSAGES } from '../lib/messages';
-import type { ProgressChanges } from '../models/progress-write.model';
+import type { AnswerRow, ProgressChanges } from '../models/progress-write.model';
 import type { AttemptState } from '../models/progress.model';
 import { buildBaseSnapshot, listCompletionChanges } from './snapshot';
 
@@ -30,6 +30,8 @@ export interface BatchScope {
   language: Language;
   attemptId: string;
   state: AttemptState;
+  /** Converts a timestamp of the device to the server's time in epoch milliseconds. */
+  correctTimeMs(timestamp: string): number;
 }
 
 /**
@@ -95,26 +97,34 @@ function buildInitialSnapshot({ catalog, attemptId, state }: BatchScope): Progre
 
 /** Runs `events` through core's reducer and returns the rows that differ afterwards. */
 export function computeBatchChanges(scope: BatchScope, events: readonly AnswerEvent[]): ProgressChanges {
-  const { catalog, language, attemptId, state } = scope;
+  const { catalog, language, state, correctTimeMs } = scope;
   const { lesson, steps } = requireFound(catalog.lessonsById.get(state.lessonId), 'Lesson');
   const initialSnapshot = buildInitialSnapshot(scope);
 
-  const earnings: ProgressChanges['earnings'] = [];
+  const distinctTries = [...state.tries];
+  const answers: AnswerRow[] = [];
   const reducedSnapshot = events.reduce((previous, event) => {
     const next = reduceProgress(previous, event);
-    const { stepId, answeredAt: earnedAt } = event.answer;
-    const points = next.points - previous.points;
-    if (points > 0)
-      earnings.push({ stepId, lessonId: lesson.id, subjectId: lesson.subjectId, points, earnedAt });
+    const { id, stepId, answer, isCorrect, answeredAt } = event.answer;
+    const isRepeat = distinctTries.some((other) => other.isCorrect === isCorrect && other.stepId === stepId);
+    if (!isRepeat) distinctTries.push({ stepId, isCorrect });
+    const answeredAtMs = correctTimeMs(answeredAt);
+    answers.push({
+      id,
+      stepId,
+      answer,
+      isCorrect,
+      answeredAtMs,
+      isRepeat,
+      points: next.points - previous.points,
+    });
     return next;
   }, initialSnapshot);
 
-  const answers = events.map(({ answer }) => ({ ...answer, attemptId }));
   return {
     answers,
-    earnings,
     // Only an answer that earns points can change the score.
-    scores: earnings.length > 0 ? [{ attemptId, ...scoreAttempt(steps, [...state.tries, ...answers]) }] : [],
+    scores: reducedSnapshot.points > state.points ? [scoreAttempt(steps, distinctTries)] : [],
     mastery: Object.entries(reducedSnapshot.mastery)
       .filter(([skillId, value]) => initialSnapshot.mastery[skillId] !== value)
       .map(([skillId, value]) => ({ skillId, value })),

@@ -13,7 +13,10 @@ export type ProgressBatcher = ReturnType<typeof createProgressBatcher>;
  */
 export function createProgressBatcher(pool: pg.Pool) {
   return {
-    reader: new DataLoader((keys: readonly AnswerStateKey[]) => findAnswerStates(pool, keys), LOADER_OPTIONS),
+    reader: new DataLoader(
+      (keys: readonly AnswerStateKey[]) => findAnswerStates(pool, keys, 'affected'),
+      LOADER_OPTIONS,
+    ),
     writer: new DataLoader((writes: readonly ProgressWrite[]) => writeProgress(pool, writes), LOADER_OPTIONS),
   };
 }

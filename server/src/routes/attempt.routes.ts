@@ -18,7 +18,7 @@ export const attemptRoutes = [
     path: '/answers',
     summary: 'Grade and store answers; a repeated id is ignored',
     access: 'token',
-    body: answerBatchRequestSchema,
+    body: z.compile(answerBatchRequestSchema),
     documentedBody: answerBatchRequestSchema.extend({
       answers: z.array(answerSubmissionSchema).min(1).max(MAX_ANSWER_BATCH_SIZE),
     }),

@@ -4,7 +4,6 @@ import {
   feedbackShape,
   getItemValue,
   itemIdSchema,
-  mapItemValues,
   questionItemSchema,
   questionShape,
   type GradeResult,
@@ -32,9 +31,11 @@ export function gradeMultipleChoice(
 ): GradeResult {
   const option = question.options.find(({ id }) => id === answer.optionId);
   if (!option) return { status: 'invalid', reason: 'malformed' };
-  const isCorrect =
-    option.id === question.correctOptionId ||
-    getItemValue(option) === mapItemValues(question.options).get(question.correctOptionId);
+  const isCorrect = question.options.some(
+    (other) =>
+      other.id === question.correctOptionId &&
+      (other === option || getItemValue(other) === getItemValue(option)),
+  );
   if (isCorrect) return { status: 'correct' };
   const { id, feedback, feedbackAudio } = option;
   return { status: 'incorrect', incorrectItemIds: [id], feedback, feedbackAudio };
