@@ -121,7 +121,7 @@ export const RADII = {
   full: '9999px',
 };
 export const TOUCH_TARGET_SIZE = 56;
-export const CONTENT_MAX_WIDTH = 560;
+export const CONTENT_MAX_WIDTH = 700;
 
 /** Blends two `#RRGGBB` colours; `ratio` 0 gives `from` and 1 gives `to`. */
 export function mixColors(from: string, to: string, ratio: number): string {

@@ -12,6 +12,7 @@ import { Gradient } from '@/components/ui/Gradient';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
+import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { useSignIn } from '@/lib/queries/account';
@@ -21,6 +22,7 @@ import type { AuthScreenProps } from '../navigation/routes';
 
 function WelcomeHeader() {
   const { t } = useTranslation();
+  const scale = useDrawingScale();
   const isCompact = useWidthClass() !== 'regular';
   const otherLanguage = useLanguage() === 'ar' ? 'en' : 'ar';
   return (
@@ -37,8 +39,8 @@ function WelcomeHeader() {
             onPress={() => setLanguage(otherLanguage)}
             className={clsx(!isCompact && '-mb-6 self-end')}
           />
-          <View className={clsx('items-center', isCompact ? 'flex-row' : 'gap-2')}>
-            <Illustration name="logo" size={isCompact ? 56 : 112} />
+          <View className={clsx('items-center', isCompact ? 'grow flex-row' : 'gap-2')}>
+            <Illustration name="logo" size={(isCompact ? 56 : 112) * scale} />
             <Text role="heading" variant={isCompact ? 'title' : 'display'} color="white">
               {t('common.appName')}
             </Text>

@@ -1,45 +1,18 @@
 import IconPlus from '@tabler/icons-react-native/IconPlus';
-import type { PropsWithChildren } from 'react';
+import { ProfileTile } from '@/components/domain/children/ProfileTile';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { Avatar } from '@/components/ui/Avatar';
 import { Grid } from '@/components/ui/Grid';
 import { Icon } from '@/components/ui/Icon';
 import { Illustration } from '@/components/ui/Illustration';
 import { QueryState } from '@/components/ui/QueryState';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { View } from '@/components/ui/View';
+import { getAvatarName } from '@/lib/constants/avatars';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useChildren } from '@/lib/queries/children';
 import { useSession } from '@/lib/store/session';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
+import { getSeriesColor } from '@/lib/theme';
 import type { FamilyScreenProps } from '../navigation/routes';
-
-interface ProfileTileProps extends PropsWithChildren {
-  testID: string;
-  title: string;
-  subtitle?: string;
-  onPress(): void;
-}
-
-function ProfileTile({ title, subtitle, children, ...props }: ProfileTileProps) {
-  return (
-    <Touchable {...props} className="grow items-center rounded-xl border-b-4 border-border bg-card px-2 py-4">
-      <View className="mb-2 h-24 w-24 items-center justify-center rounded-full bg-success-background">
-        {children}
-      </View>
-      <Text variant="heading" isCentered className="self-stretch">
-        {title}
-      </Text>
-      {subtitle ? (
-        <Text color="muted" isCentered className="self-stretch">
-          {subtitle}
-        </Text>
-      ) : null}
-    </Touchable>
-  );
-}
 
 export function ProfilePickerScreen({ navigation }: FamilyScreenProps<'ProfilePicker'>) {
   const { t } = useTranslation();
@@ -65,31 +38,29 @@ export function ProfilePickerScreen({ navigation }: FamilyScreenProps<'ProfilePi
       <QueryState query={childrenQuery}>
         {(children) => (
           <Grid columnCount={isNarrow ? 1 : 2}>
-            {children.map(({ id, firstName, grade, avatarId }) => (
+            {children.map(({ id, firstName, grade, avatarId }, index) => (
               <ProfileTile
                 key={id}
                 testID={`profile-${id}`}
                 title={firstName}
                 subtitle={t('common.grade', { context: String(grade) })}
                 onPress={() => openHome(id)}
-              >
-                <Avatar avatarId={avatarId} size={86} />
-              </ProfileTile>
+                color={getSeriesColor(index)}
+                renderPicture={(size) => <Illustration name={getAvatarName(avatarId)} size={size} />}
+              />
             ))}
             <ProfileTile
               testID="add-child"
               title={t(children.length === 0 ? 'children.addFirst' : 'children.add')}
               onPress={() => navigation.navigate('AddChild')}
-            >
-              <Icon icon={IconPlus} color="primary-text" size={44} />
-            </ProfileTile>
+              renderPicture={(size) => <Icon icon={IconPlus} color="primary-text" size={size} />}
+            />
             <ProfileTile
               testID="profile-parent"
               title={t('children.parent')}
               onPress={() => navigation.navigate('Parent')}
-            >
-              <Illustration name="lock" size={56} />
-            </ProfileTile>
+              renderPicture={(size) => <Illustration name="lock" size={size} />}
+            />
           </Grid>
         )}
       </QueryState>

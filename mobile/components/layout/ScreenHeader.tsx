@@ -31,21 +31,20 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const widthClass = useWidthClass();
   const isCompact = widthClass !== 'regular';
+  const isNarrow = widthClass === 'narrow';
   // Enlarged text between two controls would break inside words.
-  const hasTitleRow = widthClass === 'narrow' && Boolean(trailing && (onBack ?? leading));
-  const titles = (
-    <View className={hasTitleRow ? undefined : 'flex-1'}>
-      <Text role="heading" variant={isCompact ? 'heading' : 'title'} color="white">
-        {title}
-      </Text>
-      {subtitle ? <Text color="white">{subtitle}</Text> : null}
-    </View>
+  const hasTitleRow = isNarrow && Boolean(trailing && (onBack ?? leading));
+  const titleText = (
+    <Text role="heading" variant={isCompact ? 'heading' : 'title'} color="white">
+      {title}
+    </Text>
   );
+  const subtitleText = subtitle ? <Text color="white">{subtitle}</Text> : null;
 
   return (
     <View className="overflow-hidden rounded-b-2xl">
       <Gradient colors={color ? createGradient(color) : BRAND_GRADIENT} />
-      <Column className={isCompact ? 'gap-2 py-3' : 'gap-3 py-5'}>
+      <Column className={isCompact ? 'py-3' : 'gap-3 py-5'}>
         <View className="flex-row items-center gap-3">
           {onBack && (
             <IconButton
@@ -58,11 +57,15 @@ export function ScreenHeader({
             />
           )}
           {leading}
-          {hasTitleRow ? <View className="flex-1" /> : titles}
+          <View className="flex-1">
+            {!hasTitleRow && titleText}
+            {!isNarrow && subtitleText}
+          </View>
           {trailing}
         </View>
-        {hasTitleRow && titles}
-        {children}
+        {hasTitleRow && titleText}
+        {isNarrow && subtitleText}
+        {children ? <View className={isCompact ? 'mt-2' : undefined}>{children}</View> : null}
       </Column>
     </View>
   );

@@ -5,11 +5,13 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { useSyncStatus } from '@/lib/sync/hooks';
 
 /** Says where results are while the server is unreachable, and never claims a write that failed. */
 export function SyncBanner() {
   const { t } = useTranslation();
+  const isNarrow = useWidthClass() === 'narrow';
   const { isOnline, hasUnsentItems, hasUnsavedItems } = useSyncStatus();
   if (isOnline && !hasUnsentItems) return null;
   const color = hasUnsavedItems ? 'danger-text' : 'gold-text';
@@ -23,7 +25,7 @@ export function SyncBanner() {
       )}
     >
       <Icon icon={hasUnsavedItems ? IconAlertTriangle : IconDeviceMobileCheck} color={color} size={22} />
-      <Text color={color} className="shrink">
+      <Text variant={isNarrow ? 'figure' : 'body'} color={color} className="shrink">
         {t(hasUnsavedItems ? 'common.notSaved' : 'common.savedOnDevice')}
       </Text>
     </View>

@@ -1,6 +1,7 @@
 export const simulations = {
   ar: {
     goalReached: 'رائع! وصلنا إلى الهدف.',
+    goalReachedShort: 'رائع!',
     increase: 'زيادة {{label}}',
     decrease: 'إنقاص {{label}}',
     slide: 'الشريحة',
@@ -25,6 +26,7 @@ export const simulations = {
   },
   en: {
     goalReached: 'Great! Goal reached.',
+    goalReachedShort: 'Great!',
     increase: 'Increase {{label}}',
     decrease: 'Decrease {{label}}',
     slide: 'Slide',

@@ -9,6 +9,7 @@ import { getSubjectIllustration } from '@/lib/constants/subjects';
 import { formatDateTime } from '@/lib/dates';
 import { useSubjectName } from '@/lib/hooks/use-subject-name';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { useSubjects } from '@/lib/queries/subjects';
 
 interface ChallengeCardProps {
@@ -19,6 +20,7 @@ interface ChallengeCardProps {
 
 export function ChallengeCard({ challenge, isSelected, onPress }: ChallengeCardProps) {
   const { t } = useTranslation();
+  const isNarrow = useWidthClass() === 'narrow';
   const { id, grade, subjectId, status } = challenge;
   const subjectName = useSubjectName(useSubjects(grade).data?.find((subject) => subject.id === subjectId));
   // Last week's challenge is always listed, and must not push the leaderboard off a small screen.
@@ -30,15 +32,18 @@ export function ChallengeCard({ challenge, isSelected, onPress }: ChallengeCardP
       aria-selected={isSelected}
       onPress={onPress}
       className={clsx(
-        'flex-row items-center gap-3 rounded-xl border-2 p-3',
+        'rounded-xl border-2 p-3',
+        !isNarrow && 'flex-row items-center gap-3',
         isSelected ? 'border-gold-border bg-gold-background' : 'border-card bg-card',
       )}
     >
-      <Illustration
-        name={subjectId ? getSubjectIllustration(subjectId) : 'trophy'}
-        size={isCompact ? 30 : 44}
-      />
-      <View className="flex-1">
+      {!isNarrow && (
+        <Illustration
+          name={subjectId ? getSubjectIllustration(subjectId) : 'trophy'}
+          size={isCompact ? 30 : 44}
+        />
+      )}
+      <View className={clsx(!isNarrow && 'flex-1')}>
         <Text variant="label">
           {subjectId ? t('challenges.subject', { subject: subjectName }) : t('challenges.allSubjects')}
         </Text>

@@ -23,7 +23,12 @@ export const LeaderboardRow = memo(function LeaderboardRow({
 }: LeaderboardRowProps) {
   const { t } = useTranslation();
   const isNarrow = useWidthClass() === 'narrow';
-  const points = <EntryPoints points={entry.points} />;
+  const labels = (
+    <>
+      {caption ? <Text color="success-text">{caption}</Text> : null}
+      <TitleText text={entry.nickname} />
+    </>
+  );
   return (
     <View
       testID={testID}
@@ -31,20 +36,19 @@ export const LeaderboardRow = memo(function LeaderboardRow({
       role="img"
       aria-label={[caption, t('challenges.entry', entry)].filter(Boolean).join('. ')}
       className={clsx(
-        'flex-row items-center gap-2 rounded-xl border-2 px-3 py-2',
+        'rounded-xl border-2 px-3 py-2',
         isOwn ? 'border-success-border bg-success-background' : 'border-card bg-card',
       )}
     >
-      <Text variant="heading" isCentered className="min-w-8">
-        {t('common.number', { value: entry.rank })}
-      </Text>
-      <Avatar avatarId={entry.avatarId} size={48} />
-      <View className="flex-1">
-        {caption ? <Text color="success-text">{caption}</Text> : null}
-        <TitleText text={entry.nickname} />
-        {isNarrow && points}
+      <View className={clsx('flex-row items-center gap-x-2', isNarrow && 'flex-wrap')}>
+        <Text variant="heading" isCentered className="min-w-8">
+          {t('common.number', { value: entry.rank })}
+        </Text>
+        <Avatar avatarId={entry.avatarId} size={48} />
+        <View className="flex-1">{!isNarrow && labels}</View>
+        <EntryPoints points={entry.points} />
       </View>
-      {!isNarrow && points}
+      {isNarrow && labels}
     </View>
   );
 });

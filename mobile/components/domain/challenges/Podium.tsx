@@ -3,6 +3,7 @@ import clsx from 'clsx';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
+import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { EntryPoints } from './EntryPoints';
 
@@ -10,9 +11,32 @@ import { EntryPoints } from './EntryPoints';
 const COLUMN_ORDER = [1, 0, 2];
 export const PODIUM_SIZE = COLUMN_ORDER.length;
 
+const PEDESTAL_STYLES = {
+  first: { className: 'bg-highlight', color: 'ink' },
+  other: { className: 'bg-primary', color: 'white' },
+  vacant: { className: 'bg-inset', color: 'muted' },
+} as const;
+
 /** The height and colour follow the rank, so tied pupils look the same. */
+function Pedestal({ rank, isVacant }: { rank: number; isVacant?: boolean }) {
+  const { t } = useTranslation();
+  const scale = useDrawingScale();
+  const { className, color } = PEDESTAL_STYLES[isVacant ? 'vacant' : rank === 1 ? 'first' : 'other'];
+  return (
+    <View
+      className={clsx('mt-1 items-center self-stretch rounded-t-lg', className)}
+      style={{ paddingVertical: (32 - 10 * rank) * scale }}
+    >
+      <Text variant="title" color={color}>
+        {t('common.number', { value: rank })}
+      </Text>
+    </View>
+  );
+}
+
 function PodiumColumn({ entry }: { entry: LeaderboardEntry }) {
   const { t } = useTranslation();
+  const scale = useDrawingScale();
   const { rank, nickname, avatarId, points } = entry;
   const isFirst = rank === 1;
   return (
@@ -24,7 +48,7 @@ function PodiumColumn({ entry }: { entry: LeaderboardEntry }) {
       className="items-center"
     >
       <View className={clsx('rounded-full border-2', isFirst ? 'border-gold' : 'border-border')}>
-        <Avatar avatarId={avatarId} size={isFirst ? 72 : 56} />
+        <Avatar avatarId={avatarId} size={(isFirst ? 72 : 56) * scale} />
       </View>
       <Text
         variant="label"
@@ -35,17 +59,7 @@ function PodiumColumn({ entry }: { entry: LeaderboardEntry }) {
         {nickname}
       </Text>
       <EntryPoints points={points} />
-      <View
-        className={clsx(
-          'mt-1 items-center justify-center self-stretch rounded-t-lg',
-          isFirst ? 'bg-highlight' : 'bg-primary',
-        )}
-        style={{ minHeight: 104 - 20 * rank }}
-      >
-        <Text variant="title" color={isFirst ? 'ink' : 'white'}>
-          {t('common.number', { value: rank })}
-        </Text>
-      </View>
+      <Pedestal rank={rank} />
     </View>
   );
 }
@@ -58,7 +72,7 @@ export function Podium({ entries }: { entries: LeaderboardEntry[] }) {
     >
       {COLUMN_ORDER.map((index) => (
         <View key={index} className="flex-1">
-          {entries[index] && <PodiumColumn entry={entries[index]} />}
+          {entries[index] ? <PodiumColumn entry={entries[index]} /> : <Pedestal rank={index + 1} isVacant />}
         </View>
       ))}
     </View>

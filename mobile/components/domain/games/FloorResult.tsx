@@ -1,47 +1,30 @@
-import Svg, { Rect } from 'react-native-svg';
-import { Avatar } from '@/components/ui/Avatar';
+import { useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
+import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { useTranslation } from '@/lib/hooks/use-translation';
-import { getSeriesColor } from '@/lib/theme';
+import { Celebration } from '../result/Celebration';
 import { StarRating } from './StarRating';
 
-const CONFETTI_COUNT = 24;
-
-function Confetti() {
-  return (
-    <View aria-hidden className="absolute inset-0">
-      <Svg width="100%" height="100%" viewBox="-100 -100 200 200">
-        {Array.from({ length: CONFETTI_COUNT }, (_, index) => (
-          <Rect
-            key={index}
-            width={6}
-            height={index % 3 === 0 ? 6 : 13}
-            rx={3}
-            fill={getSeriesColor(index)}
-            transform={`rotate(${(360 * index) / CONFETTI_COUNT}) translate(0 ${index % 2 === 0 ? 70 : 85})`}
-          />
-        ))}
-      </Svg>
-    </View>
-  );
-}
+/** The header, stars, heading and three buttons. */
+const RESERVED_HEIGHT = 456;
+const MIN_CELEBRATION_SIZE = 112;
+const MAX_CELEBRATION_SIZE = 240;
 
 export function FloorResult({ starCount, avatarId }: { starCount: number; avatarId: string }) {
   const { t } = useTranslation();
+  const scale = useDrawingScale();
+  const freeHeight = Math.max(MIN_CELEBRATION_SIZE, useWindowDimensions().height - RESERVED_HEIGHT);
   return (
-    <Card testID="stars-summary" className="grow items-center justify-center gap-2">
-      <View className="max-h-56 min-h-36 grow items-center justify-center self-stretch web:motion-safe:animate-pop">
-        <Confetti />
-        <View className="rounded-full border-4 border-highlight">
-          <Avatar avatarId={avatarId} size={88} />
-        </View>
-      </View>
-      <StarRating starCount={starCount} size={64} />
-      <Text role="heading" variant="title" isCentered>
-        {t('games.floorComplete')}
-      </Text>
-    </Card>
+    <View className="grow justify-center">
+      <Card testID="stars-summary" className="items-center gap-2">
+        <Celebration avatarId={avatarId} size={Math.min(MAX_CELEBRATION_SIZE * scale, freeHeight)} />
+        <StarRating starCount={starCount} size={64 * scale} />
+        <Text role="heading" variant="title" isCentered>
+          {t('games.floorComplete')}
+        </Text>
+      </Card>
+    </View>
   );
 }

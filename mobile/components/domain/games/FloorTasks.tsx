@@ -13,8 +13,10 @@ import { usePlayClips } from '@/lib/audio/hooks';
 import { playHaptic } from '@/lib/haptics';
 import { useStableCallback } from '@/lib/hooks/use-stable-callback';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { FloorHeader } from './FloorHeader';
 import { GameChoice } from './GameChoice';
+import { GameGlyph } from './GameGlyph';
 import { ObjectGroups } from './ObjectGroups';
 
 const NEXT_TASK_DELAY_MS = 900;
@@ -30,6 +32,7 @@ interface FloorTasksProps {
 
 export function FloorTasks({ floor, tasks, onSolved, onFinish }: FloorTasksProps) {
   const { t } = useTranslation();
+  const isNarrow = useWidthClass() === 'narrow';
   const playClips = usePlayClips();
   const [play, setPlay] = useState(INITIAL_FLOOR_PLAY);
   const { taskIndex, solvedCount, incorrectChoice } = play;
@@ -72,28 +75,33 @@ export function FloorTasks({ floor, tasks, onSolved, onFinish }: FloorTasksProps
       onSolved(nextPlay.missedTaskIndexes.length);
   };
 
+  const replayButton = (
+    <IconButton
+      variant="accent"
+      icon={IconVolume}
+      label={t('player.replay')}
+      onPress={() => playClips(instructionClip, soundClip)}
+      className={isNarrow ? undefined : 'h-16 w-16'}
+    />
+  );
+
   return (
     <>
-      <FloorHeader floor={floor} progress={(taskIndex + Number(isSolved)) / tasks.length} />
+      {/* With enlarged text, a row for the button would push the choices off the screen. */}
+      <FloorHeader
+        floor={floor}
+        progress={(taskIndex + Number(isSolved)) / tasks.length}
+        trailing={isNarrow && replayButton}
+      />
       <Card testID={`task-${taskIndex}`} className="gap-2">
-        <View className="flex-row flex-wrap items-center gap-3">
-          <IconButton
-            variant="accent"
-            icon={IconVolume}
-            label={t('player.replay')}
-            onPress={() => playClips(instructionClip, soundClip)}
-            className="h-16 w-16"
-          />
-          <Text variant="heading" aria-live="polite" className="grow basis-[7rem]">
+        <View className="flex-row items-center gap-3">
+          {!isNarrow && replayButton}
+          <Text variant={isNarrow ? 'label' : 'heading'} aria-live="polite" className="flex-1">
             {t(`games.instructions.${task.instruction}`)}
           </Text>
         </View>
         {task.groupSizes && <ObjectGroups groupSizes={task.groupSizes} />}
-        {task.caption ? (
-          <Text variant="glyph" direction="rtl" isCentered>
-            {toArabicIndicDigits(task.caption)}
-          </Text>
-        ) : null}
+        {task.caption ? <GameGlyph text={task.caption} size={44} color="foreground" /> : null}
       </Card>
       <DirectionView
         key={taskIndex}

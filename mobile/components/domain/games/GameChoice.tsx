@@ -1,12 +1,13 @@
 import clsx from 'clsx';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { View } from '@/components/ui/View';
+import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import type { Verdict } from '@/lib/lesson/feedback';
 import { VerdictBadge } from '../lesson/feedback/VerdictMark';
 import { CARD_STATUS_CLASSES } from '../lesson/questions/ItemCard';
 import { Balloon } from './Balloon';
+import { GameGlyph } from './GameGlyph';
 
 interface GameChoiceProps {
   index: number;
@@ -19,11 +20,14 @@ interface GameChoiceProps {
 
 export function GameChoice({ index, text, verdict, isFloating, onPress }: GameChoiceProps) {
   const { t } = useTranslation();
+  const scale = useDrawingScale();
   const content = (
     <>
-      <Text variant="glyph" color={verdict && !isFloating ? 'foreground' : 'ink'} direction="rtl" isCentered>
-        {text}
-      </Text>
+      <GameGlyph
+        text={text}
+        size={isFloating ? 46 : 54}
+        color={verdict && !isFloating ? 'foreground' : 'ink'}
+      />
       {verdict && <VerdictBadge verdict={verdict} />}
     </>
   );
@@ -33,7 +37,8 @@ export function GameChoice({ index, text, verdict, isFloating, onPress }: GameCh
       testID={`option-${index}`}
       aria-label={verdict ? t(`player.itemStatus.${verdict}`, { label: text }) : text}
       onPress={onPress}
-      className="max-w-36 flex-1"
+      className="flex-1"
+      style={{ maxWidth: 144 * scale }}
     >
       {isFloating ? (
         <Balloon index={index} isCaught={verdict === 'correct'}>
@@ -42,7 +47,7 @@ export function GameChoice({ index, text, verdict, isFloating, onPress }: GameCh
       ) : (
         <View
           className={clsx(
-            'min-h-24 justify-center rounded-lg border-2 border-b-8',
+            'rounded-lg border-2 border-b-8',
             verdict ? CARD_STATUS_CLASSES[verdict] : 'border-stone-border bg-stone',
           )}
         >

@@ -1,14 +1,17 @@
 import type { FloorState, GameId } from '@sunbula/core';
 import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
+import clsx from 'clsx';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { View } from '@/components/ui/View';
+import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { createGradient } from '@/lib/theme';
 import { GAME_STYLES } from './game-styles';
+import { GameGlyph } from './GameGlyph';
 
 const BLOCK_ROTATIONS = ['7deg', '-4deg', '5deg'];
 
@@ -20,26 +23,25 @@ interface GameTileProps {
 
 export function GameTile({ gameId, floors, onPress }: GameTileProps) {
   const { t } = useTranslation();
+  const scale = useDrawingScale();
   const { color, glyphs } = GAME_STYLES[gameId];
   const finishedCount = floors.filter(({ bestStars }) => bestStars > 0).length;
   return (
     <Touchable
       testID={`game-${gameId}`}
       onPress={onPress}
-      className="gap-4 overflow-hidden rounded-xl p-4"
-      style={{ backgroundColor: color }}
+      className="gap-3 overflow-hidden rounded-xl"
+      style={{ backgroundColor: color, padding: 16 * scale }}
     >
       <Gradient colors={createGradient(color)} />
       <DirectionView aria-hidden direction="rtl" className="flex-row justify-center gap-3 pt-2">
         {glyphs.map((glyph, index) => (
           <View
             key={glyph}
-            className="aspect-square max-w-24 flex-1 justify-center rounded-lg border-b-4 border-highlight bg-white"
-            style={{ transform: [{ rotate: BLOCK_ROTATIONS[index] ?? '0deg' }] }}
+            className="aspect-square flex-1 justify-center rounded-lg border-b-4 border-highlight bg-white"
+            style={{ maxWidth: 96 * scale, transform: [{ rotate: BLOCK_ROTATIONS[index] ?? '0deg' }] }}
           >
-            <Text variant="glyph" color="ink" isCentered>
-              {glyph}
-            </Text>
+            <GameGlyph text={glyph} size={44} />
           </View>
         ))}
       </DirectionView>
@@ -53,6 +55,14 @@ export function GameTile({ gameId, floors, onPress }: GameTileProps) {
         <View className="h-touch w-touch items-center justify-center rounded-full bg-highlight">
           <Icon icon={IconPlayerPlayFilled} color="ink" />
         </View>
+      </View>
+      <View aria-hidden className="flex-row gap-1">
+        {floors.map(({ floor, bestStars }) => (
+          <View
+            key={floor}
+            className={clsx('h-2 flex-1 rounded-full', bestStars > 0 ? 'bg-highlight' : 'bg-header-control')}
+          />
+        ))}
       </View>
     </Touchable>
   );

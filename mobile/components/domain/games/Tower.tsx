@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { View } from '@/components/ui/View';
+import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { TowerFloor } from './TowerFloor';
 import { TowerDoor, TowerRoof } from './TowerParts';
 
@@ -17,13 +18,14 @@ interface TowerProps {
 /** Floor 1 is at the bottom. The pupil's avatar marks the highest open floor, which starts in view. */
 export function Tower({ floors, avatarId, onFloorPress }: TowerProps) {
   const insets = useSafeAreaInsets();
+  const scale = useDrawingScale();
   const scrollViewRef = useRef<ScrollView>(null);
   const descendingFloors = [...floors].reverse();
   const currentFloor = descendingFloors.find(({ isLocked }) => !isLocked);
 
   return (
     <ScrollView ref={scrollViewRef} contentContainerClassName="grow justify-end">
-      <View className="w-full max-w-[21rem] self-center px-2 pt-4">
+      <View className="w-full self-center px-2 pt-4" style={{ maxWidth: 336 * scale }}>
         <TowerRoof />
         {descendingFloors.map((state) => (
           <TowerFloor

@@ -1,4 +1,4 @@
-import { toArabicIndicDigits, type FloorState } from '@sunbula/core';
+import type { FloorState } from '@sunbula/core';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconLock from '@tabler/icons-react-native/IconLock';
 import clsx from 'clsx';
@@ -8,7 +8,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { View } from '@/components/ui/View';
 import { getAvatarName } from '@/lib/constants/avatars';
+import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import { GameGlyph } from './GameGlyph';
 import { StarRating } from './StarRating';
 import { StoneWall } from './TowerParts';
 
@@ -24,6 +26,7 @@ export function TowerFloor({
   ...props
 }: TowerFloorProps) {
   const { t } = useTranslation();
+  const scale = useDrawingScale();
   return (
     <Touchable
       {...props}
@@ -49,21 +52,20 @@ export function TowerFloor({
           !isLocked && (avatarId ? 'border-accent' : 'border-stone-border'),
         )}
       >
-        <Text variant="arabic" color="ink" direction="rtl" isCentered className="self-stretch">
-          {toArabicIndicDigits(topic)}
-        </Text>
-        {!isLocked && <StarRating starCount={bestStars} size={22} />}
+        <GameGlyph text={topic} size={26} className="self-stretch" />
+        {!isLocked && <StarRating starCount={bestStars} size={22 * scale} />}
       </View>
       <View
         className={clsx(
-          'h-17 w-14 items-center justify-center rounded-t-2xl border-b-4 border-stone-border pt-1',
+          'items-center justify-center rounded-t-2xl border-b-4 border-stone-border pt-1',
           isLocked ? 'bg-viewer-control' : 'bg-highlight',
         )}
+        style={{ width: 56 * scale, height: 68 * scale }}
       >
         {avatarId ? (
-          <Illustration name={getAvatarName(avatarId)} size={46} />
+          <Illustration name={getAvatarName(avatarId)} size={46 * scale} />
         ) : (
-          <Icon icon={isLocked ? IconLock : IconCheck} color={isLocked ? 'white' : 'ink'} size={30} />
+          <Icon icon={isLocked ? IconLock : IconCheck} color={isLocked ? 'white' : 'ink'} size={30 * scale} />
         )}
       </View>
     </Touchable>

@@ -11,6 +11,7 @@ import { usePlayback, usePlayClips } from '@/lib/audio/hooks';
 import { getSubjectIllustration } from '@/lib/constants/subjects';
 import { playHaptic } from '@/lib/haptics';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { TextbookNotationContext } from '../lesson/content/content-context';
 import { ContentPicture } from '../lesson/content/ContentPicture';
 import { ContentText } from '../lesson/content/ContentText';
@@ -21,6 +22,7 @@ import { HomeTaskStatus } from './HomeTaskStatus';
 
 export const HomeTaskCard = memo(function HomeTaskCard({ entry }: { entry: HomeTaskEntry }) {
   const { t } = useTranslation();
+  const isNarrow = useWidthClass() === 'narrow';
   const { stepId, state, note, subjectId, lessonTitle, instruction, instructionAudio, image } = entry;
   const playback = usePlayback(instructionAudio);
   const playClips = usePlayClips();
@@ -35,7 +37,7 @@ export const HomeTaskCard = memo(function HomeTaskCard({ entry }: { entry: HomeT
   return (
     <Card testID={`task-card-${stepId}`} className="gap-3">
       <View className="flex-row items-center gap-3">
-        <Illustration name={getSubjectIllustration(subjectId)} size={40} />
+        {!isNarrow && <Illustration name={getSubjectIllustration(subjectId)} size={40} />}
         <View className="flex-1">
           <TitleText role="heading" text={lessonTitle} />
         </View>

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { View } from '@/components/ui/View';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { getStepDirection } from '../lesson/content/content-context';
 import { ContentPicture } from '../lesson/content/ContentPicture';
 import { ContentText } from '../lesson/content/ContentText';
@@ -13,12 +14,13 @@ import { ExpectedAnswer } from '../lesson/questions/ExpectedAnswer';
 
 export function MissedQuestion({ step, subjectId }: { step: StepOf<'question'>; subjectId: string }) {
   const { t } = useTranslation();
+  const isNarrow = useWidthClass() === 'narrow';
   const playClips = usePlayClips();
   const { prompt, caption, image, solution, solutionAudio } = step.payload;
   return (
     <DirectionView testID="missed-question" direction={getStepDirection(step, subjectId)}>
       <Card className="gap-2">
-        <View className="flex-row items-center gap-3">
+        <View className={isNarrow ? 'items-start' : 'flex-row items-center gap-3'}>
           {step.narrationAudio ? (
             <IconButton
               variant="accent"
@@ -27,7 +29,7 @@ export function MissedQuestion({ step, subjectId }: { step: StepOf<'question'>; 
               onPress={() => playClips(step.narrationAudio, solutionAudio)}
             />
           ) : null}
-          <ContentText text={prompt} className="flex-1" />
+          <ContentText text={prompt} className={isNarrow ? 'self-stretch' : 'flex-1'} />
         </View>
         {image ? <ContentPicture url={image} maxHeightRatio={0.18} /> : null}
         {caption ? <ContentText text={caption} isCentered color="accent-text" /> : null}

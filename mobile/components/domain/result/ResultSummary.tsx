@@ -50,7 +50,7 @@ export function ResultSummary({ summary }: { summary: AttemptSummary }) {
   );
   return (
     <Screen testID="result-summary" header={header}>
-      <ScoreCard summary={summary} />
+      <ScoreCard summary={summary} isPassed={isPassed} />
       {nextLessonId ? (
         <Button
           testID="next-recommended"

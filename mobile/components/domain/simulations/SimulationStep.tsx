@@ -8,6 +8,7 @@ import { usePlayClips } from '@/lib/audio/hooks';
 import { playHaptic } from '@/lib/haptics';
 import { useStableCallback } from '@/lib/hooks/use-stable-callback';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { useLessonSession, useStepState } from '@/lib/lesson/hooks';
 import { PromptCard } from '../lesson/content/PromptCard';
 import type { StepViewProps } from '../lesson/steps/step-view';
@@ -32,6 +33,7 @@ function renderSimulation<Type extends SimulationType>(type: Type, props: Simula
 /** The simulation stays usable after its goal, so that the pupil can keep exploring. */
 export function SimulationStep({ step, stepIndex }: StepViewProps<'simulation'>) {
   const { t } = useTranslation();
+  const isNarrow = useWidthClass() === 'narrow';
   const session = useLessonSession();
   const playClips = usePlayClips();
   const { isCompleted } = useStepState(stepIndex);
@@ -55,7 +57,11 @@ export function SimulationStep({ step, stepIndex }: StepViewProps<'simulation'>)
       {/* Outside the scroll view, it shows without moving what the pupil has just achieved. */}
       {isCompleted && (
         <Column className="py-2">
-          <Notice testID="simulation-goal" tone="success" message={t('simulations.goalReached')} />
+          <Notice
+            testID="simulation-goal"
+            tone="success"
+            message={t(isNarrow ? 'simulations.goalReachedShort' : 'simulations.goalReached')}
+          />
         </Column>
       )}
     </>

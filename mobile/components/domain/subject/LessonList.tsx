@@ -27,12 +27,18 @@ function groupByUnit(lessons: ChildLesson[]): Unit[] {
   return units;
 }
 
-function UnitHeader({ semester, unit, unitTitle, lessons }: Unit) {
+function UnitHeader({
+  semester,
+  unit,
+  unitTitle,
+  lessons,
+  hasSemesterLabel,
+}: Unit & { hasSemesterLabel: boolean }) {
   const { t } = useTranslation();
   return (
-    <View className="mt-2 flex-row flex-wrap items-center gap-2">
-      <View className="grow basis-[8rem]">
-        <Text color="muted">{t('home.semester', { context: String(semester) })}</Text>
+    <View className="mt-2 flex-row items-center gap-2">
+      <View className="flex-1">
+        {hasSemesterLabel && <Text color="muted">{t('home.semester', { context: String(semester) })}</Text>}
         <TitleText role="heading" variant="heading" text={unitTitle ?? t('home.unit', { value: unit })} />
       </View>
       <UnitDownloadButton lessons={lessons} />
@@ -62,23 +68,21 @@ export const LessonList = memo(function LessonList({ subjectId, lessons, progres
   const recommendedIds = [...new Set(progress.recommendations.map(({ lessonId }) => lessonId))];
   const lessonCount = useDeferredValue(Infinity, INITIAL_LESSON_COUNT);
   const units = groupByUnit(computeLessonStates(lessons.slice(0, lessonCount), progress));
+  const listedUnits = units.filter((unit) => unit.lessons.some(({ isRecommended }) => !isRecommended));
   return (
     <>
       {recommendedIds.map((lessonId) => (
         <RecommendedLessonRow key={lessonId} lessonId={lessonId} subjectId={subjectId} progress={progress} />
       ))}
       {units.length === 0 && <EmptyState illustration="seedling" message={t('home.noLessons')} />}
-      {units.map((unit) => {
-        const remainingLessons = unit.lessons.filter(({ isRecommended }) => !isRecommended);
-        return (
-          <Fragment key={`${unit.semester}-${unit.unit}`}>
-            {remainingLessons.length > 0 && <UnitHeader {...unit} />}
-            {remainingLessons.map((lesson) => (
-              <LessonRow key={lesson.id} lesson={lesson} />
-            ))}
-          </Fragment>
-        );
-      })}
+      {listedUnits.map((unit, index) => (
+        <Fragment key={`${unit.semester}-${unit.unit}`}>
+          <UnitHeader {...unit} hasSemesterLabel={unit.semester !== listedUnits[index - 1]?.semester} />
+          {unit.lessons.map(
+            (lesson) => !lesson.isRecommended && <LessonRow key={lesson.id} lesson={lesson} />,
+          )}
+        </Fragment>
+      ))}
     </>
   );
 });

@@ -5,27 +5,30 @@ import { MediaImage } from '@/components/ui/MediaImage';
 import { ProgressRing } from '@/components/ui/ProgressRing';
 import { View } from '@/components/ui/View';
 import { getSubjectIllustration } from '@/lib/constants/subjects';
+import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 
 const IMAGE_SIZE = 38;
 
 /** The lesson's picture, by which a pupil who cannot read finds it, inside its mastery ring. */
 export function LessonRing({ lesson, mastery }: { lesson: Lesson; mastery: number }) {
   const [hasImageFailed, setHasImageFailed] = useState(false);
+  const scale = useDrawingScale();
+  const imageSize = IMAGE_SIZE * scale;
   return (
     <ProgressRing
       value={mastery}
-      size={66}
+      size={66 * scale}
       color={mastery >= MASTERED_THRESHOLD ? 'success-border' : 'accent-text'}
     >
-      <View className="rounded-full bg-white p-2">
+      <View className="rounded-full bg-white" style={{ padding: 8 * scale }}>
         {lesson.imageUrl && !hasImageFailed ? (
           <MediaImage
             onError={() => setHasImageFailed(true)}
             url={lesson.imageUrl}
-            style={{ width: IMAGE_SIZE, height: IMAGE_SIZE }}
+            style={{ width: imageSize, height: imageSize }}
           />
         ) : (
-          <Illustration name={getSubjectIllustration(lesson.subjectId)} size={IMAGE_SIZE} />
+          <Illustration name={getSubjectIllustration(lesson.subjectId)} size={imageSize} />
         )}
       </View>
     </ProgressRing>

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { MASTERED_THRESHOLD, type ChildLesson } from '@sunbula/core';
+import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconLock from '@tabler/icons-react-native/IconLock';
+import IconPlayerPlayFilled from '@tabler/icons-react-native/IconPlayerPlayFilled';
 import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
 import clsx from 'clsx';
 import type { FamilyNavigation } from '@/app/navigation/routes';
@@ -29,6 +31,20 @@ function getLessonStatus(
   return isAvailableOffline ? 'offline' : 'new';
 }
 
+/** Tells a pupil who cannot read which lesson to open. */
+function getLessonBadge({ isLocked, isPassed, isRecommended }: ChildLesson, needsInternet: boolean) {
+  if (isLocked) return { icon: IconLock, className: 'bg-viewer-control' };
+  if (needsInternet) return { icon: IconWifiOff, className: 'bg-viewer-control' };
+  if (isPassed && !isRecommended) return { icon: IconCheck, className: 'bg-primary' };
+  return { icon: IconPlayerPlayFilled, className: 'bg-accent' };
+}
+
+function getRowClassName({ isLocked, isPassed, isRecommended }: ChildLesson, needsInternet: boolean) {
+  if (isRecommended) return 'border-b-4 border-gold-border bg-gold-background';
+  if (isLocked) return 'border-inset bg-inset';
+  return isPassed || needsInternet ? 'border-card bg-card' : 'border-b-4 border-accent bg-card';
+}
+
 export function LessonRow({ lesson }: { lesson: ChildLesson }) {
   const { t } = useTranslation();
   const isNarrow = useWidthClass() === 'narrow';
@@ -36,6 +52,7 @@ export function LessonRow({ lesson }: { lesson: ChildLesson }) {
   const playClips = usePlayClips();
   const isAvailableOffline = useIsLessonAvailableOffline(lesson.id);
   const needsInternet = !useSyncStatus().isOnline && !isAvailableOffline && !lesson.isLocked;
+  const badge = getLessonBadge(lesson, needsInternet);
 
   function openLesson() {
     if (lesson.isLocked) void playClips(getPhraseClip('locked'));
@@ -44,14 +61,7 @@ export function LessonRow({ lesson }: { lesson: ChildLesson }) {
 
   return (
     <View
-      className={clsx(
-        'flex-row items-center rounded-xl border-2',
-        lesson.isRecommended
-          ? 'border-gold-border bg-gold-background'
-          : lesson.isLocked
-            ? 'border-inset bg-inset'
-            : 'border-card bg-card',
-      )}
+      className={clsx('flex-row items-center rounded-xl border-2', getRowClassName(lesson, needsInternet))}
     >
       <Touchable
         testID={`lesson-${lesson.id}`}
@@ -63,11 +73,9 @@ export function LessonRow({ lesson }: { lesson: ChildLesson }) {
       >
         <View>
           <LessonRing lesson={lesson} mastery={lesson.mastery} />
-          {(lesson.isLocked || needsInternet) && (
-            <View className="absolute -bottom-1 -end-1 rounded-full bg-viewer-control p-1.5">
-              <Icon icon={lesson.isLocked ? IconLock : IconWifiOff} color="white" size={22} />
-            </View>
-          )}
+          <View className={clsx('absolute -bottom-1 -end-1 rounded-full p-1.5', badge.className)}>
+            <Icon icon={badge.icon} color="white" size={18} />
+          </View>
         </View>
         <View className={isNarrow ? 'self-stretch' : 'flex-1'}>
           <TitleText text={lesson.title} />

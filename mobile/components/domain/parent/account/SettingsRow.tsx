@@ -1,10 +1,12 @@
 import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
 import { Touchable } from '@/components/ui/Touchable';
 import { View } from '@/components/ui/View';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import type { ColorName } from '@/lib/theme';
 
 interface SettingsRowProps {
@@ -17,9 +19,10 @@ interface SettingsRowProps {
 }
 
 export function SettingsRow({ leading, title, subtitle, color, ...props }: SettingsRowProps) {
+  const isNarrow = useWidthClass() === 'narrow';
   return (
-    <Touchable {...props} className="min-h-touch flex-row items-center gap-3 rounded-xl bg-card px-4 py-3">
-      {leading}
+    <Touchable {...props} className="min-h-touch flex-row items-center gap-2 rounded-xl bg-card p-3">
+      <View className={clsx(!isNarrow && 'w-12 items-center')}>{leading}</View>
       <View className="flex-1">
         <TitleText text={title} color={color} />
         {subtitle ? (
@@ -28,7 +31,7 @@ export function SettingsRow({ leading, title, subtitle, color, ...props }: Setti
           </Text>
         ) : null}
       </View>
-      <Icon icon={IconChevronRight} color="muted" size={22} isDirectional />
+      {!isNarrow && <Icon icon={IconChevronRight} color="muted" size={22} isDirectional />}
     </Touchable>
   );
 }

@@ -11,8 +11,8 @@ export const HistoryRow = memo(function HistoryRow({ attempt }: { attempt: Attem
   const { t } = useTranslation();
   const { id, lessonTitle, status, score, minutes, startedAt, finishedAt } = attempt;
   return (
-    <Card testID={`history-${id}`} accessible className="flex-row items-center gap-3">
-      <View className="flex-1">
+    <Card testID={`history-${id}`} accessible className="flex-row flex-wrap items-center gap-x-3">
+      <View className="shrink grow basis-[8rem]">
         <TitleText text={lessonTitle} />
         <Text variant="caption" color="muted">
           {t('dashboard.historyDetails', {

@@ -8,6 +8,7 @@ import { TitleText } from '@/components/ui/TitleText';
 import { View } from '@/components/ui/View';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { useDismissRecommendation } from '@/lib/queries/dashboard';
 
 /** Keeps the final punctuation of a title such as "Hello!" at the title's own end. */
@@ -28,6 +29,7 @@ function LabelledTitle({ label, title }: { label: string; title: string }) {
 
 export function RecommendationCard({ recommendation }: { recommendation: Recommendation }) {
   const { t } = useTranslation();
+  const isNarrow = useWidthClass() === 'narrow';
   const dismissal = useDismissRecommendation(recommendation);
   const { id, text, skillTitle, parentTip } = recommendation;
   const lessonTitle = recommendation.lessonTitle ?? '';
@@ -39,7 +41,7 @@ export function RecommendationCard({ recommendation }: { recommendation: Recomme
       className="gap-1 rounded-xl border border-gold-border bg-gold-background px-4 pb-4 pt-2"
     >
       <View className="flex-row items-center gap-2">
-        <Illustration name="bulb" size={28} />
+        {!isNarrow && <Illustration name="bulb" size={28} />}
         <Text variant="label" direction={direction} className="flex-1">
           {isolateTitle(text, lessonTitle)}
         </Text>

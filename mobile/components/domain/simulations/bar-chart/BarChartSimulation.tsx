@@ -4,6 +4,7 @@ import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { DragTrack } from '@/components/ui/DragTrack';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
+import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { getSeriesColor } from '@/lib/theme';
@@ -14,12 +15,13 @@ const TICK_HEIGHT = 26;
 
 export function BarChartSimulation({ config, onGoalReached }: SimulationProps<'barChart'>) {
   const { t } = useTranslation();
+  const tickHeight = TICK_HEIGHT * useDrawingScale();
   const colors = useThemeColors();
   const { maxValue, tickInterval, categories } = config;
   const [values, setValues] = useState(() => categories.map(() => 0));
   const ticks = Array.from({ length: maxValue / tickInterval + 1 }, (_, index) => index * tickInterval);
-  const chartHeight = ticks.length * TICK_HEIGHT;
-  const getY = (value: number) => ((maxValue - value) / tickInterval + 0.5) * TICK_HEIGHT;
+  const chartHeight = ticks.length * tickHeight;
+  const getY = (value: number) => ((maxValue - value) / tickInterval + 0.5) * tickHeight;
 
   function setBarValue(barIndex: number, value: number, isFinal = true) {
     const nextValues = values.map((current, index) =>
@@ -34,7 +36,7 @@ export function BarChartSimulation({ config, onGoalReached }: SimulationProps<'b
     <View className="-mx-2 flex-row">
       <View aria-hidden className="w-8 flex-col-reverse" style={{ height: chartHeight }}>
         {ticks.map((tick) => (
-          <View key={tick} className="justify-center" style={{ height: TICK_HEIGHT }}>
+          <View key={tick} className="justify-center" style={{ height: tickHeight }}>
             <Text variant="figure" color="muted" isCentered>
               {t('common.number', { value: tick })}
             </Text>

@@ -2,6 +2,7 @@ import { getFocusError, type MicroscopeConfig, type MicroscopeState } from '@sun
 import { useId } from 'react';
 import Svg, { Defs, FeGaussianBlur, Filter, G, Pattern, Rect } from 'react-native-svg';
 import { View } from '@/components/ui/View';
+import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { SPECIMEN_TILES, TILE_SIZE } from './specimens';
 
 const MAX_OBJECTIVE = 40;
@@ -11,8 +12,12 @@ export function Eyepiece({ state, slide }: { state: MicroscopeState; slide: Micr
   const id = useId().replace(/\W/g, '');
   const scale = state.objective / MAX_OBJECTIVE;
   const blurRadius = getFocusError(state) * (0.6 + 2 * scale);
+  const maxWidth = 240 * useDrawingScale();
   return (
-    <View className="aspect-square max-w-60 flex-[5] overflow-hidden rounded-full border-8 border-viewer-control">
+    <View
+      style={{ maxWidth }}
+      className="aspect-square flex-[5] overflow-hidden rounded-full border-8 border-viewer-control"
+    >
       <Svg width="100%" height="100%" viewBox={`0 0 ${TILE_SIZE} ${TILE_SIZE}`}>
         <Defs>
           <Pattern

@@ -11,6 +11,7 @@ import { useState } from 'react';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
+import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { LevelSlider } from '../LevelSlider';
 import type { SimulationProps } from '../simulation-view';
@@ -31,6 +32,7 @@ function ToggleButton({ isChecked, ...props }: ButtonProps & { isChecked: boolea
 
 export function MicroscopeSimulation({ config, onGoalReached }: SimulationProps<'microscope'>) {
   const { t } = useTranslation();
+  const scale = useDrawingScale();
   const [state, setState] = useState(INITIAL_MICROSCOPE);
   const { isSlidePlaced, isLightOn } = state;
 
@@ -48,7 +50,7 @@ export function MicroscopeSimulation({ config, onGoalReached }: SimulationProps<
         })}
       </Text>
       <View aria-hidden className="-mx-2 flex-row items-center justify-center gap-2 rounded-lg bg-panel p-2">
-        <View className="aspect-[0.625] max-w-36 flex-[3]">
+        <View className="aspect-[0.625] flex-[3]" style={{ maxWidth: 144 * scale }}>
           <MicroscopeDrawing state={state} />
         </View>
         <Eyepiece state={state} slide={config.slide} />

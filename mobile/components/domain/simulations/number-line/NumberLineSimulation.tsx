@@ -1,4 +1,6 @@
 import { listReachablePositions } from '@sunbula/core';
+import IconArrowLeft from '@tabler/icons-react-native/IconArrowLeft';
+import IconArrowRight from '@tabler/icons-react-native/IconArrowRight';
 import { useMemo, useState, type PropsWithChildren } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { DirectionView } from '@/components/layout/DirectionView';
@@ -7,6 +9,7 @@ import { DragTrack } from '@/components/ui/DragTrack';
 import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
+import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import type { SimulationProps } from '../simulation-view';
@@ -17,10 +20,11 @@ const AXIS_Y = 76;
 const LABEL_CHARACTERS_PER_LINE = 22;
 
 function LineAnchor({ ratio, top, children }: PropsWithChildren<{ ratio: number; top: number }>) {
+  const scale = useDrawingScale();
   return (
     <View
       className="pointer-events-none absolute -ml-10 w-20 items-center"
-      style={{ left: `${ratio * 100}%`, top }}
+      style={{ left: `${ratio * 100}%`, top: top * scale }}
     >
       {children}
     </View>
@@ -30,6 +34,7 @@ function LineAnchor({ ratio, top, children }: PropsWithChildren<{ ratio: number;
 /** The line ascends to the right in both languages. */
 export function NumberLineSimulation({ config, onGoalReached }: SimulationProps<'numberLine'>) {
   const { t } = useTranslation();
+  const scale = useDrawingScale();
   const colors = useThemeColors();
   const { min, max, start, target, jumpSizes } = config;
   const positions = useMemo(() => listReachablePositions(config), [config]);
@@ -71,12 +76,12 @@ export function NumberLineSimulation({ config, onGoalReached }: SimulationProps<
           testID="number-line"
           aria-hidden
           axis="x"
-          className="mx-3"
+          className={scale > 1 ? 'mx-6' : 'mx-1.5'}
           onPoint={(ratio, isFinal) => moveMarker(min + ratio * (max - min), isFinal)}
         >
           <Svg
             width="100%"
-            height={HEIGHT}
+            height={HEIGHT * scale}
             viewBox={`-1 0 ${WIDTH + 2} ${HEIGHT}`}
             preserveAspectRatio="none"
           >
@@ -97,10 +102,10 @@ export function NumberLineSimulation({ config, onGoalReached }: SimulationProps<
               </LineAnchor>
             ))}
           <LineAnchor ratio={getRatio(target)} top={AXIS_Y - 40}>
-            <Illustration name="star" size={30} />
+            <Illustration name="star" size={30 * scale} />
           </LineAnchor>
           <LineAnchor ratio={getRatio(position)} top={AXIS_Y - 62}>
-            <Illustration name="rabbit" size={52} />
+            <Illustration name="rabbit" size={52 * scale} />
           </LineAnchor>
         </DragTrack>
         <View className="flex-row flex-wrap gap-2">
@@ -109,6 +114,7 @@ export function NumberLineSimulation({ config, onGoalReached }: SimulationProps<
               key={jump}
               testID={`jump-${jump > 0 ? 'forward' : 'back'}-${Math.abs(jump)}`}
               variant="accent"
+              icon={jump > 0 ? IconArrowRight : IconArrowLeft}
               label={`${jump > 0 ? '+' : '−'} ${t('common.number', { value: Math.abs(jump) })}`}
               aria-label={t(jump > 0 ? 'simulations.jumpForward' : 'simulations.jumpBack', {
                 size: Math.abs(jump),

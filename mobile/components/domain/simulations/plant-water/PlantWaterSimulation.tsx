@@ -13,6 +13,7 @@ import { DirectionView } from '@/components/layout/DirectionView';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
+import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { LevelSlider } from '../LevelSlider';
 import type { SimulationProps } from '../simulation-view';
@@ -25,6 +26,7 @@ export function PlantWaterSimulation({
   onGoalReached,
 }: SimulationProps<'plantWater'>) {
   const { t } = useTranslation();
+  const scale = useDrawingScale();
   const [state, setState] = useState(INITIAL_PLANT);
   const isFlowing = state.dropPositions.length > 0;
   const isGoalReached = state.arrivedCount >= targetDropCount;
@@ -51,7 +53,8 @@ export function PlantWaterSimulation({
       </Text>
       <DirectionView
         direction="ltr"
-        className="-mx-2 h-56 flex-col-reverse items-start justify-around overflow-hidden rounded-lg px-2"
+        className="-mx-2 flex-col-reverse items-start justify-around overflow-hidden rounded-lg px-2"
+        style={{ height: 224 * scale }}
       >
         <View aria-hidden className="absolute inset-0">
           <PlantScene state={state} targetDropCount={targetDropCount} />
