@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { Grid } from '@/components/ui/Grid';
+import { Grid, type ColumnCount } from '@/components/ui/Grid';
 import { Touchable } from '@/components/ui/Touchable';
 import { View } from '@/components/ui/View';
 import { FormField } from './FormField';
@@ -11,7 +11,7 @@ interface ChoiceFieldProps<Values extends FieldValues> {
   name: FieldPath<Values>;
   label: string;
   invalidMessage?: string;
-  columnCount: number;
+  columnCount: ColumnCount;
   choices: { value: string | number; label: string; content: ReactNode }[];
 }
 

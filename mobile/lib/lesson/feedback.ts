@@ -47,6 +47,11 @@ function selectGuidance(question: Question, tryCount: number): Guidance {
     : { stage, guidance: question.hint, guidanceAudio: question.hintAudio };
 }
 
+export function getFeedbackTitleKey({ correction, phraseVariant }: Feedback) {
+  if (correction?.stage === 'solution') return 'player.solutionTitle';
+  return `player.${correction ? 'encouragement' : 'praise'}.variant${phraseVariant}` as const;
+}
+
 /** Returns undefined if `tries` is empty. */
 export function createFeedback(
   step: StepOf<'question'>,

@@ -1,6 +1,7 @@
 import type { Step } from '@sunbula/core';
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
+import type { Verdict } from './feedback';
 import type { LessonSession, SessionState, StepState } from './lesson-session';
 
 export const LessonSessionContext = createContext<LessonSession | null>(null);
@@ -31,6 +32,13 @@ export function useDisplayedStep<Selection>(
     if (!step || !stepState) throw new RangeError(`stepIndex ${stepIndex} is outside the lesson`);
     return selector(step, stepState);
   });
+}
+
+/** The prompt about an invalid input replaces the feedback. */
+export function useIsVerdictVisible(verdict: Verdict): boolean {
+  return useDisplayedStep(
+    (_step, { feedback, invalidReason }) => !invalidReason && feedback?.verdict === verdict,
+  );
 }
 
 /** Whether the step is the displayed one. The pager also mounts its neighbours. */

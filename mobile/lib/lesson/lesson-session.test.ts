@@ -1,4 +1,5 @@
 import { EMPTY_PROGRESS, reduceProgress } from '@sunbula/core';
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { isAnswerUnfinished } from './feedback';
 import { createForegroundTimer } from './foreground-timer';
@@ -72,6 +73,34 @@ test('a double tap is one try; the second try brings the solution', () => {
   device.timeMs += 2000;
   session.submitAnswer(1, { value: '4' });
   expect(getQuestionState().feedback.correction.guidance).toBe('2 + 3 = 5');
+});
+
+test('preparing answers changes neither what is recorded nor the feedback', () => {
+  function runActions(actions) {
+    const { device, openQuestion } = createFixture();
+    const { session, getQuestionState } = openQuestion();
+    for (const { method, value } of actions) {
+      session[method](1, { value });
+      if (method === 'submitAnswer') device.timeMs += 400;
+    }
+    const answers = device.events.filter(({ type }) => type === 'answer').map(({ answer }) => answer);
+    expect(new Set(answers.map(({ id }) => id)).size).toBe(answers.length);
+    const { feedback, invalidReason, isCompleted } = getQuestionState();
+    const tries = answers.map(({ answer, isCorrect }) => ({ answer, isCorrect }));
+    return { tries, feedback, invalidReason, isCompleted, points: device.progress.points };
+  }
+  const action = fc.record({
+    method: fc.constantFrom('prepareAnswer', 'submitAnswer'),
+    value: fc.constantFrom('', '3', '4', '4', '5'),
+  });
+  fc.assert(
+    fc.property(fc.array(action), (actions) => {
+      expect(runActions(actions)).toEqual(
+        runActions(actions.filter(({ method }) => method === 'submitAnswer')),
+      );
+    }),
+    { seed: 1, numRuns: 300 },
+  );
 });
 
 test('a resumed attempt has its furthest step, tries and shuffle seed', () => {

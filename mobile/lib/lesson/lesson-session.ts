@@ -14,7 +14,7 @@ import {
   type UnfinishedAttempt,
 } from '@sunbula/core';
 import { createStore } from 'zustand/vanilla';
-import { createFeedback, type Feedback } from './feedback';
+import { createFeedback, type Feedback, type Verdict } from './feedback';
 
 /** The same answer again within this interval is a double tap. */
 export const DOUBLE_TAP_INTERVAL_MS = 600;
@@ -30,10 +30,20 @@ export interface StepState {
   invalidReason?: InvalidReason;
 }
 
+/** A graded try that has not been recorded. */
+interface PreparedTry {
+  /** Identifies the step and the answer. */
+  key: string;
+  previousTries: StepAnswer[];
+  stepAnswer: StepAnswer;
+  feedback: Feedback | undefined;
+}
+
 export interface SessionState {
   stepIndex: number;
   furthestIndex: number;
   stepStates: StepState[];
+  preparedTry?: PreparedTry;
   /** Set once the attempt is completed. */
   summary?: AttemptSummary;
 }
@@ -72,10 +82,15 @@ export function selectLastReachableIndex({ furthestIndex, stepStates }: SessionS
   return Math.min(stepStates.length - 1, furthestIndex + (stepStates[furthestIndex]?.isCompleted ? 1 : 0));
 }
 
-/** The displayed step's feedback, unless a later input was invalid. */
-export function selectFeedback({ stepIndex, stepStates }: SessionState): Feedback | undefined {
-  const stepState = stepStates[stepIndex];
-  return stepState?.invalidReason ? undefined : stepState?.feedback;
+/** A prepared try is outdated once its step has another try or is no longer displayed. */
+function selectPreparedTry({ preparedTry, stepStates, stepIndex }: SessionState): PreparedTry | undefined {
+  return preparedTry?.previousTries === stepStates[stepIndex]?.tries ? preparedTry : undefined;
+}
+
+/** The displayed step's feedback if it has `verdict`, else the prepared feedback if that has. */
+export function selectFeedback(state: SessionState, verdict: Verdict): Feedback | undefined {
+  const candidates = [state.stepStates[state.stepIndex]?.feedback, selectPreparedTry(state)?.feedback];
+  return candidates.find((feedback) => feedback?.verdict === verdict);
 }
 
 /** The state of one attempt at a lesson. Every result goes to `recorder` before the state changes. */
@@ -136,6 +151,30 @@ export function createLessonSession({
     return stepIndex === state.stepIndex && !stepState?.isCompleted ? stepState : undefined;
   }
 
+  function prepareTry(
+    stepIndex: number,
+    answer: Answer,
+  ): { preparedTry?: PreparedTry; invalidReason?: InvalidReason } {
+    const step = steps[stepIndex];
+    const previousTries = getEditableState(stepIndex)?.tries;
+    if (step?.kind !== 'question' || !previousTries) return {};
+    const key = JSON.stringify([step.id, answer]);
+    const preparedTry = selectPreparedTry(store.getState());
+    if (preparedTry?.key === key) return { preparedTry };
+
+    const grade = gradeAnswer(step.payload, answer);
+    if (grade.status === 'invalid') return { invalidReason: grade.reason };
+    const stepAnswer = {
+      id: createId(),
+      stepId: step.id,
+      answer,
+      isCorrect: grade.status === 'correct',
+      answeredAt: new Date().toISOString(),
+    };
+    const feedback = createFeedback(step, stepIndex, [...previousTries, stepAnswer]);
+    return { preparedTry: { key, previousTries, stepAnswer, feedback } };
+  }
+
   function goToStep(stepIndex: number): void {
     const state = store.getState();
     if (state.summary || stepIndex < 0 || stepIndex > selectLastReachableIndex(state)) return;
@@ -172,42 +211,34 @@ export function createLessonSession({
         updateStep(stepIndex, { draft, isDraftEdited: true, invalidReason: undefined });
     },
 
+    /** Grades `answer` while the finger is still down, so its feedback can render early. It records nothing. */
+    prepareAnswer(stepIndex: number, answer: Answer): void {
+      const { preparedTry } = prepareTry(stepIndex, answer);
+      if (preparedTry) store.setState({ preparedTry });
+    },
+
     submitAnswer(stepIndex: number, answer: Answer): void {
-      const step = steps[stepIndex];
-      const stepState = getEditableState(stepIndex);
-      if (step?.kind !== 'question' || !stepState) return;
+      const { preparedTry, invalidReason } = prepareTry(stepIndex, answer);
+      if (invalidReason) updateStep(stepIndex, { invalidReason });
+      if (!preparedTry) return;
 
-      const grade = gradeAnswer(step.payload, answer);
-      if (grade.status === 'invalid') return updateStep(stepIndex, { invalidReason: grade.reason });
+      const { key, previousTries, feedback } = preparedTry;
+      const timeMs = getForegroundMs();
+      if (key === lastSubmission.key && timeMs - lastSubmission.timeMs < DOUBLE_TAP_INTERVAL_MS) return;
+      lastSubmission = { key, timeMs };
 
-      const submission = { key: JSON.stringify([step.id, answer]), timeMs: getForegroundMs() };
-      if (
-        submission.key === lastSubmission.key &&
-        submission.timeMs - lastSubmission.timeMs < DOUBLE_TAP_INTERVAL_MS
-      )
-        return;
-      lastSubmission = submission;
-
-      const isCorrect = grade.status === 'correct';
-      const stepAnswer = {
-        id: createId(),
-        stepId: step.id,
-        answer,
-        isCorrect,
-        answeredAt: new Date().toISOString(),
-      };
-      const skill = lesson.skills.find(({ id }) => id === step.skillId);
+      const stepAnswer = { ...preparedTry.stepAnswer, answeredAt: new Date().toISOString() };
+      const skill = lesson.skills.find(({ id }) => id === steps[stepIndex]?.skillId);
       recorder.recordAnswer(childId, {
         type: 'answer',
         attemptId: attempt.id,
         answer: stepAnswer,
         skill: skill ? { id: skill.id, prerequisiteLessonId: skill.prerequisiteLessonId } : null,
       });
-      const tries = [...stepState.tries, stepAnswer];
       updateStep(stepIndex, {
-        isCompleted: isCorrect,
-        tries,
-        feedback: createFeedback(step, stepIndex, tries),
+        isCompleted: stepAnswer.isCorrect,
+        tries: [...previousTries, stepAnswer],
+        feedback,
         draft: answer,
         isDraftEdited: false,
         invalidReason: undefined,

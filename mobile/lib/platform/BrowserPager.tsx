@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { startTransition, useEffect, useRef, useState, type PointerEvent } from 'react';
+import { memo, startTransition, useEffect, useRef, useState, type PointerEvent } from 'react';
 import type { PagerProps } from './adapters';
 
 const SWIPE_DISTANCE = 60;
@@ -18,7 +18,7 @@ function handlesOwnDrags(target: EventTarget): boolean {
  * react-native-pager-view has no browser build. This pager shows one page and lays out the following
  * one invisibly, so that Next only has to paint it.
  */
-export function BrowserPager({
+export const BrowserPager = memo(function BrowserPager({
   index,
   lastReachableIndex,
   pageCount,
@@ -68,7 +68,10 @@ export function BrowserPager({
           key={pageIndex}
           className={clsx(
             'absolute inset-0 flex flex-col contain-strict',
-            pageIndex !== index && 'invisible translate-y-[200vh]',
+            pageIndex !== index && 'translate-y-[200vh]',
+            pageIndex > index && 'invisible',
+            // Unlike `invisible`, this does not restyle the descendants.
+            pageIndex < index && 'h-0 [content-visibility:hidden]',
           )}
         >
           {renderPage(pageIndex)}
@@ -76,4 +79,4 @@ export function BrowserPager({
       ))}
     </div>
   );
-}
+});

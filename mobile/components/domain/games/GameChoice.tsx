@@ -5,7 +5,7 @@ import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import type { Verdict } from '@/lib/lesson/feedback';
 import { VerdictBadge } from '../lesson/feedback/VerdictMark';
-import { CARD_STATUS_CLASSES } from '../lesson/questions/ItemCard';
+import { appendVerdict, CARD_STATUS_CLASSES, VERDICT_ANIMATION_CLASSES } from '../lesson/questions/ItemCard';
 import { Balloon } from './Balloon';
 import { GameGlyph } from './GameGlyph';
 
@@ -35,7 +35,7 @@ export function GameChoice({ index, text, verdict, isFloating, onPress }: GameCh
   return (
     <Touchable
       testID={`option-${index}`}
-      aria-label={verdict ? t(`player.itemStatus.${verdict}`, { label: text }) : text}
+      aria-label={appendVerdict(text, verdict, t)}
       onPress={onPress}
       className="flex-1"
       style={{ maxWidth: 144 * scale }}
@@ -49,6 +49,7 @@ export function GameChoice({ index, text, verdict, isFloating, onPress }: GameCh
           className={clsx(
             'rounded-lg border-2 border-b-8',
             verdict ? CARD_STATUS_CLASSES[verdict] : 'border-stone-border bg-stone',
+            verdict && VERDICT_ANIMATION_CLASSES[verdict],
           )}
         >
           {content}

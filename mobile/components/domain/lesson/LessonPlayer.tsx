@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { View } from '@/components/ui/View';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useLessonSession, useSessionState } from '@/lib/lesson/hooks';
@@ -13,10 +14,13 @@ const renderStepPage = (stepIndex: number) => <StepPage stepIndex={stepIndex} />
 function StepPager() {
   const { Pager } = usePlatform();
   const session = useLessonSession();
+  const index = useSessionState(({ stepIndex }) => stepIndex);
+  // The page that a correct answer unlocks mounts after that answer's feedback.
+  const lastReachableIndex = useDeferredValue(useSessionState(selectLastReachableIndex));
   return (
     <Pager
-      index={useSessionState(({ stepIndex }) => stepIndex)}
-      lastReachableIndex={useSessionState(selectLastReachableIndex)}
+      index={index}
+      lastReachableIndex={Math.max(index, lastReachableIndex)}
       pageCount={session.steps.length}
       direction={useDirection()}
       onIndexChange={session.goToStep}

@@ -1,7 +1,7 @@
 import IconArrowLeft from '@tabler/icons-react-native/IconArrowLeft';
 import IconArrowRight from '@tabler/icons-react-native/IconArrowRight';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
-import { useMemo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { TextbookButton, useHasTextbookPage } from '@/components/domain/textbook/TextbookButton';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
@@ -27,35 +27,50 @@ function PreviousButton() {
     />
   );
 }
-const PREVIOUS_BUTTON = <PreviousButton />;
 
 /** Previous, which the textbook replaces after an incorrect try. */
-function SecondaryButton({ isIconOnly }: { isIconOnly: boolean }) {
+const SecondaryButton = memo(function SecondaryButton({
+  isIncorrect,
+  isIconOnly,
+}: {
+  isIncorrect: boolean;
+  isIconOnly: boolean;
+}) {
   const { t } = useTranslation();
-  const isIncorrect = useDisplayedStep((_step, { feedback }) => feedback?.verdict === 'incorrect');
   const isTextbookVisible = useHasTextbookPage() && isIncorrect;
-  const label = useMemo(() => t('textbook.seeInBook'), [t]);
   return (
     <>
-      <Prerendered isVisible={!isTextbookVisible}>{PREVIOUS_BUTTON}</Prerendered>
+      <Prerendered isVisible={!isTextbookVisible}>
+        <PreviousButton />
+      </Prerendered>
       <Prerendered isVisible={isTextbookVisible} className={isIconOnly ? undefined : 'max-w-full grow'}>
-        <TextbookButton testID="see-in-book" label={label} isIconOnly={isIconOnly} className="grow" />
+        <TextbookButton
+          testID="see-in-book"
+          label={t('textbook.seeInBook')}
+          isIconOnly={isIconOnly}
+          className="grow"
+        />
       </Prerendered>
     </>
   );
+});
+
+function DeferredSecondaryButton({ isIconOnly }: { isIconOnly: boolean }) {
+  const isIncorrect = useDisplayedStep((_step, { feedback }) => feedback?.verdict === 'incorrect');
+  return <SecondaryButton isIncorrect={useDeferredValue(isIncorrect)} isIconOnly={isIconOnly} />;
 }
 
 function CheckButton() {
   const { t } = useTranslation();
   const session = useLessonSession();
 
-  function submitDraft() {
+  function passDraft(action: typeof session.submitAnswer) {
     const { stepIndex, stepStates } = session.store.getState();
     const step = session.steps[stepIndex];
     if (step?.kind !== 'question') return;
     const draft =
       stepStates[stepIndex]?.draft ?? createInitialDraft(step.payload, session.getShuffleSeed(step));
-    session.submitAnswer(stepIndex, draft);
+    action(stepIndex, draft);
   }
 
   return (
@@ -65,7 +80,8 @@ function CheckButton() {
       icon={IconCheck}
       label={t('player.check')}
       disabled={useDisplayedStep((_step, { isCompleted }) => isCompleted)}
-      onPress={submitDraft}
+      onPressIn={() => passDraft(session.prepareAnswer)}
+      onPress={() => passDraft(session.submitAnswer)}
       className="grow"
     />
   );
@@ -98,7 +114,7 @@ export function PlayerButtons() {
   return (
     <View className="flex-row flex-wrap gap-2">
       {/* A second row of buttons would take the hint's height. */}
-      <SecondaryButton isIconOnly={hasCheckButton || widthClass !== 'regular'} />
+      <DeferredSecondaryButton isIconOnly={hasCheckButton || widthClass !== 'regular'} />
       {hasCheckButton && <CheckButton />}
       <NextButton isIconOnly={hasCheckButton && widthClass === 'narrow'} />
     </View>

@@ -1,5 +1,5 @@
 import IconX from '@tabler/icons-react-native/IconX';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { TextbookButton, useHasTextbookPage } from '@/components/domain/textbook/TextbookButton';
 import { Column } from '@/components/layout/Column';
 import { IconButton } from '@/components/ui/IconButton';
@@ -21,10 +21,8 @@ const SegmentDividers = memo(function SegmentDividers({ segmentCount }: { segmen
   );
 });
 
-function StepProgress() {
+const ProgressTrack = memo(function ProgressTrack({ current, total }: { current: number; total: number }) {
   const { t } = useTranslation();
-  const total = useLessonSession().steps.length;
-  const current = useSessionState(({ stepIndex }) => stepIndex + 1);
   return (
     <View
       testID="player-progress"
@@ -40,6 +38,12 @@ function StepProgress() {
       {total <= MAX_SEGMENT_COUNT && <SegmentDividers segmentCount={total} />}
     </View>
   );
+});
+
+/** Renders after the step that it reports. */
+function StepProgress() {
+  const current = useDeferredValue(useSessionState(({ stepIndex }) => stepIndex + 1));
+  return <ProgressTrack current={current} total={useLessonSession().steps.length} />;
 }
 
 export function PlayerHeader({ onClose }: { onClose(): void }) {

@@ -1,14 +1,14 @@
 import { detectTextDirection } from '@sunbula/core';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Illustration } from '@/components/ui/Illustration';
-import { Prerendered } from '@/components/ui/Prerendered';
 import { View } from '@/components/ui/View';
-import { useLessonSession, useSessionState } from '@/lib/lesson/hooks';
-import { selectFeedback } from '@/lib/lesson/lesson-session';
+import type { Feedback } from '@/lib/lesson/feedback';
+import { useLessonSession } from '@/lib/lesson/hooks';
 import { getStepDirection } from '../content/content-context';
 import { ContentText } from '../content/ContentText';
 import { ExpectedAnswer } from '../questions/ExpectedAnswer';
 
+/** Mounted before the first correction, so that its image has loaded by then. */
 const GUIDANCE_ICON = (
   <View className="pt-2">
     <Illustration name="bulb" size={30} />
@@ -16,30 +16,26 @@ const GUIDANCE_ICON = (
 );
 
 /** Explains the mistake of an incorrect try, then gives the hint or the worked solution. */
-export function CorrectionDetails() {
+export function CorrectionDetails({ step, correction }: Partial<Feedback>) {
   const { lesson } = useLessonSession();
-  const { step, correction } =
-    useSessionState((state) => selectFeedback(state)?.correction && selectFeedback(state)) ?? {};
   const direction = step ? getStepDirection(step, lesson.subjectId) : 'rtl';
   return (
-    <Prerendered isVisible={correction !== undefined}>
-      <DirectionView direction={direction}>
-        {correction?.feedback ? <ContentText text={correction.feedback} /> : null}
-        <DirectionView
-          direction={detectTextDirection(correction?.guidance ?? '', direction)}
-          className="flex-row gap-2"
-        >
-          {GUIDANCE_ICON}
-          {correction && (
-            <ContentText
-              testID={`guidance-${correction.stage}`}
-              text={correction.guidance}
-              className="flex-1"
-            />
-          )}
-        </DirectionView>
-        {correction?.stage === 'solution' && step && !step.payload.solution && <ExpectedAnswer step={step} />}
+    <DirectionView direction={direction}>
+      {correction?.feedback ? <ContentText text={correction.feedback} /> : null}
+      <DirectionView
+        direction={detectTextDirection(correction?.guidance ?? '', direction)}
+        className="flex-row gap-2"
+      >
+        {GUIDANCE_ICON}
+        {correction && (
+          <ContentText
+            testID={`guidance-${correction.stage}`}
+            text={correction.guidance}
+            className="flex-1"
+          />
+        )}
       </DirectionView>
-    </Prerendered>
+      {correction?.stage === 'solution' && step && !step.payload.solution && <ExpectedAnswer step={step} />}
+    </DirectionView>
   );
 }

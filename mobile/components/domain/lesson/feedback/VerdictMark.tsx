@@ -1,6 +1,5 @@
 import clsx from 'clsx';
 import { Platform } from 'react-native';
-import Animated, { BounceIn } from 'react-native-reanimated';
 import NativeSvg, { Path as NativePath } from 'react-native-svg';
 import { View } from '@/components/ui/View';
 import type { Verdict } from '@/lib/lesson/feedback';
@@ -21,7 +20,7 @@ interface VerdictMarkProps {
   className?: string;
 }
 
-function VerdictMark({ verdict, size, testID, className }: VerdictMarkProps) {
+export function VerdictMark({ verdict, size, testID, className }: VerdictMarkProps) {
   return (
     <View aria-hidden testID={testID} className={clsx('rounded-full', MARKS[verdict].className, className)}>
       <Svg width={size} height={size} viewBox="0 0 24 24">
@@ -48,10 +47,4 @@ export function VerdictBadge({ verdict }: { verdict: Verdict }) {
       className="pointer-events-none absolute end-1 top-1"
     />
   );
-}
-
-/** Each platform animates the entrance off the JavaScript thread, and neither under reduced motion. */
-export function VerdictIcon({ verdict }: { verdict: Verdict }) {
-  const mark = <VerdictMark verdict={verdict} size={32} className="web:motion-safe:animate-pop" />;
-  return Platform.OS === 'web' ? mark : <Animated.View entering={BounceIn}>{mark}</Animated.View>;
 }

@@ -1,14 +1,17 @@
 import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { effectsClips } from '@/assets/audio/effects';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { getPhraseClip } from '@/lib/audio/phrases';
 import { playHaptic } from '@/lib/haptics';
-import { isAnswerUnfinished } from '@/lib/lesson/feedback';
+import { useTranslation } from '@/lib/hooks/use-translation';
+import { getFeedbackTitleKey, isAnswerUnfinished } from '@/lib/lesson/feedback';
 import { useLessonSession } from '@/lib/lesson/hooks';
 import { runAfterPaint } from '@/lib/run-after-paint';
 
-/** Plays the haptic, the sound and the spoken correction of each new try, once it is painted. */
+/** Announces each new try and plays its haptic, sound and spoken correction, once it is painted. */
 export function useFeedbackEffects(): void {
+  const { t } = useTranslation();
   const { store, steps } = useLessonSession();
   const playClips = usePlayClips();
 
@@ -27,6 +30,8 @@ export function useFeedbackEffects(): void {
 
       cancelEffects = runAfterPaint(() => {
         const { verdict, correction, phraseVariant } = feedback;
+        const sentences = [t(getFeedbackTitleKey(feedback)), correction?.feedback, correction?.guidance];
+        AccessibilityInfo.announceForAccessibility(sentences.filter(Boolean).join('. '));
         playHaptic(verdict);
         if (correction)
           return playClips(effectsClips.incorrect, correction.feedbackAudio, correction.guidanceAudio);
@@ -38,5 +43,5 @@ export function useFeedbackEffects(): void {
       unsubscribe();
       cancelEffects?.();
     };
-  }, [store, steps, playClips]);
+  }, [store, steps, playClips, t]);
 }

@@ -1,13 +1,14 @@
 import type { QuestionItem } from '@sunbula/core';
 import clsx from 'clsx';
 import type { TFunction } from 'i18next';
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { MediaImage } from '@/components/ui/MediaImage';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { View } from '@/components/ui/View';
 import { usePlayback } from '@/lib/audio/hooks';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import type { Verdict } from '@/lib/lesson/feedback';
 import { ContentText } from '../content/ContentText';
 import { SpeakerButton } from '../content/SpeakerButton';
 import { VerdictBadge } from '../feedback/VerdictMark';
@@ -16,13 +17,22 @@ export const CARD_STATUS_CLASSES = {
   idle: 'border-border bg-card',
   selected: 'border-gold-border bg-gold-background',
   linked: 'border-accent-text bg-card',
-  correct: 'border-success-border bg-success-background web:motion-safe:animate-pop',
-  incorrect: 'border-danger-border bg-danger-background web:motion-safe:animate-shake',
+  correct: 'border-success-border bg-success-background',
+  incorrect: 'border-danger-border bg-danger-background',
 };
 export type CardStatus = keyof typeof CARD_STATUS_CLASSES;
 
+export const VERDICT_ANIMATION_CLASSES = {
+  correct: 'web:motion-safe:animate-pop',
+  incorrect: 'web:motion-safe:animate-shake',
+};
+
 export function getItemLabel(item: QuestionItem, position: number, t: TFunction): string {
   return item.text ?? item.label ?? t('player.item', { position });
+}
+
+export function appendVerdict(label: string, verdict: Verdict | undefined, t: TFunction): string {
+  return verdict ? label + t('common.listSeparator') + t(`player.itemStatus.${verdict}`) : label;
 }
 
 function ItemSpeaker({ audio, position }: { audio: string; position: number }) {
@@ -49,6 +59,7 @@ export interface ItemCardProps {
   className?: string;
   /** Without it the card only displays the item. */
   onPress?(itemId: string): void;
+  onPressIn?(itemId: string): void;
 }
 
 export const ItemCard = memo(function ItemCard({
@@ -60,10 +71,13 @@ export const ItemCard = memo(function ItemCard({
   label: ownLabel,
   className,
   onPress,
+  onPressIn,
 }: ItemCardProps) {
   const { t } = useTranslation();
   const label = ownLabel ?? getItemLabel(item, position, t);
   const verdict = status === 'correct' || status === 'incorrect' ? status : undefined;
+  // The badge and the animation start in the frame after the colour, so they do not delay the feedback.
+  const deferredVerdict = useDeferredValue(verdict);
   const isRow = layout === 'wide' && Boolean(item.image && item.text);
   const bodyClassName = clsx(
     'min-h-touch min-w-touch shrink grow justify-center self-stretch rounded-lg px-1.5',
@@ -94,7 +108,7 @@ export const ItemCard = memo(function ItemCard({
           {t('common.number', { value: position })}
         </Text>
       )}
-      {verdict && <VerdictBadge verdict={verdict} />}
+      {deferredVerdict && <VerdictBadge verdict={deferredVerdict} />}
     </>
   );
   return (
@@ -103,6 +117,7 @@ export const ItemCard = memo(function ItemCard({
         'max-w-full items-center rounded-lg border-2 border-b-4',
         layout === 'narrow' ? 'flex-col-reverse' : 'flex-row',
         CARD_STATUS_CLASSES[status],
+        deferredVerdict && VERDICT_ANIMATION_CLASSES[deferredVerdict],
         className,
       )}
     >
@@ -110,10 +125,11 @@ export const ItemCard = memo(function ItemCard({
       {onPress ? (
         <Touchable
           testID={`option-${item.id}`}
-          aria-label={verdict ? t(`player.itemStatus.${verdict}`, { label }) : label}
+          aria-label={appendVerdict(label, verdict, t)}
           aria-pressed={status === 'selected' || undefined}
           accessibilityState={{ selected: status === 'selected' }}
           onPress={() => onPress(item.id)}
+          onPressIn={() => onPressIn?.(item.id)}
           className={bodyClassName}
         >
           {body}

@@ -15,6 +15,8 @@ export interface QuestionInputProps<Type extends QuestionType> {
   incorrectItemIds: string[];
   isReadOnly: boolean;
   onChange(draft: AnswerByType[Type]): void;
+  /** Announces the answer that the press in progress would submit. */
+  onPrepare(answer: AnswerByType[Type]): void;
   onSubmit(answer: AnswerByType[Type]): void;
 }
 

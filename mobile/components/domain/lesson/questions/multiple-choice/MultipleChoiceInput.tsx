@@ -1,11 +1,11 @@
 import type { QuestionItem } from '@sunbula/core';
-import { useCallback } from 'react';
-import { Grid } from '@/components/ui/Grid';
+import { useCallback, useMemo } from 'react';
+import { Grid, type ColumnCount } from '@/components/ui/Grid';
 import { areShortNumbers, getMaxTextLength, shuffleBySeed, useShuffledItems } from '../item-layout';
 import { ItemCard } from '../ItemCard';
 import { selectItems, type QuestionInputProps, type QuestionView } from '../question-view';
 
-function getColumnCount(options: readonly QuestionItem[], maxTextLength: number): number {
+function getColumnCount(options: readonly QuestionItem[], maxTextLength: number): ColumnCount {
   const hasAudio = options.some(({ audio }) => audio);
   if (maxTextLength > (hasAudio ? 4 : 9)) return 1;
   const isCompact = maxTextLength <= 3 && !hasAudio && !options.some(({ image }) => image);
@@ -14,20 +14,27 @@ function getColumnCount(options: readonly QuestionItem[], maxTextLength: number)
   return maxTextLength > 0 ? 1 : 2;
 }
 
+function computeLayout(options: readonly QuestionItem[]) {
+  const maxTextLength = getMaxTextLength(options);
+  const columnCount = getColumnCount(options, maxTextLength);
+  const isLarge = maxTextLength <= (columnCount === 1 ? 9 : 6) || areShortNumbers(options, columnCount);
+  return { columnCount, isLarge };
+}
+
 function MultipleChoiceInput({
   question,
   seed,
   draft,
   verdict,
+  onPrepare,
   onSubmit,
 }: QuestionInputProps<'multipleChoice'>) {
   const options = useShuffledItems(question.options, seed);
+  const prepareOption = useCallback((optionId: string) => onPrepare({ optionId }), [onPrepare]);
   const submitOption = useCallback((optionId: string) => onSubmit({ optionId }), [onSubmit]);
-  const maxTextLength = getMaxTextLength(options);
-  const columnCount = getColumnCount(options, maxTextLength);
-  const isLarge = maxTextLength <= (columnCount === 1 ? 9 : 6) || areShortNumbers(options, columnCount);
+  const { columnCount, isLarge } = useMemo(() => computeLayout(options), [options]);
   return (
-    <Grid columnCount={columnCount}>
+    <Grid columnCount={columnCount} className="justify-center">
       {options.map((option, index) => (
         <ItemCard
           key={option.id}
@@ -36,6 +43,7 @@ function MultipleChoiceInput({
           status={option.id === draft.optionId ? verdict : undefined}
           isLarge={isLarge}
           layout={columnCount === 1 ? 'wide' : 'regular'}
+          onPressIn={prepareOption}
           onPress={submitOption}
           className={columnCount > 1 ? 'min-h-19 grow' : 'grow'}
         />

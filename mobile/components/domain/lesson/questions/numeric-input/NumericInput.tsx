@@ -12,7 +12,7 @@ import { useTranslation } from '@/lib/hooks/use-translation';
 import { useStepActivation } from '@/lib/lesson/use-step-activation';
 import { ContentText } from '../../content/ContentText';
 import { VerdictBadge } from '../../feedback/VerdictMark';
-import { CARD_STATUS_CLASSES } from '../ItemCard';
+import { CARD_STATUS_CLASSES, VERDICT_ANIMATION_CLASSES } from '../ItemCard';
 import type { QuestionInputProps, QuestionView } from '../question-view';
 import { Keypad } from './Keypad';
 
@@ -51,6 +51,7 @@ function NumericInput({
           className={clsx(
             'flex-1 flex-row items-center overflow-hidden rounded-lg border-2',
             CARD_STATUS_CLASSES[verdict ?? 'linked'],
+            verdict && VERDICT_ANIMATION_CLASSES[verdict],
           )}
         >
           <TextInput

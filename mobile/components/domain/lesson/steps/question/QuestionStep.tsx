@@ -31,6 +31,10 @@ function AnswerArea({ step, stepIndex }: StepViewProps<'question'>) {
     incorrectItemIds: feedback?.correction?.incorrectItemIds ?? [],
     isReadOnly: isCompleted,
     onChange: useCallback((answer: Answer) => session.setDraft(stepIndex, answer), [session, stepIndex]),
+    onPrepare: useCallback(
+      (answer: Answer) => session.prepareAnswer(stepIndex, answer),
+      [session, stepIndex],
+    ),
     onSubmit: useCallback((answer: Answer) => session.submitAnswer(stepIndex, answer), [session, stepIndex]),
   });
 }
