@@ -2,7 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { afterEach, describe, expect, test } from 'vitest';
 import { runInTransaction } from '../../server/src/lib/database';
 import { buildAnswer, buildAttemptRequest } from '../support/api-client';
-import { CORRECT_ANSWER, INCORRECT_ANSWER, insertLesson, insertRow } from '../support/lessons';
+import {
+  buildQuestionStep,
+  CORRECT_ANSWER,
+  INCORRECT_ANSWER,
+  insertLesson,
+  insertRow,
+  insertSkill,
+} from '../support/lessons';
 import { createScenario, startFileServer } from './fixture';
 
 const { server, database, clock } = await startFileServer();
@@ -86,6 +93,66 @@ describe('POST /answers', () => {
 
     expect(await firstResponse).toContain('503 unavailable');
     expect(await attempt.sendAnswers(answers)).toEqual(['rejected', 'stored', 'stored']);
+  });
+
+  test('marks repeated tries, which earn nothing even beside unmarked ones', async () => {
+    const { attempt, stepIds, getProgress } = await createScenario(server, { questionCount: 1 });
+    const sendTries = (...answers) =>
+      attempt.sendAnswers(answers.map((answer) => buildAnswer(stepIds[0], answer)));
+    const unmarkedRow = {
+      attemptId: attempt.id,
+      stepId: stepIds[0],
+      answer: INCORRECT_ANSWER,
+      isCorrect: false,
+    };
+    await insertRow(database, 'step_answers', unmarkedRow);
+    await insertRow(database, 'step_answers', unmarkedRow);
+
+    await sendTries(INCORRECT_ANSWER, CORRECT_ANSWER, CORRECT_ANSWER);
+    await sendTries(CORRECT_ANSWER);
+
+    const rows = await database.query(
+      'SELECT is_repeat FROM step_answers WHERE attempt_id = $1 ORDER BY sequence_number',
+      [attempt.id],
+    );
+    expect(rows.map((row) => row.is_repeat)).toEqual([false, false, true, false, true, true]);
+    expect((await getProgress()).points).toBe(5);
+    expect(await attempt.complete()).toMatchObject({ correct: 0, total: 1 });
+  });
+
+  test("passes another lesson whose other skill is not in the attempt's lesson", async () => {
+    const { attempt, family, child, skill, stepIds, getProgress } = await createScenario(server);
+    const otherSkill = await insertSkill(database);
+    const steps = [otherSkill, skill].map(({ id }) => buildQuestionStep({ skillId: id }));
+    const otherLesson = await insertLesson(database, { steps });
+    const otherAttempt = await family.startAttempt(child.id, otherLesson.id);
+    await otherAttempt.sendAnswers([buildAnswer(otherLesson.steps[0].id, CORRECT_ANSWER)]);
+    await otherAttempt.complete();
+    expect((await getProgress()).passedLessonIds).toEqual([]);
+
+    await attempt.sendAnswers([buildAnswer(stepIds[0], CORRECT_ANSWER)]);
+
+    expect((await getProgress()).passedLessonIds).toEqual([otherLesson.id]);
+  });
+
+  test('concurrent batches of different children each change only their own child', async () => {
+    const questionCounts = [1, 2, 3, 4];
+    const scenarios = await Promise.all(
+      questionCounts.map((questionCount) => createScenario(server, { questionCount })),
+    );
+    await Promise.all(scenarios.map(({ getProgress }) => getProgress()));
+
+    await Promise.all(
+      scenarios.map(({ attempt, stepIds }) =>
+        attempt.sendAnswers(stepIds.map((stepId) => buildAnswer(stepId, CORRECT_ANSWER))),
+      ),
+    );
+
+    for (const { skill, stepIds, getProgress } of scenarios) {
+      const { points, mastery, unfinishedAttempts } = await getProgress();
+      expect([points, Object.keys(mastery)]).toEqual([10 * stepIds.length, [skill.id]]);
+      expect(unfinishedAttempts[0].answers.map(({ stepId }) => stepId)).toEqual(stepIds);
+    }
   });
 
   test('counts an answer that arrives after another device completed the attempt', async () => {

@@ -1,22 +1,33 @@
 import DataLoader from 'dataloader';
 import type pg from 'pg';
+import { createSerialLoader } from '../lib/serial-loader';
 import { writeProgress, type ProgressWrite } from '../models/progress-write.model';
 import { findAnswerStates, type AnswerStateKey } from '../models/progress.model';
 
-const LOADER_OPTIONS = { cache: false, maxBatchSize: 16, batchScheduleFn: setImmediate };
+/** A larger statement occupies one PostgreSQL process while this process and other cores are idle. */
+const MAX_BATCH_SIZE = 8;
+/** Bounds the delay that a read on a lost connection causes to other requests. */
+const MAX_READ_WAIT_MS = 20;
 
 export type ProgressBatcher = ReturnType<typeof createProgressBatcher>;
 
 /**
- * Merges the reads, and the writes, of the requests that arrive in one turn of the event loop. Most of
- * a statement's cost does not depend on its row count, and a lone request waits for nothing.
+ * Merges the reads, and the writes, of concurrent requests, which then share a statement's fixed cost. A lone
+ * request waits for nothing. Writes run in parallel, because each waits for its commit and may wait for a lock.
  */
 export function createProgressBatcher(pool: pg.Pool) {
   return {
-    reader: new DataLoader(
+    reader: createSerialLoader(
       (keys: readonly AnswerStateKey[]) => findAnswerStates(pool, keys, 'affected'),
-      LOADER_OPTIONS,
+      {
+        maxBatchSize: MAX_BATCH_SIZE,
+        maxWaitMs: MAX_READ_WAIT_MS,
+      },
     ),
-    writer: new DataLoader((writes: readonly ProgressWrite[]) => writeProgress(pool, writes), LOADER_OPTIONS),
+    writer: new DataLoader((writes: readonly ProgressWrite[]) => writeProgress(pool, writes), {
+      cache: false,
+      maxBatchSize: MAX_BATCH_SIZE,
+      batchScheduleFn: setImmediate,
+    }),
   };
 }
