@@ -6,7 +6,7 @@ import { createScenario, startFileServer } from './fixture';
 const logEntries = [];
 const logger = createLogger('warn', { write: (line) => logEntries.push(JSON.parse(line)) });
 const { server, database } = await startFileServer({ logger });
-const { api } = await server.createFamily();
+const { api, token } = await server.createFamily();
 
 const listTitles = async (subject) =>
   (await api.get(`/lessons?subject=${subject}&grade=2`)).map(({ title }) => title);
@@ -32,6 +32,31 @@ describe('console edits', () => {
     await insertLesson(database, { subjectId: 'english', published: false });
     expect(await listTitles('english')).toEqual(['a', 'b', 'c', 'd']);
   });
+
+  test.each(['gzip', 'identity'])(
+    'the ETag of steps in %s encoding matches until an edit',
+    async (encoding) => {
+      const lesson = await insertLesson(database);
+      const fetchSteps = (etag) =>
+        fetch(`${server.url}/lessons/${lesson.id}/steps`, {
+          // By default, fetch adds `no-cache` to a conditional request, which prevents a 304.
+          headers: {
+            Authorization: `Bearer ${token}`,
+            'Accept-Encoding': encoding,
+            'If-None-Match': etag,
+            'Cache-Control': 'max-age=0',
+          },
+        });
+      const response = await fetchSteps('"none"');
+      const etag = response.headers.get('ETag');
+      expect(response.headers.get('Content-Encoding') ?? 'identity').toBe(encoding);
+      expect(await response.json()).toMatchObject({ data: [{ id: lesson.steps[0].id }] });
+      expect((await fetchSteps(etag)).status).toBe(304);
+
+      await database.query('UPDATE steps SET sort_order = 9 WHERE lesson_id = $1', [lesson.id]);
+      expect(await (await fetchSteps(etag)).json()).toMatchObject({ data: [{ order: 9 }] });
+    },
+  );
 
   test('the next request serves an edit', async () => {
     const lesson = await insertLesson(database, { steps: [buildNarrationStep()] });

@@ -5,6 +5,7 @@ import { ApiError, requireAuthenticated } from '../lib/api-error';
 import { computeSha256 } from '../lib/credentials';
 import { findSession } from '../models/session.model';
 import type { Access, ContextByAccess, Route } from '../routes/route';
+import { sendCacheableData } from './cacheable-response';
 
 const MAX_REPORTED_ISSUE_COUNT = 5;
 
@@ -56,8 +57,7 @@ export function createRouteHandler(route: Route, dependencies: Dependencies): Re
     const context = await createContext(dependencies, route.access, request);
     const data = await route.handle(context, await parseRequest(dependencies, route, request));
     response.status(route.successStatus ?? 200);
-    if (route.isCacheable)
-      return void response.setHeader('Cache-Control', 'private, no-cache').json({ data });
+    if (route.isCacheable) return sendCacheableData(request, response, data);
     // `response.json` would hash the body for an ETag that no client may use.
     response
       .setHeader('Cache-Control', 'no-store')
