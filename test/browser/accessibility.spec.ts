@@ -1,6 +1,11 @@
 import { expect, test } from '../support/browser';
 import { selectEnglish } from '../support/player';
-import { listAxeViolations, listHorizontalOverflows, waitForScreen } from '../support/screen-checks';
+import {
+  listAxeViolations,
+  listHorizontalOverflows,
+  listSmallTargets,
+  waitForScreen,
+} from '../support/screen-checks';
 import { SCREEN_WALKS } from '../support/walks';
 
 const CONFIGURATIONS = [
@@ -33,6 +38,7 @@ for (const { language, colorScheme, viewport } of CONFIGURATIONS) {
           await waitForScreen(page, readyTestId);
           expect.soft(await listAxeViolations(page), `${screenName}: axe violations`).toEqual([]);
           expect.soft(await listHorizontalOverflows(page), `${screenName}: overflows`).toEqual([]);
+          expect.soft(await listSmallTargets(page), `${screenName}: small targets`).toEqual([]);
         });
         // A data: URL has the origin "null".
         expect([...origins].filter((origin) => origin !== 'null')).toEqual([server.url]);

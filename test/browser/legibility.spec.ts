@@ -1,12 +1,19 @@
 import { expect, signIn, test } from '../support/browser';
+import { listLayoutDefects } from '../support/layout';
 import { buildQuestionStep } from '../support/lessons';
-import { selectEnglish } from '../support/player';
+import { tapVisible } from '../support/parent';
+import { passSteps, selectEnglish } from '../support/player';
 import { listHorizontalOverflows, waitForScreen } from '../support/screen-checks';
 import { SCREEN_WALKS } from '../support/walks';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
-for (const walkName of ['pupil', 'parent']) {
+/** Runs in the page. */
+function doubleFontSize() {
+  document.addEventListener('readystatechange', () => (document.documentElement.style.fontSize = '200%'));
+}
+
+for (const walkName of ['entry', 'pupil', 'parent']) {
   test(`${walkName} screens fit a small phone at 200% text`, async ({
     page,
     server,
@@ -14,19 +21,52 @@ for (const walkName of ['pupil', 'parent']) {
     family,
     insertLesson,
   }) => {
-    await page.addInitScript(() =>
-      document.addEventListener('readystatechange', () => (document.documentElement.style.fontSize = '200%')),
-    );
+    await page.addInitScript(doubleFontSize);
     await selectEnglish(page);
     await SCREEN_WALKS[walkName](
       { page, server, database, family, insertLesson },
       async (screenName, readyTestId) => {
         await waitForScreen(page, readyTestId);
         expect.soft(await listHorizontalOverflows(page), screenName).toEqual([]);
+        expect.soft(await listLayoutDefects(page.locator('body')), screenName).toEqual([]);
       },
     );
   });
 }
+
+test('a game shows its choices on a small phone at 200% text', async ({ page, family }) => {
+  await page.addInitScript(doubleFontSize);
+  await signIn(page, family, await family.createChild({ grade: 1 }));
+  await tapVisible(page, 'games-card', 'game-numbers', 'floor-1');
+  await expect(page.getByTestId('option-0')).toBeInViewport({ ratio: 0.99 });
+});
+
+test('Home keeps a long name whole beside a five-digit total', async ({ page, family, database }) => {
+  const child = await family.createChild({ firstName: 'Abdulrahman' });
+  await database.query('UPDATE children SET points = 12345 WHERE id = $1', [child.id]);
+  await signIn(page, family, child);
+  await waitForScreen(page, 'points-total');
+  expect(await listLayoutDefects(page.locator('body'))).toEqual([]);
+});
+
+test('badges mark the open, locked and passed lessons for a pupil who cannot read', async ({
+  page,
+  family,
+  insertLesson,
+}) => {
+  const lessons = [await insertLesson({ steps: [buildQuestionStep()] }), await insertLesson()];
+  const getBadge = (index, name) =>
+    page.getByTestId(`lesson-${lessons[index].id}`).getByTestId(`badge-${name}`);
+  await signIn(page, family, await family.createChild());
+  await tapVisible(page, 'subject-mathematics');
+  await expect(getBadge(1, 'locked')).toBeVisible();
+  await getBadge(0, 'open').tap();
+  await passSteps(page, lessons[0].steps);
+  await expect(page.getByTestId('next-recommended')).toBeInViewport({ ratio: 0.99 });
+  await tapVisible(page, 'back-button');
+  await expect(getBadge(0, 'passed')).toBeVisible();
+  await expect(getBadge(1, 'open')).toBeVisible();
+});
 
 test('a small phone shows the marked answer, the hint and Next together', async ({ page, startLesson }) => {
   await selectEnglish(page);

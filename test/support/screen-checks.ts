@@ -52,3 +52,19 @@ export function listHorizontalOverflows(page: Page): Promise<string[]> {
       .map((element) => element.dataset.testid ?? element.textContent);
   });
 }
+
+/** Lists visible controls under 44 px in width or height. The words of a listening text are inline targets. */
+export function listSmallTargets(page: Page): Promise<string[]> {
+  return page
+    .locator('button, input, textarea, [role=tab], [role=radio], [role=switch]')
+    .evaluateAll((controls) =>
+      controls
+        .filter(
+          (control) =>
+            control.checkVisibility({ visibilityProperty: true }) &&
+            !control.closest('[data-testid^=listening-sentence]') &&
+            Math.min(control.offsetWidth, control.offsetHeight) < 44,
+        )
+        .map((control) => control.dataset.testid ?? control.outerHTML),
+    );
+}

@@ -19,7 +19,7 @@ import type { FamilyNavigation } from '../navigation/routes';
 
 export function HomeScreen() {
   const { t } = useTranslation();
-  const isNarrow = useWidthClass() === 'narrow';
+  const widthClass = useWidthClass();
   const navigation = useNavigation<FamilyNavigation>();
   const child = useActiveChild();
   const subjectsQuery = useSubjects(child.grade);
@@ -36,7 +36,7 @@ export function HomeScreen() {
           onPress={() => navigation.popTo('ProfilePicker')}
           className="rounded-full"
         >
-          <Avatar avatarId={child.avatarId} size={68} />
+          <Avatar avatarId={child.avatarId} size={widthClass === 'compact' ? 56 : 68} />
         </Touchable>
       }
       trailing={<PointsBadge points={progress?.points ?? child.points} />}
@@ -58,7 +58,7 @@ export function HomeScreen() {
           subjects.length === 0 ? (
             <EmptyState illustration="seedling" message={t('home.noSubjects')} />
           ) : (
-            <Grid columnCount={isNarrow ? 1 : 2}>
+            <Grid columnCount={widthClass === 'narrow' ? 1 : 2}>
               {subjects.map((subject) => (
                 <SubjectTile
                   key={subject.id}

@@ -15,7 +15,7 @@ export const result = {
   en: {
     passed: 'Wonderful! Lesson finished',
     practise: 'Good try! Let’s practise more',
-    subjectComplete: 'Congratulations! You finished this subject',
+    subjectComplete: 'Well done! You finished this subject',
     firstTryCount: '{{correct, digits}} of {{total, digits}} on the first try',
     pointsEarned: 'Points earned',
     skills: 'Your skills',

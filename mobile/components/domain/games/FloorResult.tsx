@@ -4,6 +4,7 @@ import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { Celebration } from '../result/Celebration';
 import { StarRating } from './StarRating';
 
@@ -14,12 +15,15 @@ const MAX_CELEBRATION_SIZE = 240;
 
 export function FloorResult({ starCount, avatarId }: { starCount: number; avatarId: string }) {
   const { t } = useTranslation();
+  const isNarrow = useWidthClass() === 'narrow';
   const scale = useDrawingScale();
   const freeHeight = Math.max(MIN_CELEBRATION_SIZE, useWindowDimensions().height - RESERVED_HEIGHT);
   return (
     <View className="grow justify-center">
       <Card testID="stars-summary" className="items-center gap-2">
-        <Celebration avatarId={avatarId} size={Math.min(MAX_CELEBRATION_SIZE * scale, freeHeight)} />
+        {!isNarrow && (
+          <Celebration avatarId={avatarId} size={Math.min(MAX_CELEBRATION_SIZE * scale, freeHeight)} />
+        )}
         <StarRating starCount={starCount} size={64 * scale} />
         <Text role="heading" variant="title" isCentered>
           {t('games.floorComplete')}

@@ -112,6 +112,7 @@ export function FloorTasks({ floor, tasks, onSolved, onFinish }: FloorTasksProps
           <GameChoice
             key={index}
             index={index}
+            choiceCount={task.choices.length}
             text={toArabicIndicDigits(choice)}
             verdict={
               task.solution.slice(0, solvedCount).includes(index)

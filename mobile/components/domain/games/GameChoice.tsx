@@ -11,6 +11,7 @@ import { GameGlyph } from './GameGlyph';
 
 interface GameChoiceProps {
   index: number;
+  choiceCount: number;
   text: string;
   verdict: Verdict | undefined;
   /** A letter to catch drifts on a balloon, inside a touch target that stays still. */
@@ -18,14 +19,14 @@ interface GameChoiceProps {
   onPress(): void;
 }
 
-export function GameChoice({ index, text, verdict, isFloating, onPress }: GameChoiceProps) {
+export function GameChoice({ index, choiceCount, text, verdict, isFloating, onPress }: GameChoiceProps) {
   const { t } = useTranslation();
   const scale = useDrawingScale();
   const content = (
     <>
       <GameGlyph
         text={text}
-        size={isFloating ? 46 : 54}
+        size={isFloating || choiceCount > 3 ? 44 : 50}
         color={verdict && !isFloating ? 'foreground' : 'ink'}
       />
       {verdict && <VerdictBadge verdict={verdict} />}

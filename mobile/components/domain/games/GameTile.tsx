@@ -9,6 +9,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { View } from '@/components/ui/View';
 import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { createGradient } from '@/lib/theme';
 import { GAME_STYLES } from './game-styles';
 import { GameGlyph } from './GameGlyph';
@@ -23,9 +24,13 @@ interface GameTileProps {
 
 export function GameTile({ gameId, floors, onPress }: GameTileProps) {
   const { t } = useTranslation();
+  const isNarrow = useWidthClass() === 'narrow';
   const scale = useDrawingScale();
   const { color, glyphs } = GAME_STYLES[gameId];
   const finishedCount = floors.filter(({ bestStars }) => bestStars > 0).length;
+  const floorCountText = (
+    <Text color="white">{t('games.floorCount', { current: finishedCount, total: floors.length })}</Text>
+  );
   return (
     <Touchable
       testID={`game-${gameId}`}
@@ -47,15 +52,16 @@ export function GameTile({ gameId, floors, onPress }: GameTileProps) {
       </DirectionView>
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text variant="title" color="white">
+          <Text variant={isNarrow ? 'label' : 'title'} color="white">
             {t(`games.${gameId}`)}
           </Text>
-          <Text color="white">{t('games.floorCount', { current: finishedCount, total: floors.length })}</Text>
+          {!isNarrow && floorCountText}
         </View>
         <View className="h-touch w-touch items-center justify-center rounded-full bg-highlight">
           <Icon icon={IconPlayerPlayFilled} color="ink" />
         </View>
       </View>
+      {isNarrow && floorCountText}
       <View aria-hidden className="flex-row gap-1">
         {floors.map(({ floor, bestStars }) => (
           <View

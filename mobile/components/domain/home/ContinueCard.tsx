@@ -21,22 +21,22 @@ export function ContinueCard({ grade, progress, onPress }: ContinueCardProps) {
   const isNarrow = useWidthClass() === 'narrow';
   const lesson = useContinueLesson(progress, grade);
   if (!lesson) return null;
+  const title = <TitleText variant="heading" text={lesson.title} />;
   return (
-    <Touchable
-      testID="continue-card"
-      onPress={() => onPress(lesson.id)}
-      className="flex-row items-center gap-3 rounded-xl bg-card p-4"
-    >
-      <LessonRing lesson={lesson} mastery={computeLessonMastery(lesson, progress)} />
-      <View className="flex-1">
-        <Text color="muted">{t('home.continue')}</Text>
-        <TitleText variant="heading" text={lesson.title} />
-      </View>
-      {!isNarrow && (
-        <View className="h-touch w-touch items-center justify-center rounded-full bg-primary">
-          <Icon icon={IconArrowRight} color="white" isDirectional />
+    <Touchable testID="continue-card" onPress={() => onPress(lesson.id)} className="rounded-xl bg-card p-4">
+      <View className="flex-row items-center gap-3">
+        <LessonRing lesson={lesson} mastery={computeLessonMastery(lesson, progress)} />
+        <View className="flex-1">
+          <Text color="muted">{t('home.continue')}</Text>
+          {!isNarrow && title}
         </View>
-      )}
+        {!isNarrow && (
+          <View className="h-touch w-touch items-center justify-center rounded-full bg-primary">
+            <Icon icon={IconArrowRight} color="white" isDirectional />
+          </View>
+        )}
+      </View>
+      {isNarrow && title}
     </Touchable>
   );
 }

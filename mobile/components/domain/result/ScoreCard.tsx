@@ -24,7 +24,8 @@ interface ScoreCardProps {
 export function ScoreCard({ summary: { score, correct, total, points }, isPassed }: ScoreCardProps) {
   const { t } = useTranslation();
   const scale = useDrawingScale();
-  const isNarrow = useWidthClass() === 'narrow';
+  const widthClass = useWidthClass();
+  const isNarrow = widthClass === 'narrow';
   const { height } = useWindowDimensions();
   const { avatarId } = useActiveChild();
   const ringSize = 124 * (isNarrow ? 1.5 : scale);
@@ -37,7 +38,11 @@ export function ScoreCard({ summary: { score, correct, total, points }, isPassed
       )}
       <View className="grow basis-[7.75rem] items-center gap-1">
         <ProgressRing value={score} size={ringSize} color="success-border">
-          <Text testID="result-score" variant="title" maxFontSizeMultiplier={2}>
+          <Text
+            testID="result-score"
+            variant={widthClass === 'regular' ? 'display' : 'title'}
+            maxFontSizeMultiplier={2}
+          >
             {t('common.percent', { value: Math.round(score * 100) })}
           </Text>
         </ProgressRing>

@@ -33,10 +33,10 @@ function getLessonStatus(
 
 /** Tells a pupil who cannot read which lesson to open. */
 function getLessonBadge({ isLocked, isPassed, isRecommended }: ChildLesson, needsInternet: boolean) {
-  if (isLocked) return { icon: IconLock, className: 'bg-viewer-control' };
-  if (needsInternet) return { icon: IconWifiOff, className: 'bg-viewer-control' };
-  if (isPassed && !isRecommended) return { icon: IconCheck, className: 'bg-primary' };
-  return { icon: IconPlayerPlayFilled, className: 'bg-accent' };
+  if (isLocked) return { name: 'locked', icon: IconLock, className: 'bg-viewer-control' };
+  if (needsInternet) return { name: 'offline', icon: IconWifiOff, className: 'bg-viewer-control' };
+  if (isPassed && !isRecommended) return { name: 'passed', icon: IconCheck, className: 'bg-primary' };
+  return { name: 'open', icon: IconPlayerPlayFilled, className: 'bg-accent' };
 }
 
 function getRowClassName({ isLocked, isPassed, isRecommended }: ChildLesson, needsInternet: boolean) {
@@ -72,8 +72,13 @@ export function LessonRow({ lesson }: { lesson: ChildLesson }) {
         )}
       >
         <View>
-          <LessonRing lesson={lesson} mastery={lesson.mastery} />
-          <View className={clsx('absolute -bottom-1 -end-1 rounded-full p-1.5', badge.className)}>
+          <View className={lesson.isLocked ? 'opacity-50' : 'opacity-100'}>
+            <LessonRing lesson={lesson} mastery={lesson.mastery} />
+          </View>
+          <View
+            testID={`badge-${badge.name}`}
+            className={clsx('absolute -bottom-1 -end-1 rounded-full p-1.5', badge.className)}
+          >
             <Icon icon={badge.icon} color="white" size={18} />
           </View>
         </View>

@@ -2,7 +2,7 @@ import type { Child } from '@sunbula/core';
 import clsx from 'clsx';
 import { BUTTON_VARIANTS } from '@/components/ui/button-variants';
 import { Illustration } from '@/components/ui/Illustration';
-import { Text } from '@/components/ui/Text';
+import { TitleText } from '@/components/ui/TitleText';
 import { Touchable } from '@/components/ui/Touchable';
 import { View } from '@/components/ui/View';
 import { getAvatarName } from '@/lib/constants/avatars';
@@ -31,9 +31,9 @@ export function ChildTabs({ profiles, selectedChildId, onSelect }: ChildTabsProp
             )}
           >
             <Illustration name={getAvatarName(avatarId)} size={28} />
-            <Text variant="label" color={color} numberOfLines={1} className="shrink">
-              {firstName}
-            </Text>
+            <View className="shrink">
+              <TitleText text={firstName} color={color} numberOfLines={1} />
+            </View>
           </Touchable>
         );
       })}

@@ -16,7 +16,10 @@ const MAX_BAR_HEIGHT = 80;
 export function WeeklyChart({ week }: Pick<Dashboard, 'week'>) {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const labelWidth = useWidthClass() === 'regular' ? 'short' : 'narrow';
+  const widthClass = useWidthClass();
+  // Seven enlarged labels would run into each other.
+  const labelVariant = widthClass === 'narrow' ? 'figure' : 'caption';
+  const labelWidth = widthClass === 'regular' ? 'short' : 'narrow';
   const maxMinutes = Math.max(1, ...week.map(({ minutes }) => minutes));
   const totalMinutes = week.reduce((sum, { minutes }) => sum + minutes, 0);
 
@@ -45,7 +48,7 @@ export function WeeklyChart({ week }: Pick<Dashboard, 'week'>) {
               className="grow items-center"
             >
               {minutes > 0 && (
-                <Text variant="caption" color="muted">
+                <Text variant={labelVariant} color="muted">
                   {value}
                 </Text>
               )}
@@ -57,7 +60,7 @@ export function WeeklyChart({ week }: Pick<Dashboard, 'week'>) {
                   fill={colors[minutes > 0 ? 'success-border' : 'border']}
                 />
               </Svg>
-              <Text variant="caption">{formatWeekday(parseISO(date), t, labelWidth)}</Text>
+              <Text variant={labelVariant}>{formatWeekday(parseISO(date), t, labelWidth)}</Text>
             </View>
           );
         })}
