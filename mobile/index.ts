@@ -5,6 +5,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { createRootComponent } from './app/App';
 import { addNativeBackHandler } from './lib/platform/native-back';
 import { createNativeFileCache } from './lib/platform/native-file-cache';
+import { NativeModal } from './lib/platform/NativeModal';
 import { NativePager } from './lib/platform/NativePager';
 import { createServices } from './lib/services';
 
@@ -15,6 +16,7 @@ if (!apiUrl)
 void preventAutoHideAsync();
 registerRootComponent(
   createRootComponent(createServices({ storage: AsyncStorage, fileCache: createNativeFileCache(), apiUrl }), {
+    Modal: NativeModal,
     Pager: NativePager,
     addBackHandler: addNativeBackHandler,
   }),

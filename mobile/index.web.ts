@@ -8,6 +8,7 @@ import {
   suppressPlayRejections,
 } from './lib/platform/browser-document';
 import { createBrowserFileCache } from './lib/platform/browser-file-cache';
+import { BrowserModal } from './lib/platform/BrowserModal';
 import { BrowserPager } from './lib/platform/BrowserPager';
 import './lib/platform/browser-resets.css';
 import { registerServiceWorker } from './lib/platform/browser-service-worker';
@@ -23,6 +24,7 @@ registerRootComponent(
   createRootComponent(
     createServices({ storage: AsyncStorage, fileCache: createBrowserFileCache(), apiUrl }),
     {
+      Modal: BrowserModal,
       Pager: BrowserPager,
       addBackHandler: createBrowserBackRegistry(),
       applyLocale: applyDocumentLocale,

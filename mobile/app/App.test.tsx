@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, userEvent } from '@testing-library/reac
 import { useKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { addNativeBackHandler } from '@/lib/platform/native-back';
+import { NativeModal } from '@/lib/platform/NativeModal';
 import { NativePager } from '@/lib/platform/NativePager';
 import { FONT_FAMILIES, THEMES } from '@/lib/theme';
 import { CREDENTIALS } from '../../test/stand-in/sample-family';
@@ -50,7 +51,11 @@ test('a pupil signs in and completes a lesson with every question type on the na
     buildOrderStep(),
     buildMatchStep(),
   ]);
-  const App = createRootComponent(services, { Pager: NativePager, addBackHandler: addNativeBackHandler });
+  const App = createRootComponent(services, {
+    Modal: NativeModal,
+    Pager: NativePager,
+    addBackHandler: addNativeBackHandler,
+  });
   render(<App />);
   await advanceTime(300);
 

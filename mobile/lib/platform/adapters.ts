@@ -11,8 +11,18 @@ export interface PagerProps {
   renderPage(index: number): ReactNode;
 }
 
+export interface ModalProps {
+  label: string;
+  /** While false, the modal is hidden and may prepare its content. */
+  isOpen: boolean;
+  isAnimated?: boolean;
+  onClose(): void;
+  children: ReactNode;
+}
+
 /** What differs between a phone and a browser. Each entry point passes its own. */
 export interface PlatformAdapters {
+  Modal: ComponentType<ModalProps>;
   Pager: ComponentType<PagerProps>;
   /** Registers a handler of the system Back button; the newest runs first and returns true to consume it. */
   addBackHandler(handleBack: () => boolean): () => void;

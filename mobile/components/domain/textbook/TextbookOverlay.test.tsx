@@ -6,6 +6,7 @@ import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-ha
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { PlatformContext } from '@/lib/platform/adapters';
+import { NativeModal } from '@/lib/platform/NativeModal';
 import { TextbookOverlay } from './TextbookOverlay';
 
 jest.mock('@/lib/offline/hooks', () => ({ useMediaUri: (url) => `file://${url}` }));
@@ -20,11 +21,12 @@ const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(dura
 beforeEach(async () => {
   jest.useFakeTimers();
   render(
-    <PlatformContext value={{ addBackHandler: () => () => undefined }}>
+    <PlatformContext value={{ Modal: NativeModal, addBackHandler: () => () => undefined }}>
       <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
         <TextbookOverlay
           lesson={{ subjectId: 'arabic' }}
           view={{ pages: [page], stepPageIndex: 0 }}
+          isOpen
           onClose={onClose}
         />
       </SafeAreaInsetsContext>

@@ -40,6 +40,7 @@ interface ZoomablePageProps {
   region: TextbookRegion | undefined;
   /** False for a neighbour of the displayed page. */
   isActive: boolean;
+  isInteractive: boolean;
   label: string;
   viewport: Size;
   paging: Paging;
@@ -53,6 +54,7 @@ export const ZoomablePage = memo(function ZoomablePage({
   pageIndex,
   region,
   isActive,
+  isInteractive,
   label,
   viewport,
   paging,
@@ -124,7 +126,9 @@ export const ZoomablePage = memo(function ZoomablePage({
         {status === 'loading' && <PageSpinner />}
         {status === 'failed' && isActive && <PageError onRetry={retryLoad} />}
       </Animated.View>
-      {isDisplayed && <PageGestures pageIndex={pageIndex} paging={paging} geometry={geometry} zoom={zoom} />}
+      {isDisplayed && isInteractive && (
+        <PageGestures pageIndex={pageIndex} paging={paging} geometry={geometry} zoom={zoom} />
+      )}
     </>
   );
 });

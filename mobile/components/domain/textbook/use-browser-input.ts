@@ -27,6 +27,8 @@ export function useBrowserInput(
   });
 
   const handleKeyDown = useStableCallback((event: KeyboardEvent) => {
+    // A prepared overlay is mounted before it opens.
+    if (getComputedStyle(viewportRef.current as unknown as Element).visibility === 'hidden') return;
     const zoom = viewer.zoomRef.current;
     /** Pans towards the left (-1) or right (1) edge, and from that edge turns the page. */
     function moveHorizontally(side: number): void {

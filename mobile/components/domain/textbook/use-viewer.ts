@@ -7,15 +7,15 @@ import { WHOLE_PAGE_TRANSFORM } from './zoom-geometry';
 const FIRST_PAINT_TIMEOUT_MS = 400;
 
 /** The displayed page and its zoom level, with the commands that buttons, keys and swipes share. */
-export function useViewer({ pages, stepPageIndex, region }: TextbookView) {
+export function useViewer({ pages, stepPageIndex, region }: TextbookView, isInteractive: boolean) {
   const getInitialLevel = (index: number) => (region && index === stepPageIndex ? 'region' : 'wholePage');
   const [pageIndex, setPageIndex] = useState(stepPageIndex);
   const [zoomLevel, setZoomLevel] = useState<ZoomLevel>(getInitialLevel(stepPageIndex));
   const zoomRef = useRef<PageZoom>(null);
 
   // The toolbar and the neighbouring pages mount after the first page is painted, so they do not delay it.
-  const [isReady, setIsReady] = useState(false);
-  const markReady = useCallback(() => setIsReady(true), []);
+  const [isImageDisplayed, setIsImageDisplayed] = useState(false);
+  const markReady = useCallback(() => setIsImageDisplayed(true), []);
   useEffect(() => {
     const timer = setTimeout(markReady, FIRST_PAINT_TIMEOUT_MS);
     return () => clearTimeout(timer);
@@ -33,7 +33,8 @@ export function useViewer({ pages, stepPageIndex, region }: TextbookView) {
     zoomLevel,
     zoomRef,
     setZoomLevel,
-    isReady,
+    isInteractive,
+    isReady: isInteractive && isImageDisplayed,
     markReady,
     goToPage,
     goToPreviousPage: useStableCallback(() => goToPage(pageIndex - 1)),
