@@ -2,6 +2,7 @@ const {
   COLOR_NAMES,
   FONT_FAMILIES,
   FONT_SIZES,
+  MIN_TABLET_SIDE,
   RADII,
   CONTENT_MAX_WIDTH,
   TOUCH_TARGET_SIZE,
@@ -18,11 +19,15 @@ module.exports = {
   darkMode: 'class',
   // Otherwise every element declares about 50 CSS variables.
   experimental: { optimizeUniversalDefaults: true },
-  safelist: COLOR_NAMES.map((name) => `text-${name}`),
+  safelist: [...COLOR_NAMES, ...Object.keys(FONT_SIZES)].map((name) => `text-${name}`),
   theme: {
     colors: {
       transparent: 'transparent',
       ...Object.fromEntries(COLOR_NAMES.map((name) => [name, `var(--${name})`])),
+    },
+    screens: {
+      small: { max: '359px' },
+      tablet: { raw: `(min-width: ${MIN_TABLET_SIDE}px) and (min-height: ${MIN_TABLET_SIDE}px)` },
     },
     spacing: { ...spacing, touch: `${TOUCH_TARGET_SIZE}px` },
     fontFamily: FONT_FAMILIES,

@@ -98,6 +98,9 @@ export const FONT_FAMILIES = {
   naskh: 'NotoNaskhArabic_500Medium',
 };
 
+export const MIN_TABLET_SIDE = 600;
+export const ROOT_FONT_SIZE = 16;
+
 /** Size and line height. Naskh lines are tall enough for two stacked vowel marks. */
 export const FONT_SIZES = {
   caption: ['1rem', '1.625rem'],
@@ -107,6 +110,7 @@ export const FONT_SIZES = {
   display: ['2rem', '3.25rem'],
   figure: ['18px', '26px'],
   glyph: ['44px', '72px'],
+  'glyph-large': ['84px', '128px'],
   reading: ['1.5rem', '2.875rem'],
   'reading-large': ['2rem', '3.625rem'],
 };

@@ -5,7 +5,7 @@ import { BUTTON_VARIANTS } from './button-variants';
 import { Icon, type TablerIcon } from './Icon';
 import { Touchable } from './Touchable';
 
-export type IconButtonProps = Omit<ButtonProps, 'isPill' | 'isLoading'> & { icon: TablerIcon };
+export type IconButtonProps = Omit<ButtonProps, 'isLoading'> & { icon: TablerIcon };
 
 /** A round button whose `label` is for screen readers. */
 export const IconButton = memo(function IconButton({
@@ -13,6 +13,7 @@ export const IconButton = memo(function IconButton({
   label,
   variant = 'outline',
   isDirectional,
+  isPill,
   className,
   ...props
 }: IconButtonProps) {

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
+import { MIN_TABLET_SIDE } from '../theme';
 
-const MIN_TABLET_SIDE = 600;
 const TABLET_SCALE = 1.5;
 
 /** The factor for pictures, tiles and drawings: 1 on a phone in either orientation, more on a tablet. */

@@ -1,6 +1,6 @@
 import type { TextDirection } from '@sunbula/core';
+import { ROOT_FONT_SIZE } from '../theme';
 
-const DEFAULT_FONT_SIZE = 16;
 const PLAY_REJECTION_NAMES = ['AbortError', 'NotAllowedError', 'NotSupportedError'];
 
 export function applyDocumentLocale(language: string, direction: TextDirection): void {
@@ -9,7 +9,7 @@ export function applyDocumentLocale(language: string, direction: TextDirection):
 }
 
 export function getDocumentFontScale(): number {
-  return parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_SIZE;
+  return parseFloat(getComputedStyle(document.documentElement).fontSize) / ROOT_FONT_SIZE;
 }
 
 /**

@@ -23,7 +23,6 @@ function PreviousButton() {
       label={t('player.previous')}
       disabled={useSessionState(({ stepIndex }) => stepIndex === 0)}
       onPress={() => goToStep(store.getState().stepIndex - 1)}
-      className="grow"
     />
   );
 }
@@ -44,12 +43,7 @@ const SecondaryButton = memo(function SecondaryButton({
         <PreviousButton />
       </Prerendered>
       <Prerendered isVisible={isTextbookVisible} className={isIconOnly ? undefined : 'max-w-full grow'}>
-        <TextbookButton
-          testID="see-in-book"
-          label={t('textbook.seeInBook')}
-          isIconOnly={isIconOnly}
-          className="grow"
-        />
+        <TextbookButton testID="see-in-book" label={t('textbook.seeInBook')} isIconOnly={isIconOnly} />
       </Prerendered>
     </>
   );
@@ -101,7 +95,7 @@ function NextButton({ isIconOnly }: { isIconOnly: boolean }) {
       label={t(isLastStep ? 'player.finish' : 'player.next')}
       disabled={useDisplayedStep((_step, { isCompleted }) => !isCompleted)}
       onPress={goToNextStep}
-      className="grow"
+      className={isIconOnly ? undefined : 'grow'}
     />
   );
 }
@@ -112,7 +106,7 @@ export function PlayerButtons() {
     (step) => step.kind === 'question' && getQuestionView(step.payload.type).hasCheckButton,
   );
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap items-center gap-2">
       {/* A second row of buttons would take the hint's height. */}
       <DeferredSecondaryButton isIconOnly={hasCheckButton || widthClass !== 'regular'} />
       {hasCheckButton && <CheckButton />}

@@ -24,7 +24,7 @@ function TextOptions() {
           isOn={isTashkeelVisible}
           onPress={reader.toggleTashkeel}
         >
-          <Text variant="arabic" direction="rtl" isCentered>
+          <Text variant="arabic" direction="rtl" isCentered maxFontSizeMultiplier={1}>
             {isTashkeelVisible ? 'بَ' : 'ب'}
           </Text>
         </ToggleButton>

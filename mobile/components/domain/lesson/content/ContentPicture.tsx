@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { MediaImage } from '@/components/ui/MediaImage';
 import { View } from '@/components/ui/View';
+import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 
 /** A row of emoji, the most common picture, so that loading rarely moves the layout. */
 const INITIAL_SOURCE_SIZE = { width: 420, height: 176 };
@@ -25,7 +26,7 @@ export function ContentPicture({ url, maxHeightRatio = 0.29, isCompact }: Conten
   const shapeScale = aspectRatio === 1 ? 0.62 : 1;
   const detailScale = isCompact ? Math.min(sourceSize.height / DIAGRAM_SOURCE_HEIGHT, 1) : 1;
   const scaledHeight = Math.max(width, height) * maxHeightRatio * shapeScale * detailScale;
-  const maxHeight = Math.min(Math.max(scaledHeight, MIN_HEIGHT), MAX_HEIGHT);
+  const maxHeight = Math.min(Math.max(scaledHeight, MIN_HEIGHT), MAX_HEIGHT * useDrawingScale());
   return (
     <View className="rounded-lg bg-panel p-1">
       <MediaImage

@@ -16,9 +16,14 @@ const MAX_GLYPH_TEXT_LENGTH = 2;
 /** Up to 6 separate letters that a pupil compares or counts. */
 const LETTER_LIST_PATTERN = /^\p{L}(?: [\p{L}–]){1,5}$/u;
 
-interface ContentTextProps extends Pick<TextProps, 'color' | 'isCentered' | 'className' | 'testID'> {
+interface ContentTextProps extends Pick<
+  TextProps,
+  'color' | 'isCentered' | 'className' | 'testID' | 'maxFontSizeMultiplier'
+> {
   text: string;
   isLarge?: boolean;
+  /** The variant of a single large letter or number. */
+  glyphVariant?: 'glyph' | 'glyphLarge';
   /** Lets a line break at every space, for a container narrower than an equation. */
   isNarrow?: boolean;
 }
@@ -27,6 +32,7 @@ interface ContentTextProps extends Pick<TextProps, 'color' | 'isCentered' | 'cla
 export const ContentText = memo(function ContentText({
   text,
   isLarge,
+  glyphVariant = 'glyph',
   isNarrow,
   ...props
 }: ContentTextProps) {
@@ -38,7 +44,8 @@ export const ContentText = memo(function ContentText({
   // At an ordinary space's width, letters that do not join look like one word.
   if (isLetterList) displayText = displayText.replaceAll(' ', '\u2002');
   else if (isArabic && !isNarrow) displayText = insertNoBreakSpaces(displayText);
-  const largeVariant = isLetterList || baseText.length <= MAX_GLYPH_TEXT_LENGTH ? 'glyph' : 'arabicLarge';
+  const wordVariant = isLetterList ? 'glyph' : 'arabicLarge';
+  const largeVariant = baseText.length <= MAX_GLYPH_TEXT_LENGTH ? glyphVariant : wordVariant;
   const arabicVariant = isLarge ? largeVariant : 'arabic';
   const textProps = {
     ...props,

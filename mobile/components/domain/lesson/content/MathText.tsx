@@ -6,7 +6,7 @@ import { View } from '@/components/ui/View';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 
-type Typography = Pick<TextProps, 'variant' | 'color'>;
+type Typography = Pick<TextProps, 'variant' | 'color' | 'maxFontSizeMultiplier'>;
 
 function Segment({ segment, ...typography }: Typography & { segment: MathSegment }) {
   const barStyle = { backgroundColor: useThemeColors()[typography.color ?? 'foreground'] };
@@ -33,7 +33,7 @@ function Segment({ segment, ...typography }: Typography & { segment: MathSegment
       return (
         <View className="flex-row items-start">
           <Text {...typography}>{segment.base}</Text>
-          <Text variant={exponentVariant} color={typography.color} className={isLarge ? '-mt-2' : '-mt-1'}>
+          <Text {...typography} variant={exponentVariant} className={isLarge ? '-mt-2' : '-mt-1'}>
             {segment.exponent}
           </Text>
         </View>

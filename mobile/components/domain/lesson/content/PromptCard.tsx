@@ -33,9 +33,9 @@ export const PromptCard = memo(function PromptCard({
   );
   return (
     <Card className="gap-1 px-3 py-2">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2">
         {audio ? <SpeakerButton testID="prompt-audio" playback={playback} className="self-start" /> : null}
-        <ContentText testID="prompt-text" text={text} className="flex-1" />
+        <ContentText testID="prompt-text" text={text} className="shrink grow basis-[10rem]" />
       </View>
       {image ? <ContentPicture url={image} isCompact /> : null}
       {caption ? <Caption text={caption} /> : null}

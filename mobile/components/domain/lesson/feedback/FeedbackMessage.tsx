@@ -17,6 +17,8 @@ import { CorrectionDetails } from './CorrectionDetails';
 import { VerdictMark } from './VerdictMark';
 
 const MAX_HEIGHT_RATIO = 0.38;
+/** A larger title would push the correction out of view. */
+const MAX_TITLE_FONT_SCALE = 1.2;
 
 export const VERDICT_BACKGROUND_CLASSES = {
   correct: 'bg-success-background',
@@ -47,7 +49,8 @@ function VerdictRow({ feedback }: { feedback: Feedback }) {
       <Text
         variant="heading"
         color={correction ? 'danger-text' : 'success-text'}
-        className="grow basis-[5rem]"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        className="grow basis-20"
       >
         {t(getFeedbackTitleKey(feedback))}
       </Text>

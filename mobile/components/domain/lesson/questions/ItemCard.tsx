@@ -13,6 +13,9 @@ import { ContentText } from '../content/ContentText';
 import { SpeakerButton } from '../content/SpeakerButton';
 import { VerdictBadge } from '../feedback/VerdictMark';
 
+/** Larger text would split words in a card of half a phone's width. */
+const MAX_NARROW_FONT_SCALE = 1.4;
+
 export const CARD_STATUS_CLASSES = {
   idle: 'border-border bg-card',
   selected: 'border-gold-border bg-gold-background',
@@ -55,6 +58,7 @@ export interface ItemCardProps {
   isLarge?: boolean;
   /** `wide` puts the picture beside the text; `narrow` puts the speaker button under both. */
   layout?: 'wide' | 'regular' | 'narrow';
+  pictureScale?: number;
   label?: string;
   className?: string;
   /** Without it the card only displays the item. */
@@ -68,6 +72,7 @@ export const ItemCard = memo(function ItemCard({
   status = 'idle',
   isLarge,
   layout = 'regular',
+  pictureScale = 1,
   label: ownLabel,
   className,
   onPress,
@@ -80,7 +85,7 @@ export const ItemCard = memo(function ItemCard({
   const deferredVerdict = useDeferredValue(verdict);
   const isRow = layout === 'wide' && Boolean(item.image && item.text);
   const bodyClassName = clsx(
-    'min-h-touch min-w-touch shrink grow justify-center self-stretch rounded-lg px-1.5',
+    'min-h-touch min-w-touch small:min-w-12 shrink grow justify-center self-stretch rounded-lg px-1.5',
     isRow && 'flex-row items-center gap-1',
   );
   const body = (
@@ -90,7 +95,7 @@ export const ItemCard = memo(function ItemCard({
           <MediaImage
             url={item.image}
             label={onPress ? undefined : item.label}
-            style={{ height: item.text ? 56 : 76 }}
+            style={{ height: (item.text ? 56 : 76) * pictureScale }}
           />
         </View>
       ) : null}
@@ -100,6 +105,7 @@ export const ItemCard = memo(function ItemCard({
           isLarge={isLarge}
           isNarrow={layout !== 'wide' || isRow}
           isCentered
+          maxFontSizeMultiplier={layout === 'narrow' ? MAX_NARROW_FONT_SCALE : undefined}
           className={isRow ? 'flex-1' : undefined}
         />
       ) : null}

@@ -7,9 +7,12 @@ import {
   type TextDirection,
 } from '@sunbula/core';
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useDirection } from '@/lib/hooks/use-direction';
 
 const LARGE_DIGITS_PER_ROW = 15;
+const BASE_WINDOW_HEIGHT = 680;
+const MAX_PICTURE_SCALE = 1.8;
 
 /** The visible length of the longest item, which decides between columns and rows. */
 export function getMaxTextLength(items: readonly QuestionItem[]): number {
@@ -22,6 +25,11 @@ export function areShortNumbers(items: readonly QuestionItem[], columnCount = 2)
     getMaxTextLength(items) * columnCount <= LARGE_DIGITS_PER_ROW &&
     items.every(({ text = '', audio }) => !audio && !/\p{L}/u.test(text))
   );
+}
+
+/** The factor for the cards' pictures. A taller window than a small phone's gets larger ones. */
+export function usePictureScale(): number {
+  return Math.min(Math.max(useWindowDimensions().height / BASE_WINDOW_HEIGHT, 1), MAX_PICTURE_SCALE);
 }
 
 /** Cards run in the direction of their own words: an English sentence is ordered left to right. */

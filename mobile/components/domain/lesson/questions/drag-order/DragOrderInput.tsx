@@ -132,7 +132,7 @@ function DragOrderInput({
                     isLarge={getMaxTextLength(question.items) <= 3 || areShortNumbers(question.items)}
                     layout={isRow ? 'regular' : 'wide'}
                     onPress={handlePress}
-                    className={isRow ? 'min-h-22 grow' : undefined}
+                    className={isRow ? 'min-h-22 grow tablet:min-h-32' : 'tablet:min-h-22'}
                   />
                 </Draggable>
               </View>

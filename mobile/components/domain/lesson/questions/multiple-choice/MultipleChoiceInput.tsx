@@ -1,7 +1,13 @@
 import type { QuestionItem } from '@sunbula/core';
 import { useCallback, useMemo } from 'react';
 import { Grid, type ColumnCount } from '@/components/ui/Grid';
-import { areShortNumbers, getMaxTextLength, shuffleBySeed, useShuffledItems } from '../item-layout';
+import {
+  areShortNumbers,
+  getMaxTextLength,
+  shuffleBySeed,
+  usePictureScale,
+  useShuffledItems,
+} from '../item-layout';
 import { ItemCard } from '../ItemCard';
 import { selectItems, type QuestionInputProps, type QuestionView } from '../question-view';
 
@@ -33,6 +39,7 @@ function MultipleChoiceInput({
   const prepareOption = useCallback((optionId: string) => onPrepare({ optionId }), [onPrepare]);
   const submitOption = useCallback((optionId: string) => onSubmit({ optionId }), [onSubmit]);
   const { columnCount, isLarge } = useMemo(() => computeLayout(options), [options]);
+  const pictureScale = usePictureScale();
   return (
     <Grid columnCount={columnCount} className="justify-center">
       {options.map((option, index) => (
@@ -42,10 +49,11 @@ function MultipleChoiceInput({
           position={index + 1}
           status={option.id === draft.optionId ? verdict : undefined}
           isLarge={isLarge}
+          pictureScale={pictureScale}
           layout={columnCount === 1 ? 'wide' : 'regular'}
           onPressIn={prepareOption}
           onPress={submitOption}
-          className={columnCount > 1 ? 'min-h-19 grow' : 'grow'}
+          className={columnCount > 1 ? 'min-h-19 grow tablet:min-h-32' : 'grow tablet:min-h-22'}
         />
       ))}
     </Grid>

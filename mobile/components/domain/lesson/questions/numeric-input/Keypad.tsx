@@ -45,7 +45,7 @@ export const Keypad = memo(function Keypad({
               testID={`key-${id}`}
               aria-label={label}
               onPress={() => onPress(character)}
-              className="min-h-touch flex-1 justify-center rounded-md border-2 border-b-4 border-border bg-card"
+              className="min-h-touch flex-1 justify-center rounded-md border-2 border-b-4 border-border bg-card tablet:min-h-22"
             >
               <Text
                 variant={id === 'mixedNumber' ? 'label' : isArabic ? 'glyph' : 'display'}

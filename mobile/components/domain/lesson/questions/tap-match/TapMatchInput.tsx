@@ -93,7 +93,7 @@ function TapMatchInput({
         isLarge={getMaxTextLength(columns[column]) <= 3 || areShortNumbers(columns[column])}
         layout={getMaxTextLength(columns[column]) > 4 ? 'narrow' : 'regular'}
         onPress={(itemId) => handlePress(column, itemId)}
-        className="grow"
+        className="grow tablet:min-h-24"
       />
     );
   }

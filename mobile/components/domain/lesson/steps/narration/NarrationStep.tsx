@@ -13,6 +13,7 @@ import { View } from '@/components/ui/View';
 import { usePlayback, usePlaybackStatus } from '@/lib/audio/hooks';
 import { isRunning } from '@/lib/audio/playback';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { useLessonSession } from '@/lib/lesson/hooks';
 import { useStepActivation } from '@/lib/lesson/use-step-activation';
 import { Caption } from '../../content/Caption';
@@ -32,6 +33,7 @@ export function NarrationStep({ step, stepIndex }: StepViewProps<'narration'>) {
   const status = usePlaybackStatus(playback);
   const isPlaying = isRunning(status);
   const [isTranscriptOpen, setIsTranscriptOpen] = useState(!step.narrationAudio);
+  const TranscriptButton = useWidthClass() === 'regular' ? Button : IconButton;
 
   function openTranscript() {
     setIsTranscriptOpen(true);
@@ -56,7 +58,7 @@ export function NarrationStep({ step, stepIndex }: StepViewProps<'narration'>) {
             <Illustration name="teacher" size={128} />
           </View>
         )}
-        {caption ? <Caption text={caption} /> : null}
+        {caption ? <Caption text={caption} glyphVariant="glyphLarge" /> : null}
         <View className="flex-row flex-wrap items-center justify-center gap-3">
           {step.narrationAudio ? (
             <>
@@ -76,7 +78,7 @@ export function NarrationStep({ step, stepIndex }: StepViewProps<'narration'>) {
               />
             </>
           ) : null}
-          <Button
+          <TranscriptButton
             testID="transcript-button"
             variant={isTranscriptOpen ? 'gold' : 'outline'}
             isPill
