@@ -21,7 +21,6 @@ async function tapRepeatedly(control: Locator, tapCount: number): Promise<void> 
 
 /** Enters the expected answer of a question, or reaches the goal of a simulation, by touch. */
 const SOLVERS = {
-  multipleChoice: (view, { correctOptionId }) => tapItems(view, [correctOptionId]),
   numericInput: (view, { correctValue }) => view.getByTestId('numeric-input').fill(correctValue),
   tapMatch: (view, { correctPairs }) => tapItems(view, correctPairs.flat()),
   async dragOrder(view, { correctOrder }) {
@@ -62,7 +61,11 @@ const SOLVERS = {
 };
 
 /** Completes the displayed step, given its row of the `steps` table, and waits until Next is enabled. */
-export async function completeStep(page: Page, step): Promise<void> {
+export async function completeStep(
+  page: Page,
+  step,
+  submitAnswer = (control: Locator): Promise<unknown> => control.tap(),
+): Promise<void> {
   const view = getStep(page, step);
   await expect(view).toBeVisible();
   const buttonId = { narration: 'transcript-button', listening: 'listening-play', homeTask: 'home-task-add' }[
@@ -70,8 +73,11 @@ export async function completeStep(page: Page, step): Promise<void> {
   ];
   if (buttonId) await view.getByTestId(buttonId).tap();
   await SOLVERS[step.payload.type]?.(view, step.payload);
-  if (step.kind === 'question' && step.payload.type !== 'multipleChoice')
-    await page.getByTestId('answer-submit').tap();
+  const { correctOptionId } = step.payload;
+  if (step.kind === 'question')
+    await submitAnswer(
+      correctOptionId ? view.getByTestId(`option-${correctOptionId}`) : page.getByTestId('answer-submit'),
+    );
   await expect(page.getByTestId('step-next')).toBeEnabled();
 }
 
@@ -80,6 +86,19 @@ export async function passSteps(page: Page, steps): Promise<void> {
     await completeStep(page, step);
     await page.getByTestId('step-next').tap();
   }
+}
+
+/** Runs in the page. Each clip and video loads and starts, then jumps to just before its end. */
+export function seekMediaToEnd() {
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    this.addEventListener(
+      'playing',
+      () => (this.currentTime = Math.max(this.currentTime, this.duration - 0.05)),
+      { once: true },
+    );
+    return play.call(this);
+  };
 }
 
 export async function selectEnglish(page: Page): Promise<void> {
