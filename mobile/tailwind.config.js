@@ -13,12 +13,23 @@ const spacing = Object.fromEntries(
   Array.from({ length: 161 }, (_, halfUnitCount) => [halfUnitCount / 2, `${halfUnitCount * 2}px`]),
 );
 
+// Even unused, each of these declares CSS variables on every element.
+const DISABLED_PLUGINS = [
+  'backdropFilter',
+  'borderSpacing',
+  'boxShadow',
+  'filter',
+  'fontVariantNumeric',
+  'gradientColorStops',
+  'ringWidth',
+  'scrollSnapType',
+];
+
 module.exports = {
   content: ['./{app,components,lib}/**/*.{ts,tsx}'],
   presets: [require('nativewind/preset')],
   darkMode: 'class',
-  // Otherwise every element declares about 50 CSS variables.
-  experimental: { optimizeUniversalDefaults: true },
+  corePlugins: Object.fromEntries(DISABLED_PLUGINS.map((name) => [name, false])),
   safelist: [...COLOR_NAMES, ...Object.keys(FONT_SIZES)].map((name) => `text-${name}`),
   theme: {
     colors: {
