@@ -130,9 +130,13 @@ function buildStatement(kinds: readonly ChangeKind[]): string {
   let parameterCount = CHILD_PARAMETER_COUNT;
   const clauses = kinds.map((kind) => {
     const types = ['integer', ...Object.values(COLUMN_TYPES[kind])];
-    const arrays = types.map((type) => `$${++parameterCount}::${type}[]`).join(', ');
+    const columns = types.map((type) =>
+      type === 'jsonb'
+        ? `jsonb_array_elements($${++parameterCount})`
+        : `unnest($${++parameterCount}::${type}[])`,
+    );
     const names = Object.keys(COLUMN_TYPES[kind]).map((name) => `"${name}"`);
-    return CLAUSE_BUILDERS[kind](`child JOIN unnest(${arrays})
+    return CLAUSE_BUILDERS[kind](`child JOIN ROWS FROM (${columns.join(', ')})
       WITH ORDINALITY AS change (write_number, ${names.join(', ')}, row_number) USING (write_number)`);
   });
   const challengeIdsSql = kinds.includes('answers')
@@ -151,9 +155,10 @@ function getStatement(kinds: readonly ChangeKind[]): string {
   return statement;
 }
 
-/** pg escapes and quotes each element of an array, which only text and JSON need. */
+/** pg escapes and quotes each element of an array, which only text needs. */
 function toArrayParameter(type: ColumnType, values: unknown[]): unknown {
-  return type === 'text' || type === 'jsonb' ? values : `{${values.join()}}`;
+  if (type === 'jsonb') return JSON.stringify(values);
+  return type === 'text' ? values : `{${values.join()}}`;
 }
 
 /** Transposes the rows of `kind` into its array parameters. */
