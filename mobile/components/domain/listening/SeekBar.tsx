@@ -9,11 +9,15 @@ import { useReader } from '@/lib/listening/hooks';
 
 const SEEK_STEP_MS = 5000;
 const MAX_TAP_DURATION_MS = 3000;
+/** About one per point of a phone's track, so that an invisible movement causes no render. */
+const TRACK_STEP_COUNT = 400;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function Track({ durationMs, dragPositionMs }: { durationMs: number; dragPositionMs?: number }) {
-  const positionMs = useStore(useReader().positionStore);
-  const ratio = durationMs > 0 ? Math.min(1, (dragPositionMs ?? positionMs) / durationMs) : 0;
+  const ratio = useStore(useReader().positionStore, (positionMs) => {
+    const exactRatio = durationMs > 0 ? Math.min(1, (dragPositionMs ?? positionMs) / durationMs) : 0;
+    return Math.round(exactRatio * TRACK_STEP_COUNT) / TRACK_STEP_COUNT;
+  });
   return (
     <View className="pointer-events-none h-2.5 flex-row rounded-full bg-border">
       <View className="h-2.5 rounded-full bg-accent-text" style={{ width: `${ratio * 100}%` }} />

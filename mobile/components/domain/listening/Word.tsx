@@ -56,7 +56,12 @@ export const Word = memo(function Word({ ref, word, text, isSpoken, buttonLabel 
     <View
       ref={ref}
       testID={isSpoken ? 'spoken-word' : undefined}
-      className={clsx('max-w-full rounded-sm', isSpoken && 'bg-highlight')}
+      // In a browser each positioned element is a paint layer, and every frame visits all layers.
+      className={clsx(
+        'max-w-full rounded-sm',
+        !word.entry && 'web:static web:z-auto',
+        isSpoken && 'bg-highlight',
+      )}
     >
       <Text
         accessible={false}
@@ -64,7 +69,7 @@ export const Word = memo(function Word({ ref, word, text, isSpoken, buttonLabel 
         suppressHighlighting
         variant={isArabic ? 'arabic' : 'latin'}
         color={isSpoken ? 'ink' : 'foreground'}
-        className="px-1 web:whitespace-normal"
+        className="px-1 web:static web:whitespace-normal"
         onPress={buttonLabel ? undefined : pressWord}
       >
         {text + WORD_SEPARATOR}
