@@ -170,6 +170,7 @@ test('a missing image offers a retry and does not block the lesson', async ({
 
   await page.getByTestId('textbook-button').click();
   await expect(page.getByTestId('textbook-error')).toContainText('لم نستطع فتح الصفحة');
+  await expect(page.getByTestId('textbook-zoom-in')).toBeDisabled();
   await page.getByTestId('textbook-close').click();
   await page.getByTestId('option-a').click();
   await expect(page.getByTestId('step-next')).toBeEnabled();

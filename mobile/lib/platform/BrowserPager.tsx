@@ -1,5 +1,14 @@
 import clsx from 'clsx';
-import { memo, startTransition, useEffect, useRef, useState, type PointerEvent } from 'react';
+import {
+  memo,
+  startTransition,
+  useEffect,
+  useRef,
+  useState,
+  type PointerEvent,
+  type PropsWithChildren,
+} from 'react';
+import { runAfterPaint } from '../run-after-paint';
 import type { PagerProps } from './adapters';
 
 const SWIPE_DISTANCE = 60;
@@ -11,6 +20,30 @@ function handlesOwnDrags(target: EventTarget): boolean {
     target instanceof HTMLInputElement ||
     target instanceof HTMLVideoElement ||
     (target instanceof Element && getComputedStyle(target).touchAction === 'none')
+  );
+}
+
+/**
+ * An invisible page still receives layout events, but showing it restyles every descendant. Showing a page
+ * hidden by `content-visibility` restyles none.
+ */
+const PAGE_CLASSES = {
+  displayed: '',
+  reachable: 'translate-y-[200vh] [content-visibility:hidden]',
+  unreachable: 'invisible translate-y-[200vh]',
+};
+
+function Page({ state, children }: PropsWithChildren<{ state: keyof typeof PAGE_CLASSES }>) {
+  const pageRef = useRef<HTMLDivElement>(null);
+  useEffect(() => {
+    // The browser updates hidden content only for a measurement.
+    if (state === 'reachable')
+      return runAfterPaint(() => pageRef.current?.firstElementChild?.getBoundingClientRect());
+  }, [state]);
+  return (
+    <div ref={pageRef} className={clsx('absolute inset-0 flex flex-col contain-strict', PAGE_CLASSES[state])}>
+      {children}
+    </div>
   );
 }
 
@@ -52,6 +85,11 @@ export const BrowserPager = memo(function BrowserPager({
     if (targetIndex >= 0 && targetIndex <= lastReachableIndex) onIndexChange(targetIndex);
   }
 
+  function getPageState(pageIndex: number) {
+    if (pageIndex === index) return 'displayed';
+    return pageIndex <= lastReachableIndex ? 'reachable' : 'unreachable';
+  }
+
   const mountedIndexes = [
     ...new Set(settledIndex === undefined ? [index] : [index, settledIndex, settledIndex + 1]),
   ]
@@ -64,18 +102,9 @@ export const BrowserPager = memo(function BrowserPager({
       onPointerUp={endSwipe}
     >
       {mountedIndexes.map((pageIndex) => (
-        <div
-          key={pageIndex}
-          className={clsx(
-            'absolute inset-0 flex flex-col contain-strict',
-            pageIndex !== index && 'translate-y-[200vh]',
-            pageIndex > index && 'invisible',
-            // Unlike `invisible`, this does not restyle the descendants.
-            pageIndex < index && 'h-0 [content-visibility:hidden]',
-          )}
-        >
+        <Page key={pageIndex} state={getPageState(pageIndex)}>
           {renderPage(pageIndex)}
-        </div>
+        </Page>
       ))}
     </div>
   );

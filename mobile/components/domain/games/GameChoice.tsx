@@ -5,7 +5,7 @@ import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import type { Verdict } from '@/lib/lesson/feedback';
 import { VerdictBadge } from '../lesson/feedback/VerdictMark';
-import { appendVerdict, CARD_STATUS_CLASSES, VERDICT_ANIMATION_CLASSES } from '../lesson/questions/ItemCard';
+import { appendVerdict, CARD_STATUS_CLASSES } from '../lesson/questions/ItemCard';
 import { Balloon } from './Balloon';
 import { GameGlyph } from './GameGlyph';
 
@@ -50,7 +50,6 @@ export function GameChoice({ index, choiceCount, text, verdict, isFloating, onPr
           className={clsx(
             'rounded-lg border-2 border-b-8',
             verdict ? CARD_STATUS_CLASSES[verdict] : 'border-stone-border bg-stone',
-            verdict && VERDICT_ANIMATION_CLASSES[verdict],
           )}
         >
           {content}

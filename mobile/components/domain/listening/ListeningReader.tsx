@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useStore } from 'zustand';
 import { Column } from '@/components/layout/Column';
 import { Notice } from '@/components/ui/Notice';
@@ -20,7 +21,7 @@ interface ListeningReaderProps extends ReaderOptions {
 }
 
 /** A scrolling text above its pinned transport controls. */
-export function ListeningReader({ isActive, ...options }: ListeningReaderProps) {
+export const ListeningReader = memo(function ListeningReader({ isActive, ...options }: ListeningReaderProps) {
   const { t } = useTranslation();
   const reader = useCreateReader(options);
   const isTextVisible = useStore(reader.store, (state) => state.isTextVisible);
@@ -55,4 +56,4 @@ export function ListeningReader({ isActive, ...options }: ListeningReaderProps) 
       <TransportControls isActive={isActive} />
     </ReaderContext>
   );
-}
+});

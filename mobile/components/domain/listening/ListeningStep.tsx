@@ -1,3 +1,4 @@
+import { useCallback, useDeferredValue, useState } from 'react';
 import { useIsStepActive, useLessonSession } from '@/lib/lesson/hooks';
 import { useStepActivation } from '@/lib/lesson/use-step-activation';
 import type { StepViewProps } from '../lesson/steps/step-view';
@@ -5,14 +6,14 @@ import { ListeningReader } from './ListeningReader';
 
 export function ListeningStep({ step, stepIndex }: StepViewProps<'listening'>) {
   const session = useLessonSession();
-  const isCompleted = session.store.getState().stepStates[stepIndex]?.isCompleted ?? false;
-  const completeStep = () => session.completeStep(stepIndex);
+  const [wasCompleted] = useState(session.store.getState().stepStates[stepIndex]?.isCompleted ?? false);
+  const completeStep = useCallback(() => session.completeStep(stepIndex), [session, stepIndex]);
   useStepActivation(stepIndex, () => !step.mediaUrl && completeStep());
   return (
     <ListeningReader
       step={step}
-      isActive={useIsStepActive(stepIndex)}
-      isTextVisible={isCompleted || !step.payload.listenFirst}
+      isActive={useDeferredValue(useIsStepActive(stepIndex))}
+      isTextVisible={wasCompleted || !step.payload.listenFirst}
       onFinish={completeStep}
     />
   );

@@ -89,6 +89,7 @@ export function PageViewport({ view, viewer, bookDirection, pageLabel }: PageVie
                 paging={paging}
                 zoomRef={isActive ? zoomRef : undefined}
                 onLevelChange={setZoomLevel}
+                onFailureChange={viewer.setHasPageFailed}
                 onDisplay={viewer.markReady}
               />
             );

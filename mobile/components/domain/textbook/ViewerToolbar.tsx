@@ -20,7 +20,7 @@ interface ViewerToolbarProps {
 
 function ToolbarButtons({ view, viewer }: Pick<ViewerToolbarProps, 'view' | 'viewer'>) {
   const { t } = useTranslation();
-  const { pageIndex, zoomLevel } = viewer;
+  const { pageIndex, zoomLevel, hasPageFailed } = viewer;
   const hasNeighbours = view.pages.length > 1;
   const canReturn = pageIndex !== view.stepPageIndex || (view.region !== undefined && zoomLevel !== 'region');
   const returnLabel = t(view.region ? 'textbook.showRegion' : 'textbook.showStepPage');
@@ -42,7 +42,7 @@ function ToolbarButtons({ view, viewer }: Pick<ViewerToolbarProps, 'view' | 'vie
         variant="viewer"
         icon={IconZoomOut}
         label={t('textbook.zoomOut')}
-        disabled={zoomLevel === 'wholePage'}
+        disabled={hasPageFailed || zoomLevel === 'wholePage'}
         onPress={viewer.zoomOut}
       />
       <IconButton
@@ -58,7 +58,7 @@ function ToolbarButtons({ view, viewer }: Pick<ViewerToolbarProps, 'view' | 'vie
         variant="viewer"
         icon={IconZoomIn}
         label={t('textbook.zoomIn')}
-        disabled={zoomLevel === 'maximum'}
+        disabled={hasPageFailed || zoomLevel === 'maximum'}
         onPress={viewer.zoomIn}
       />
       {hasNeighbours && (

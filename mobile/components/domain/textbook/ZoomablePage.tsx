@@ -1,6 +1,6 @@
 import type { TextbookRegion, ViewerPage } from '@sunbula/core';
 import { Image, type ImageProps } from 'expo-image';
-import { memo, useImperativeHandle, useMemo, type Ref } from 'react';
+import { memo, useEffect, useImperativeHandle, useMemo, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
@@ -46,6 +46,7 @@ interface ZoomablePageProps {
   paging: Paging;
   zoomRef: Ref<PageZoom> | undefined;
   onLevelChange(level: ZoomLevel): void;
+  onFailureChange(hasFailed: boolean): void;
   onDisplay(): void;
 }
 
@@ -60,6 +61,7 @@ export const ZoomablePage = memo(function ZoomablePage({
   paging,
   zoomRef,
   onLevelChange,
+  onFailureChange,
   onDisplay,
 }: ZoomablePageProps) {
   const colors = useThemeColors();
@@ -68,6 +70,9 @@ export const ZoomablePage = memo(function ZoomablePage({
   const visibleRegion = size && region;
   const { zoom, scale, x, y, initialScale } = usePageZoom(geometry, visibleRegion, onLevelChange);
   useImperativeHandle(zoomRef, () => zoom, [zoom]);
+  useEffect(() => {
+    if (isActive) onFailureChange(status === 'failed');
+  }, [isActive, status, onFailureChange]);
 
   // Layout rounds to pixels before the transform. Laying the page out enlarged keeps that error, and so
   // the highlight's offset, within a pixel at the largest zoom.

@@ -11,6 +11,7 @@ export function useViewer({ pages, stepPageIndex, region }: TextbookView, isInte
   const getInitialLevel = (index: number) => (region && index === stepPageIndex ? 'region' : 'wholePage');
   const [pageIndex, setPageIndex] = useState(stepPageIndex);
   const [zoomLevel, setZoomLevel] = useState<ZoomLevel>(getInitialLevel(stepPageIndex));
+  const [hasPageFailed, setHasPageFailed] = useState(false);
   const zoomRef = useRef<PageZoom>(null);
 
   // The toolbar and the neighbouring pages mount after the first page is painted, so they do not delay it.
@@ -33,6 +34,8 @@ export function useViewer({ pages, stepPageIndex, region }: TextbookView, isInte
     zoomLevel,
     zoomRef,
     setZoomLevel,
+    hasPageFailed,
+    setHasPageFailed,
     isInteractive,
     isReady: isInteractive && isImageDisplayed,
     markReady,

@@ -1,7 +1,7 @@
 import type { QuestionItem } from '@sunbula/core';
 import clsx from 'clsx';
 import type { TFunction } from 'i18next';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { MediaImage } from '@/components/ui/MediaImage';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -20,15 +20,10 @@ export const CARD_STATUS_CLASSES = {
   idle: 'border-border bg-card',
   selected: 'border-gold-border bg-gold-background',
   linked: 'border-accent-text bg-card',
-  correct: 'border-success-border bg-success-background',
-  incorrect: 'border-danger-border bg-danger-background',
+  correct: 'border-success-border bg-success-background web:motion-safe:animate-pop',
+  incorrect: 'border-danger-border bg-danger-background web:motion-safe:animate-shake',
 };
 export type CardStatus = keyof typeof CARD_STATUS_CLASSES;
-
-export const VERDICT_ANIMATION_CLASSES = {
-  correct: 'web:motion-safe:animate-pop',
-  incorrect: 'web:motion-safe:animate-shake',
-};
 
 export function getItemLabel(item: QuestionItem, position: number, t: TFunction): string {
   return item.text ?? item.label ?? t('player.item', { position });
@@ -81,8 +76,6 @@ export const ItemCard = memo(function ItemCard({
   const { t } = useTranslation();
   const label = ownLabel ?? getItemLabel(item, position, t);
   const verdict = status === 'correct' || status === 'incorrect' ? status : undefined;
-  // The badge and the animation start in the frame after the colour, so they do not delay the feedback.
-  const deferredVerdict = useDeferredValue(verdict);
   const isRow = layout === 'wide' && Boolean(item.image && item.text);
   const bodyClassName = clsx(
     'min-h-touch min-w-touch small:min-w-12 shrink grow justify-center self-stretch rounded-lg px-1.5',
@@ -114,7 +107,7 @@ export const ItemCard = memo(function ItemCard({
           {t('common.number', { value: position })}
         </Text>
       )}
-      {deferredVerdict && <VerdictBadge verdict={deferredVerdict} />}
+      {verdict && <VerdictBadge verdict={verdict} />}
     </>
   );
   return (
@@ -123,7 +116,6 @@ export const ItemCard = memo(function ItemCard({
         'max-w-full items-center rounded-lg border-2 border-b-4',
         layout === 'narrow' ? 'flex-col-reverse' : 'flex-row',
         CARD_STATUS_CLASSES[status],
-        deferredVerdict && VERDICT_ANIMATION_CLASSES[deferredVerdict],
         className,
       )}
     >

@@ -2,7 +2,7 @@ import { createInitialOrder, type QuestionItem } from '@sunbula/core';
 import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
 import IconArrowRight from '@tabler/icons-react-native/IconArrowRight';
 import clsx from 'clsx';
-import { useRef, useState, type KeyboardEvent } from 'react';
+import { memo, useRef, useState, type KeyboardEvent } from 'react';
 import { DirectionView } from '@/components/layout/DirectionView';
 import { Icon } from '@/components/ui/Icon';
 import { View } from '@/components/ui/View';
@@ -146,7 +146,7 @@ function DragOrderInput({
 }
 
 export const dragOrderView: QuestionView<'dragOrder'> = {
-  Input: DragOrderInput,
+  Input: memo(DragOrderInput),
   hasCheckButton: true,
   createDraft: (question, random) => ({ order: createInitialOrder(question, random) }),
   listNumberedItems: ({ items }, seed) => [shuffleBySeed(items, seed)],

@@ -1,5 +1,5 @@
 import type { QuestionItem } from '@sunbula/core';
-import { useCallback, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { Grid, type ColumnCount } from '@/components/ui/Grid';
 import {
   areShortNumbers,
@@ -61,7 +61,7 @@ function MultipleChoiceInput({
 }
 
 export const multipleChoiceView: QuestionView<'multipleChoice'> = {
-  Input: MultipleChoiceInput,
+  Input: memo(MultipleChoiceInput),
   hasCheckButton: false,
   createDraft: () => ({ optionId: '' }),
   listNumberedItems: ({ options }, seed) => [shuffleBySeed(options, seed)],

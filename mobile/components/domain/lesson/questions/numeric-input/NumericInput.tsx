@@ -1,7 +1,7 @@
 import { listSymbolKeys, MAX_NUMBER_LENGTH } from '@sunbula/core';
 import IconBackspace from '@tabler/icons-react-native/IconBackspace';
 import clsx from 'clsx';
-import { useMemo, useRef } from 'react';
+import { memo, useMemo, useRef } from 'react';
 import { TextInput } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { View } from '@/components/ui/View';
@@ -12,7 +12,7 @@ import { useTranslation } from '@/lib/hooks/use-translation';
 import { useStepActivation } from '@/lib/lesson/use-step-activation';
 import { ContentText } from '../../content/ContentText';
 import { VerdictBadge } from '../../feedback/VerdictMark';
-import { CARD_STATUS_CLASSES, VERDICT_ANIMATION_CLASSES } from '../ItemCard';
+import { CARD_STATUS_CLASSES } from '../ItemCard';
 import type { QuestionInputProps, QuestionView } from '../question-view';
 import { Keypad } from './Keypad';
 
@@ -51,7 +51,6 @@ function NumericInput({
           className={clsx(
             'flex-1 flex-row items-center overflow-hidden rounded-lg border-2',
             CARD_STATUS_CLASSES[verdict ?? 'linked'],
-            verdict && VERDICT_ANIMATION_CLASSES[verdict],
           )}
         >
           <TextInput
@@ -90,7 +89,7 @@ function NumericInput({
 }
 
 export const numericInputView: QuestionView<'numericInput'> = {
-  Input: NumericInput,
+  Input: memo(NumericInput),
   hasCheckButton: true,
   createDraft: () => ({ value: '' }),
   listAnswerRows: ({ correctValue }) => [[{ id: 'value', text: correctValue }]],

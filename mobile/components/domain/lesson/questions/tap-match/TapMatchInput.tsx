@@ -1,6 +1,6 @@
 import { hasSharedTarget, type MatchPair, type TapMatchQuestion } from '@sunbula/core';
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { View } from '@/components/ui/View';
 import { playHaptic } from '@/lib/haptics';
@@ -143,7 +143,7 @@ function TapMatchInput({
 }
 
 export const tapMatchView: QuestionView<'tapMatch'> = {
-  Input: TapMatchInput,
+  Input: memo(TapMatchInput),
   hasCheckButton: true,
   createDraft: () => ({ pairs: [] }),
   listNumberedItems: shuffleColumns,

@@ -1,5 +1,5 @@
 import { findSourceText, type Answer } from '@sunbula/core';
-import { useCallback, useMemo, useRef } from 'react';
+import { useCallback, useDeferredValue, useMemo, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { useDebouncedCallback } from '@/lib/hooks/use-debounced-callback';
 import { useLessonSession, useStepState } from '@/lib/lesson/hooks';
@@ -13,10 +13,14 @@ import { StepScrollView } from '../StepScrollView';
 
 /** The button that reopens a listening text, with the gap above it. */
 const TEXT_BUTTON_HEIGHT = TOUCH_TARGET_SIZE + 12;
+const NO_ITEM_IDS: string[] = [];
 
 function AnswerArea({ step, stepIndex }: StepViewProps<'question'>) {
   const session = useLessonSession();
-  const { feedback, draft, isDraftEdited, isCompleted } = useStepState(stepIndex);
+  const { draft, isDraftEdited, ...state } = useStepState(stepIndex);
+  // The marks on the answer follow the feedback panel by one frame, so that they do not delay it.
+  const feedback = useDeferredValue(state.feedback);
+  const isDraftGraded = feedback === state.feedback && feedback?.answer !== undefined && !isDraftEdited;
   const question = step.payload;
   const seed = session.getShuffleSeed(step);
   const initialDraft = useMemo(() => createInitialDraft(question, seed), [question, seed]);
@@ -26,10 +30,10 @@ function AnswerArea({ step, stepIndex }: StepViewProps<'question'>) {
     stepIndex,
     seed,
     draft: draft ?? initialDraft,
-    verdict: feedback?.answer && !isDraftEdited ? feedback.verdict : undefined,
+    verdict: isDraftGraded ? feedback.verdict : undefined,
     lastAnswer: feedback?.answer,
-    incorrectItemIds: feedback?.correction?.incorrectItemIds ?? [],
-    isReadOnly: isCompleted,
+    incorrectItemIds: feedback?.correction?.incorrectItemIds ?? NO_ITEM_IDS,
+    isReadOnly: useDeferredValue(state.isCompleted),
     onChange: useCallback((answer: Answer) => session.setDraft(stepIndex, answer), [session, stepIndex]),
     onPrepare: useCallback(
       (answer: Answer) => session.prepareAnswer(stepIndex, answer),
