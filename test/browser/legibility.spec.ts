@@ -78,6 +78,18 @@ test('a small phone shows the marked answer, the hint and Next together', async 
   expect(await readTop('see-in-book')).toBe(await readTop('step-next'));
 });
 
+test('a browser without content-visibility hides a prerendered button', async ({ page, startLesson }) => {
+  await page.route(/\.css$/, async (route) => {
+    const css = await (await route.fetch()).text();
+    await route.fulfill({ contentType: 'text/css', body: css.replaceAll('content-visibility:', 'unknown:') });
+  });
+  await startLesson({ textbookPageImage: '/media/absent.png', steps: [buildQuestionStep()] });
+  await expect(page.getByTestId('see-in-book')).toBeHidden();
+  await page.getByTestId('option-b').tap();
+  await expect(page.getByTestId('see-in-book')).toBeVisible();
+  await expect(page.getByTestId('player-previous')).toBeHidden();
+});
+
 test('pupil screens wait for the Naskh font, and the Profile picker does not', async ({
   page,
   context,
