@@ -1,6 +1,6 @@
 import IconX from '@tabler/icons-react-native/IconX';
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, type GestureResponderEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { IconButton } from './IconButton';
@@ -18,10 +18,21 @@ interface SheetProps extends PropsWithChildren {
 export function Sheet({ title, onClose, testID, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+
+  function handleScrimRelease(event: GestureResponderEvent) {
+    // A browser would then click the control that the scrim covered.
+    event.preventDefault();
+    onClose();
+  }
+
   return (
     <Overlay label={title} onClose={onClose} isAnimated>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
-        <View className="min-h-16 grow" onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+        <View
+          className="min-h-16 grow"
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={handleScrimRelease}
+        />
         <View
           testID={testID}
           className="w-full max-w-content shrink self-center rounded-t-2xl bg-card"

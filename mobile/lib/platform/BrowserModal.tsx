@@ -5,6 +5,12 @@ import { createPortal } from 'react-dom';
 import { useStableCallback } from '@/lib/hooks/use-stable-callback';
 import type { ModalProps } from './adapters';
 
+/** focus-trap would also select an input's text, which the next keystroke then replaces. */
+function restoreFocus(element: HTMLElement | SVGElement): false {
+  element.focus({ preventScroll: true });
+  return false;
+}
+
 /** Unlike react-native-web's modal, it lays out its content invisibly before it opens. */
 export function BrowserModal({ label, isOpen, onClose, children }: ModalProps) {
   const dialogRef = useRef<HTMLDivElement>(null);
@@ -21,6 +27,7 @@ export function BrowserModal({ label, isOpen, onClose, children }: ModalProps) {
       escapeDeactivates: handleEscape,
       fallbackFocus: dialog,
       preventScroll: true,
+      setReturnFocus: restoreFocus,
       // No modal contains a hidden control, and the check would force a layout.
       tabbableOptions: { displayCheck: 'none' },
     }).activate();
