@@ -19,6 +19,8 @@ export function clickButtonsOnRelease(): void {
     const isTyping = document.activeElement?.matches('input:not([inputmode=none]), textarea');
     const isTap = isOnButton && touch && !isTyping && timeStamp - lastScrollTime > SCROLL_IDLE_MS;
     press = isTap ? { x: touch.clientX, y: touch.clientY } : undefined;
+    // A removed text field leaves its caret, for which Chromium searches a position in every frame.
+    if (press && document.activeElement === document.body) getSelection()?.removeAllRanges();
   }
 
   function trackPress({ touches: [touch] }: TouchEvent) {
