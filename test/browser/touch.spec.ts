@@ -1,6 +1,6 @@
 import { expect, test } from '../support/browser';
-import { buildQuestionStep } from '../support/lessons';
-import { readStoredVerdicts } from '../support/player';
+import { buildNarrationStep, buildQuestionStep } from '../support/lessons';
+import { completeStep, getStep, readStoredVerdicts } from '../support/player';
 import { dragFingers, getCenter } from '../support/touch';
 
 /** Longer than the browser's long-press threshold, after which it sends no click. */
@@ -35,4 +35,21 @@ test('a press answers only when it is released in place, however long it lasts',
 
   await expect(page.getByTestId('feedback-correct').getByText('+١٠')).toBeVisible();
   await expect.poll(() => readStoredVerdicts(database, step)).toEqual([true]);
+});
+
+test('a double tap on Next does not skip a narration without audio', async ({ page, startLesson }) => {
+  await page.clock.install();
+  const { steps } = await startLesson({
+    steps: [buildQuestionStep(), buildNarrationStep(), buildQuestionStep()],
+  });
+  await completeStep(page, steps[0]);
+  const { x, y } = await getCenter(page.getByTestId('step-next'));
+  await page.clock.pauseAt(Date.now() + 60_000);
+  for (let tapIndex = 0; tapIndex < 2; tapIndex++) {
+    await page.touchscreen.tap(x, y);
+    await page.clock.runFor(200);
+  }
+  await page.clock.resume();
+  await expect(page.getByTestId('step-next')).toBeEnabled();
+  await expect(getStep(page, steps[1])).toBeVisible();
 });

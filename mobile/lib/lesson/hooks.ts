@@ -1,8 +1,14 @@
 import type { Step } from '@sunbula/core';
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
+import { useDebouncedCallback } from '@/lib/hooks/use-debounced-callback';
 import type { Verdict } from './feedback';
-import type { LessonSession, SessionState, StepState } from './lesson-session';
+import {
+  DOUBLE_TAP_INTERVAL_MS,
+  type LessonSession,
+  type SessionState,
+  type StepState,
+} from './lesson-session';
 
 export const LessonSessionContext = createContext<LessonSession | null>(null);
 
@@ -39,6 +45,12 @@ export function useIsVerdictVisible(verdict: Verdict): boolean {
   return useDisplayedStep(
     (_step, { feedback, invalidReason }) => !invalidReason && feedback?.verdict === verdict,
   );
+}
+
+/** For a step that completes without the pupil's input: the second tap of a double tap on Next would skip it. */
+export function useDelayedCompletion(stepIndex: number): () => void {
+  const { completeStep } = useLessonSession();
+  return useDebouncedCallback(() => completeStep(stepIndex), DOUBLE_TAP_INTERVAL_MS);
 }
 
 /** Whether the step is the displayed one. The pager also mounts its neighbours. */

@@ -1,5 +1,5 @@
 import { useCallback, useDeferredValue, useState } from 'react';
-import { useIsStepActive, useLessonSession } from '@/lib/lesson/hooks';
+import { useDelayedCompletion, useIsStepActive, useLessonSession } from '@/lib/lesson/hooks';
 import { useStepActivation } from '@/lib/lesson/use-step-activation';
 import type { StepViewProps } from '../lesson/steps/step-view';
 import { ListeningReader } from './ListeningReader';
@@ -8,7 +8,8 @@ export function ListeningStep({ step, stepIndex }: StepViewProps<'listening'>) {
   const session = useLessonSession();
   const [wasCompleted] = useState(session.store.getState().stepStates[stepIndex]?.isCompleted ?? false);
   const completeStep = useCallback(() => session.completeStep(stepIndex), [session, stepIndex]);
-  useStepActivation(stepIndex, () => !step.mediaUrl && completeStep());
+  const completeStepLater = useDelayedCompletion(stepIndex);
+  useStepActivation(stepIndex, () => !step.mediaUrl && completeStepLater());
   return (
     <ListeningReader
       step={step}

@@ -14,7 +14,7 @@ import { usePlayback, usePlaybackStatus } from '@/lib/audio/hooks';
 import { isRunning } from '@/lib/audio/playback';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
-import { useLessonSession } from '@/lib/lesson/hooks';
+import { useDelayedCompletion, useLessonSession } from '@/lib/lesson/hooks';
 import { useStepActivation } from '@/lib/lesson/use-step-activation';
 import { Caption } from '../../content/Caption';
 import { ContentPicture } from '../../content/ContentPicture';
@@ -33,6 +33,7 @@ export function NarrationStep({ step, stepIndex }: StepViewProps<'narration'>) {
   const status = usePlaybackStatus(playback);
   const isPlaying = isRunning(status);
   const [isTranscriptOpen, setIsTranscriptOpen] = useState(!step.narrationAudio);
+  const completeStepLater = useDelayedCompletion(stepIndex);
   const TranscriptButton = useWidthClass() === 'regular' ? Button : IconButton;
 
   function openTranscript() {
@@ -43,7 +44,9 @@ export function NarrationStep({ step, stepIndex }: StepViewProps<'narration'>) {
   async function playNarration(fromMs?: number) {
     const outcome = await playback.play({ fromMs });
     if (outcome === 'ended') session.completeStep(stepIndex);
-    if (outcome === 'failed') openTranscript();
+    if (outcome !== 'failed') return;
+    setIsTranscriptOpen(true);
+    completeStepLater();
   }
 
   useStepActivation(stepIndex, () => playNarration(0));
