@@ -78,16 +78,26 @@ test('a small phone shows the marked answer, the hint and Next together', async 
   expect(await readTop('see-in-book')).toBe(await readTop('step-next'));
 });
 
-test('a browser without content-visibility hides a prerendered button', async ({ page, startLesson }) => {
+test('a browser without content-visibility hides the prerendered parts', async ({ page, startLesson }) => {
   await page.route(/\.css$/, async (route) => {
     const css = await (await route.fetch()).text();
     await route.fulfill({ contentType: 'text/css', body: css.replaceAll('content-visibility:', 'unknown:') });
   });
-  await startLesson({ textbookPageImage: '/media/absent.png', steps: [buildQuestionStep()] });
+  const { steps } = await startLesson({
+    textbookPageImage: '/media/absent.png',
+    steps: [buildQuestionStep(), buildQuestionStep()],
+  });
+  const [firstStep, secondStep] = steps.map(({ id }) => page.getByTestId(`step-${id}`));
   await expect(page.getByTestId('see-in-book')).toBeHidden();
-  await page.getByTestId('option-b').tap();
+  await firstStep.getByTestId('option-b').tap();
   await expect(page.getByTestId('see-in-book')).toBeVisible();
   await expect(page.getByTestId('player-previous')).toBeHidden();
+
+  await firstStep.getByTestId('option-a').tap();
+  await page.getByTestId('step-next').tap();
+  await page.getByTestId('player-previous').tap();
+  await expect(secondStep).toBeAttached();
+  await expect(secondStep).toBeHidden();
 });
 
 test('pupil screens wait for the Naskh font, and the Profile picker does not', async ({

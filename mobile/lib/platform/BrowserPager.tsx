@@ -29,7 +29,8 @@ function handlesOwnDrags(target: EventTarget): boolean {
  */
 const PAGE_CLASSES = {
   displayed: '',
-  reachable: 'translate-y-[200vh] [content-visibility:hidden]',
+  reachable:
+    'translate-y-[200vh] [content-visibility:hidden] [@supports_not_(content-visibility:hidden)]:invisible',
   unreachable: 'invisible translate-y-[200vh]',
 };
 
