@@ -32,7 +32,7 @@ export const Icon = memo(function Icon({
   const glyph = useMemo(() => <Glyph color={glyphColor} size={size} />, [Glyph, glyphColor, size]);
   const styleProps =
     Platform.OS === 'web'
-      ? { className: clsx(`text-${color}`, isMirrored && 'web:[scale:-1_1]') }
+      ? { className: clsx(`text-${color}`, isMirrored && 'web:[transform:scaleX(-1)]') }
       : { style: isMirrored ? MIRRORED_STYLE : undefined };
   return (
     <View aria-hidden {...styleProps}>
