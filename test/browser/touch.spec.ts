@@ -53,3 +53,17 @@ test('a double tap on Next does not skip a narration without audio', async ({ pa
   await expect(page.getByTestId('step-next')).toBeEnabled();
   await expect(getStep(page, steps[1])).toBeVisible();
 });
+
+test('a press activates its button although the app scrolls and moves it', async ({ page, startLesson }) => {
+  await startLesson({ steps: [buildQuestionStep()] });
+  const option = page.getByTestId('option-a');
+  await option.evaluate((button) =>
+    button.addEventListener('pointerdown', () => {
+      button.dispatchEvent(new Event('scroll'));
+      button.style.translate = '0 200px';
+    }),
+  );
+  const { x, y } = await getCenter(option);
+  await page.touchscreen.tap(x, y);
+  await expect(page.getByTestId('feedback-correct')).toBeVisible();
+});

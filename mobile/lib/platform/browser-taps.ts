@@ -1,6 +1,6 @@
 /** A longer movement is a swipe or a drag. */
 const MAX_TAP_DISTANCE = 10;
-/** A touch this soon after a scroll event may be stopping a fling. */
+/** A touch this soon after a swipe's last scroll event may be stopping its fling. */
 const SCROLL_IDLE_MS = 150;
 
 /**
@@ -11,19 +11,23 @@ const SCROLL_IDLE_MS = 150;
 export function clickButtonsOnRelease(): void {
   let press: { x: number; y: number } | undefined;
   let lastScrollTime = -Infinity;
+  let hasTouchMoved = false;
 
   function startPress({ target, touches, timeStamp }: TouchEvent) {
     const isOnButton = target instanceof Element && target.closest('button') !== null;
     const touch = touches.length === 1 && touches[0];
     // The browser's own tap moves the focus, which closes the on-screen keyboard.
     const isTyping = document.activeElement?.matches('input:not([inputmode=none]), textarea');
-    const isTap = isOnButton && touch && !isTyping && timeStamp - lastScrollTime > SCROLL_IDLE_MS;
+    const isFlinging = hasTouchMoved && timeStamp - lastScrollTime < SCROLL_IDLE_MS;
+    hasTouchMoved = false;
+    const isTap = isOnButton && touch && !isTyping && !isFlinging;
     press = isTap ? { x: touch.clientX, y: touch.clientY } : undefined;
     // A removed text field leaves its caret, for which Chromium searches a position in every frame.
     if (press && document.activeElement === document.body) getSelection()?.removeAllRanges();
   }
 
   function trackPress({ touches: [touch] }: TouchEvent) {
+    hasTouchMoved = true;
     if (press && touch && Math.hypot(touch.clientX - press.x, touch.clientY - press.y) > MAX_TAP_DISTANCE)
       press = undefined;
   }
