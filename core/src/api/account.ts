@@ -11,7 +11,17 @@ const emailSchema = z
   .overwrite((email) => toWesternDigits(stripFormatCharacters(email)).trim().toLowerCase())
   .max(254, { abort: true })
   .regex(z.regexes.email, 'must be an email address');
-const newPasswordSchema = z.string().min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+
+/** Makes a password equal across keyboards, which differ in digit set, direction marks and letter composition. */
+export function normalizePassword(password: string): string {
+  return toWesternDigits(stripFormatCharacters(password).normalize('NFKC'));
+}
+
+const newPasswordSchema = z
+  .string()
+  .overwrite(stripFormatCharacters)
+  .min(MIN_PASSWORD_LENGTH)
+  .max(MAX_PASSWORD_LENGTH);
 const currentPasswordSchema = z.string().min(1).max(MAX_PASSWORD_LENGTH);
 
 /** A code of `digitCount` digits, typed in any digit style and with any spacing. */
@@ -34,7 +44,10 @@ export const signInRequestSchema = z.object({ email: emailSchema, password: curr
 export type SignInRequest = z.infer<typeof signInRequestSchema>;
 
 export const RESET_CODE_LENGTH = 6;
-export const resetRequestSchema = z.object({ email: emailSchema });
+/** Per email and hour. */
+export const MAX_RESET_MAIL_COUNT = 5;
+/** A repeated `id` sends no second code. */
+export const resetRequestSchema = z.object({ email: emailSchema, id: uuidSchema.optional() });
 export const resetConfirmRequestSchema = z.object({
   email: emailSchema,
   code: createDigitCodeSchema(RESET_CODE_LENGTH),

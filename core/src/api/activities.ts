@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pictureSchema } from '../steps/picture';
 import { gradeSchema, queuedRequestShape, storableTextSchema, timestampSchema, uuidSchema } from './fields';
 
 export const GAME_IDS = ['letters', 'numbers'] as const;
@@ -63,6 +64,7 @@ export const homeTaskEntrySchema = homeTaskRequestSchema
     instruction: z.string(),
     instructionAudio: z.string().nullable(),
     image: z.string().nullable(),
+    picture: pictureSchema.optional(),
     lessonTitle: z.string(),
     subjectId: z.string(),
   });

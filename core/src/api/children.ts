@@ -1,31 +1,34 @@
 import { z } from 'zod';
-import { normalizeText, stripFormatCharacters } from '../text/arabic';
-import { gradeSchema, storableTextSchema, timestampSchema, uuidSchema } from './fields';
+import { containsPhoneNumber } from '../names/nickname';
+import { AVATAR_IDS } from '../rewards/avatars';
+import { gradeSchema, timestampSchema, uuidSchema } from './fields';
+import { containsLetter, createNameSchema } from './name-field';
 
-export const AVATAR_IDS = Array.from({ length: 12 }, (_, index) => `avatar-${index + 1}`);
-const MIN_NICKNAME_LENGTH = 3;
-
-const nameSchema = storableTextSchema.overwrite((name) =>
-  stripFormatCharacters(name).replace(/\s+/g, ' ').trim(),
-);
+const LETTER_MESSAGE = 'must contain a letter';
 
 export const childRequestSchema = z.object({
-  firstName: nameSchema.min(1).max(30),
+  firstName: createNameSchema(1, 30).refine(containsLetter, LETTER_MESSAGE),
   grade: gradeSchema,
-  nickname: nameSchema
-    .min(MIN_NICKNAME_LENGTH)
-    .max(16)
-    .refine(
-      (nickname) => normalizeText(nickname).length >= MIN_NICKNAME_LENGTH,
-      `must have ${MIN_NICKNAME_LENGTH} characters beside tashkeel and tatweel`,
-    ),
+  // A bare phone number is left to the nickname rules, whose error names the cause.
+  nickname: createNameSchema(3, 16).refine(
+    (nickname) => containsLetter(nickname) || containsPhoneNumber(nickname),
+    LETTER_MESSAGE,
+  ),
   avatarId: z.enum(AVATAR_IDS),
 });
 export type ChildRequest = z.infer<typeof childRequestSchema>;
 
+/** With `id`, the request is safe to repeat. */
+export const newChildRequestSchema = childRequestSchema.extend({ id: uuidSchema.optional() });
+export type NewChildRequest = z.infer<typeof newChildRequestSchema>;
+
 export const childSchema = childRequestSchema.extend({
   id: uuidSchema,
   familyId: uuidSchema,
+  firstName: z.string(),
+  nickname: z.string(),
+  /** What leaderboards show in place of a stored nickname that today's rules reject. */
+  nicknameAlias: z.string().nullish(),
   points: z.int(),
   createdAt: timestampSchema,
 });

@@ -74,3 +74,9 @@ export type LessonDetail = z.infer<typeof lessonDetailSchema>;
 /** `byteSize` is null for a file that is not in the server's media directory. */
 export const mediaFileSchema = z.object({ url: z.string(), byteSize: z.int().nullable() });
 export type MediaFile = z.infer<typeof mediaFileSchema>;
+
+export const lessonFingerprintsRequestSchema = z.object({ lessonIds: z.array(uuidSchema).max(5000) });
+
+/** The fingerprint of each requested lesson that is listed, by its id. */
+export const lessonFingerprintsSchema = z.record(z.string(), z.string());
+export type LessonFingerprints = z.infer<typeof lessonFingerprintsSchema>;

@@ -9,6 +9,7 @@ export type ApiErrorCode =
   | 'nicknameTaken'
   | 'nicknameBlocked'
   | 'nicknameContainsFirstName'
+  | 'nicknameContainsPhoneNumber'
   | 'childLimitReached'
   | 'notFound'
   | 'conflict'
@@ -20,6 +21,10 @@ export interface ApiSuccess<Data> {
   data: Data;
 }
 
+export const SESSION_END_REASONS = ['signedOut', 'passwordReset', 'expired', 'accountDeleted'] as const;
+export type SessionEndReason = (typeof SESSION_END_REASONS)[number];
+
 export interface ApiFailure {
-  error: { code: ApiErrorCode; message: string };
+  /** `reason` accompanies `unauthenticated` if the token was once valid. */
+  error: { code: ApiErrorCode; message: string; reason?: SessionEndReason };
 }

@@ -1,3 +1,5 @@
+import { addJoiningStrokes } from '../text/joining';
+
 /** The letters in the order of the grade 1 book, each with words that contain it exactly once. */
 export const ALPHABET = [
   { name: 'raa', glyph: 'ر', words: ['ريش', 'قرد', 'قمر'] },
@@ -42,8 +44,6 @@ export const VOWELS = [
 type Vowel = (typeof VOWELS)[number];
 export type LetterSound = `${Letter['name']}${'Name' | `${'' | 'Long'}${Vowel['name']}`}`;
 
-const NON_JOINING_LETTERS = 'اأدذرزو';
-const TATWEEL = '\u0640';
 const HAMZA_SPELLINGS: Partial<Record<string, string>> = { أَا: 'آ', أِ: 'إِ', أِي: 'إِي' };
 
 export function writeSyllable({ glyph }: Letter, { mark, longLetter }: Vowel, isLong: boolean): string {
@@ -53,9 +53,5 @@ export function writeSyllable({ glyph }: Letter, { mark, longLetter }: Vowel, is
 
 /** Splits `word` into letters that keep the form they have in it. */
 export function splitLetterForms(word: string): string[] {
-  const joinsNext = (index: number) =>
-    index >= 0 && index < word.length - 1 && !NON_JOINING_LETTERS.includes(word.charAt(index));
-  return [...word].map(
-    (glyph, index) => `${joinsNext(index - 1) ? TATWEEL : ''}${glyph}${joinsNext(index) ? TATWEEL : ''}`,
-  );
+  return addJoiningStrokes([...word]);
 }

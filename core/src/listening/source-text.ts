@@ -6,7 +6,7 @@ export interface SourceText {
   sentenceIndex?: number;
 }
 
-/** Returns the text that `question` names in `sourceSentence`, else the nearest listening text before it. */
+/** Returns the text that `question` names in `sourceSentence`, else the nearest one before it in the sequence. */
 export function findSourceText(steps: readonly Step[], question: StepOf<'question'>): SourceText | undefined {
   const { sourceSentence } = question.payload;
   const namedStep = steps.find(({ id }) => id === sourceSentence?.stepId);
@@ -17,9 +17,11 @@ export function findSourceText(steps: readonly Step[], question: StepOf<'questio
       sentenceIndex: sentenceIndex < namedStep.payload.sentences.length ? sentenceIndex : undefined,
     };
   }
+  if (question.isBankQuestion) return undefined;
   const step = steps
     .slice(0, steps.indexOf(question))
     .filter((candidate) => candidate.kind === 'listening')
+    .filter(({ lessonId }) => lessonId === question.lessonId)
     .at(-1);
   return step && { step };
 }

@@ -34,11 +34,13 @@ function createWords(
     );
     const startMs = words?.[match?.firstWordIndex ?? wordIndex]?.startMs ?? 0;
     const endMs = words?.[match?.lastWordIndex ?? wordIndex]?.endMs ?? 0;
+    // A very short word can be timed at 0 ms, like a dash.
+    const isSpoken = startMs < endMs || (words !== undefined && /\p{L}/u.test(word));
     return {
       text: word,
       sentenceIndex,
       wordIndex,
-      range: startMs < endMs ? { startMs, endMs } : undefined,
+      range: isSpoken ? { startMs, endMs } : undefined,
       entry: match?.entry,
     };
   });

@@ -30,6 +30,20 @@ export function getSentenceRange(
   return { startMs, endMs: Math.max(startMs, endMs ?? getStartMs(sentences[index + 1]) ?? Infinity) };
 }
 
+/** A word such as "I" or "a" can be timed shorter than a player needs to make it audible. */
+const MIN_WORD_DURATION_MS = 280;
+
+/** Returns the range to play for one word: a short `word` is widened on both sides, within its `sentence`. */
+export function getAudibleRange(word: TimeRange, sentence: TimeRange): TimeRange {
+  if (word.endMs - word.startMs >= MIN_WORD_DURATION_MS) return word;
+  const centeredStartMs = Math.round((word.startMs + word.endMs - MIN_WORD_DURATION_MS) / 2);
+  const startMs = Math.max(
+    sentence.startMs,
+    Math.min(centeredStartMs, sentence.endMs - MIN_WORD_DURATION_MS),
+  );
+  return { startMs, endMs: startMs + MIN_WORD_DURATION_MS };
+}
+
 /** Lists the highlight changes in time order. A word or sentence stays highlighted until the next starts. */
 export function createCues(sentences: readonly ListeningSentence[]): Cue[] {
   return sentences

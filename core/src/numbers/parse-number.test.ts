@@ -25,12 +25,13 @@ describe('parseNumber', () => {
     expect(parseNumber(input)).toMatchObject({ numerator, denominator });
   });
 
-  test.each(['-', '.', '1/', '1/0', '5 6', '1e3', '2²', '1.2.3', '2 5/3', 'نصف', '9'.repeat(41)])(
-    'rejects %j',
-    (input) => {
-      expect(parseNumber(input)).toBe('unparsable');
-    },
-  );
+  test.each(['-', '.', '1/', '1/0', '5 6', '1.2.3', '2 5/3', '9'.repeat(41)])('rejects %j', (input) => {
+    expect(parseNumber(input)).toBe('unparsable');
+  });
+
+  test.each(['25%', '٢٥٪', '12 cm', '1e3', '2²', 'نصف'])('%j has text beside a number', (input) => {
+    expect(parseNumber(input)).toBe('extraText');
+  });
 
   test('a scaled fraction equals its value in either digit style', () => {
     const positiveInteger = fc.integer({ min: 1, max: 9999 });

@@ -10,7 +10,7 @@ export interface ParsedNumber {
   notation: 'integer' | 'decimal' | 'fraction';
 }
 
-export type NumberError = 'empty' | 'unparsable' | 'ambiguous';
+export type NumberError = 'empty' | 'unparsable' | 'ambiguous' | 'extraText';
 
 function normalizeNumberText(text: string): string {
   return toWesternDigits(stripFormatCharacters(text))
@@ -53,6 +53,7 @@ function parseMagnitude(text: string): ParsedNumber | NumberError {
 export function parseNumber(input: string): ParsedNumber | NumberError {
   const text = normalizeNumberText(input);
   if (text === '') return 'empty';
+  if (/[^\d.,٬/ +☐-]/.test(text)) return 'extraText';
   if (text.length > MAX_NUMBER_LENGTH) return 'unparsable';
   const magnitude = parseMagnitude(text.replace(/^[-+] ?/, ''));
   if (typeof magnitude === 'string' || !text.startsWith('-')) return magnitude;

@@ -1,119 +1,138 @@
-import type { AttemptRequest, StepAnswer } from '../api/attempts';
-import type { LessonSkill } from '../api/curriculum';
-import type { ProgressSnapshot } from '../api/progress';
-import { applyFirstTry, areSkillsPassed, computePoints, getStepOutcome } from './rules';
-
-export interface AttemptEvent {
-  type: 'attempt';
-  attemptId: string;
-  attempt: AttemptRequest;
-  /** The skills of the attempt's lesson. */
-  skillIds: string[];
-}
-
-export interface AnswerEvent {
-  type: 'answer';
-  attemptId: string;
-  answer: StepAnswer;
-  skill: Pick<LessonSkill, 'id' | 'prerequisiteLessonId'> | null;
-}
-
-export type ProgressEvent = AttemptEvent | AnswerEvent;
+import type { ProgressSnapshot, UnfinishedAttempt } from '../api/progress';
+import {
+  MAX_COMPLETED_ATTEMPT_COUNT,
+  mergeAttemptPosition,
+  orderUnfinishedAttempts,
+  supersedesAttempt,
+} from './attempt-merge';
+import { computeAttemptResult } from './attempt-result';
+import type { AnswerEvent, AttemptEvent, ClassPositionEvent, ProgressEvent } from './events';
+import { applyCompletion, applyGradedAnswer, unlockLessons } from './learning';
+import { getStepOutcome, MASTERED_THRESHOLD } from './rules';
 
 export const EMPTY_PROGRESS: ProgressSnapshot = {
   points: 0,
   mastery: {},
+  masteredSkillIds: [],
+  lastAnswerDates: {},
+  questionHistory: {},
+  activeDates: [],
+  classPositions: {},
   passedLessonIds: [],
   unpassedLessons: [],
+  unlockedLessonIds: [],
   recommendations: [],
   unfinishedAttempts: [],
+  completedAttempts: [],
 };
 
-function promotePassedLessons(progress: ProgressSnapshot): ProgressSnapshot {
-  const passed = progress.unpassedLessons.filter(({ skillIds }) =>
-    areSkillsPassed(skillIds, progress.mastery),
-  );
-  if (passed.length === 0) return progress;
+/** Adds the fields that a snapshot stored by version 1 lacks. A current snapshot keeps its values. */
+export function upgradeProgress(stored: Partial<ProgressSnapshot>): ProgressSnapshot {
+  const progress = { ...EMPTY_PROGRESS, ...stored };
+  if (stored.unlockedLessonIds) return progress;
+  const startedLessons = [...progress.unpassedLessons, ...progress.unfinishedAttempts];
   return {
     ...progress,
-    passedLessonIds: [...progress.passedLessonIds, ...passed.map(({ lessonId }) => lessonId)],
-    unpassedLessons: progress.unpassedLessons.filter((lesson) => !passed.includes(lesson)),
-  };
-}
-
-function applyAttempt(
-  progress: ProgressSnapshot,
-  { attemptId, attempt, skillIds }: AttemptEvent,
-): ProgressSnapshot {
-  const { lessonId, currentStep, currentStepId, minutes, startedAt } = attempt;
-  const otherAttempts = progress.unfinishedAttempts.filter((other) => other.lessonId !== lessonId);
-
-  if (attempt.status === 'inProgress') {
-    const answers = progress.unfinishedAttempts.find(({ id }) => id === attemptId)?.answers ?? [];
-    const updatedAttempt = {
-      id: attemptId,
-      lessonId,
-      currentStep,
-      currentStepId,
-      minutes,
-      startedAt,
-      answers,
-    };
-    return { ...progress, unfinishedAttempts: [updatedAttempt, ...otherAttempts] };
-  }
-
-  const unpassedLessons = progress.unpassedLessons.filter((other) => other.lessonId !== lessonId);
-  if (!progress.passedLessonIds.includes(lessonId)) unpassedLessons.push({ lessonId, skillIds });
-  return promotePassedLessons({ ...progress, unfinishedAttempts: otherAttempts, unpassedLessons });
-}
-
-function applySkillTry(
-  { mastery, recommendations }: ProgressSnapshot,
-  skill: NonNullable<AnswerEvent['skill']>,
-  sourceLessonId: string,
-  isCorrect: boolean,
-): Pick<ProgressSnapshot, 'mastery' | 'recommendations'> {
-  const wasOpen = recommendations.some(({ skillId }) => skillId === skill.id);
-  const { value, hasOpenRecommendation } = applyFirstTry(
-    { value: mastery[skill.id], hasOpenRecommendation: wasOpen },
-    isCorrect,
-  );
-  const openRecommendations = recommendations.filter(
-    ({ skillId }) => hasOpenRecommendation || skillId !== skill.id,
-  );
-  if (hasOpenRecommendation && !wasOpen) {
-    const lessonId = skill.prerequisiteLessonId ?? sourceLessonId;
-    openRecommendations.push({ skillId: skill.id, lessonId, sourceLessonId });
-  }
-  return { mastery: { ...mastery, [skill.id]: value }, recommendations: openRecommendations };
-}
-
-function applyAnswer(
-  progress: ProgressSnapshot,
-  { attemptId, answer, skill }: AnswerEvent,
-): ProgressSnapshot {
-  const attempt = progress.unfinishedAttempts.find(({ id }) => id === attemptId);
-  if (!attempt || attempt.answers.some(({ id }) => id === answer.id)) return progress;
-
-  const previousOutcome = getStepOutcome(attempt.answers, answer.stepId);
-  const movesMastery = skill && previousOutcome === 'unanswered';
-  const { mastery, recommendations } = movesMastery
-    ? applySkillTry(progress, skill, attempt.lessonId, answer.isCorrect)
-    : progress;
-  const answered: ProgressSnapshot = {
-    points: progress.points + computePoints(previousOutcome, answer.isCorrect),
-    mastery,
-    passedLessonIds: progress.passedLessonIds,
-    unpassedLessons: progress.unpassedLessons,
-    recommendations,
-    unfinishedAttempts: progress.unfinishedAttempts.map((other) =>
-      other === attempt ? { ...attempt, answers: [...attempt.answers, answer] } : other,
+    masteredSkillIds: Object.entries(progress.mastery).flatMap(([id, value]) =>
+      value >= MASTERED_THRESHOLD ? id : [],
+    ),
+    unlockedLessonIds: [...new Set(startedLessons.map(({ lessonId }) => lessonId))],
+    unfinishedAttempts: orderUnfinishedAttempts(
+      progress.unfinishedAttempts.map((attempt) => ({
+        ...attempt,
+        kind: 'lesson',
+        lessonIds: [attempt.lessonId],
+      })),
     ),
   };
-  return movesMastery ? promotePassedLessons(answered) : answered;
+}
+
+/** Lists the other unfinished attempts that `attempt` does not supersede. */
+function listRemainingAttempts(progress: ProgressSnapshot, attempt: UnfinishedAttempt): UnfinishedAttempt[] {
+  const toRival = ({ kind, lessonId, answers }: UnfinishedAttempt) => ({
+    kind,
+    lessonId,
+    hasAnswers: answers.length > 0,
+  });
+  return progress.unfinishedAttempts.filter(
+    (other) => other.id !== attempt.id && !supersedesAttempt(toRival(attempt), toRival(other)),
+  );
+}
+
+function storeUnfinishedAttempt(progress: ProgressSnapshot, attempt: UnfinishedAttempt): ProgressSnapshot {
+  const unfinishedAttempts = orderUnfinishedAttempts([attempt, ...listRemainingAttempts(progress, attempt)]);
+  return { ...progress, unfinishedAttempts };
+}
+
+function applyAttempt(previous: ProgressSnapshot, event: AttemptEvent): ProgressSnapshot {
+  const { attemptId: id, attempt: request, skillIds, questionIds = [] } = event;
+  if (previous.completedAttempts.some((completed) => completed.id === id)) return previous;
+
+  const stored = previous.unfinishedAttempts.find((unfinished) => unfinished.id === id);
+  const { lessonId } = request;
+  const kind = stored?.kind ?? request.kind ?? 'lesson';
+  const lessonIds = [...new Set([...(event.lessonIds ?? [lessonId]), ...(stored?.lessonIds ?? [])])];
+  const identity = { id, kind, lessonId, lessonIds };
+  const attempt: UnfinishedAttempt = {
+    ...identity,
+    ...mergeAttemptPosition(stored, request),
+    minutes: Math.max(request.minutes, stored?.minutes ?? 0),
+    startedAt: stored?.startedAt ?? request.startedAt,
+    answers: stored?.answers ?? [],
+  };
+  const progress = kind === 'lesson' ? unlockLessons(previous, [lessonId]) : previous;
+  if (request.status === 'inProgress') return storeUnfinishedAttempt(progress, attempt);
+
+  const finishedAt = request.finishedAt ?? request.updatedAt ?? request.startedAt;
+  const completedAttempt = { ...identity, ...computeAttemptResult(questionIds, attempt.answers), finishedAt };
+  return {
+    ...applyCompletion(progress, { kind, lessonId, skillIds, finishedAt }),
+    unfinishedAttempts: listRemainingAttempts(progress, attempt),
+    completedAttempts: [completedAttempt, ...progress.completedAttempts].slice(
+      0,
+      MAX_COMPLETED_ATTEMPT_COUNT,
+    ),
+  };
+}
+
+function appendIfMissing(ids: string[], id: string): string[] {
+  return ids.includes(id) ? ids : [...ids, id];
+}
+
+function applyAnswer(progress: ProgressSnapshot, event: AnswerEvent): ProgressSnapshot {
+  const attempt = progress.unfinishedAttempts.find(({ id }) => id === event.attemptId);
+  if (!attempt || attempt.answers.some(({ id }) => id === event.answer.id)) return progress;
+
+  const { skill, lessonId = attempt.lessonId } = event;
+  const { revision, ...answer } = event.answer;
+  const previousOutcome = getStepOutcome(attempt.answers, answer.stepId);
+  return storeUnfinishedAttempt(applyGradedAnswer(progress, { answer, skill, lessonId }, previousOutcome), {
+    ...attempt,
+    stepIds: attempt.stepIds && appendIfMissing(attempt.stepIds, answer.stepId),
+    lessonIds: appendIfMissing(attempt.lessonIds, lessonId),
+    answers: [...attempt.answers, answer],
+  });
+}
+
+function applyClassPosition(
+  progress: ProgressSnapshot,
+  { subjectId, lessonId }: ClassPositionEvent,
+): ProgressSnapshot {
+  const { [subjectId]: _replaced, ...otherPositions } = progress.classPositions;
+  return {
+    ...progress,
+    classPositions: lessonId ? { ...otherPositions, [subjectId]: lessonId } : otherPositions,
+  };
 }
 
 /** Returns the snapshot that the server will hold once it has stored `event`. */
 export function reduceProgress(progress: ProgressSnapshot, event: ProgressEvent): ProgressSnapshot {
-  return event.type === 'attempt' ? applyAttempt(progress, event) : applyAnswer(progress, event);
+  switch (event.type) {
+    case 'attempt':
+      return applyAttempt(progress, event);
+    case 'answer':
+      return applyAnswer(progress, event);
+    case 'classPosition':
+      return applyClassPosition(progress, event);
+  }
 }

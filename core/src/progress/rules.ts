@@ -10,6 +10,7 @@ export const PASS_THRESHOLD = 0.6;
 const SUPPORT_THRESHOLD = 0.5;
 const RECOMMENDATION_THRESHOLD = 0.4;
 const STRENGTH_COUNT = 3;
+const MAX_NEED_COUNT = 20;
 
 export type StepTry = Pick<StepAnswer, 'stepId' | 'isCorrect'>;
 
@@ -20,6 +21,11 @@ export function getStepOutcome(answers: readonly StepTry[], stepId: string): Ste
   const tries = answers.filter((answer) => answer.stepId === stepId);
   if (tries.length === 0) return 'unanswered';
   return tries.some(({ isCorrect }) => isCorrect) ? 'correct' : 'incorrect';
+}
+
+/** A repeat has the step and the correctness of an earlier try, so it affects no result. */
+export function isRepeatedTry(earlierTries: readonly StepTry[], { stepId, isCorrect }: StepTry): boolean {
+  return earlierTries.some((earlier) => earlier.stepId === stepId && earlier.isCorrect === isCorrect);
 }
 
 /** A step earns points once per attempt. */
@@ -50,11 +56,22 @@ export function areSkillsPassed(skillIds: readonly string[], mastery: ProgressSn
   return skillIds.every((skillId) => (mastery[skillId] ?? 0) >= PASS_THRESHOLD);
 }
 
-/** Returns the strongest skills and, weakest first, those that need support. No skill is in both. */
-export function classifySkills<Skill extends { value: number }>(skills: readonly Skill[]) {
+/**
+ * Returns the strongest skills and, weakest first, those that need support. No skill is in both, and one
+ * in `blockingSkillIds`, which keep a lesson locked, is no strength.
+ */
+export function classifySkills<Skill extends { skillId: string; value: number }>(
+  skills: readonly Skill[],
+  blockingSkillIds: readonly string[] = [],
+) {
   const descendingSkills = [...skills].sort((left, right) => right.value - left.value);
   return {
-    strengths: descendingSkills.filter(({ value }) => value >= SUPPORT_THRESHOLD).slice(0, STRENGTH_COUNT),
-    needs: descendingSkills.filter(({ value }) => value < SUPPORT_THRESHOLD).reverse(),
+    strengths: descendingSkills
+      .filter(({ skillId, value }) => value >= SUPPORT_THRESHOLD && !blockingSkillIds.includes(skillId))
+      .slice(0, STRENGTH_COUNT),
+    needs: descendingSkills
+      .filter(({ value }) => value < SUPPORT_THRESHOLD)
+      .reverse()
+      .slice(0, MAX_NEED_COUNT),
   };
 }

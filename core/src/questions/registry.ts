@@ -1,6 +1,19 @@
 import { z } from 'zod';
+import {
+  columnArithmeticAnswerSchema,
+  columnArithmeticSchema,
+  gradeColumnArithmetic,
+  solveColumns,
+  type ColumnArithmeticAnswer,
+} from './column-arithmetic';
 import type { GradeResult } from './common';
 import { dragOrderAnswerSchema, dragOrderSchema, gradeDragOrder, type DragOrderAnswer } from './drag-order';
+import {
+  fillBlanksAnswerSchema,
+  fillBlanksSchema,
+  gradeFillBlanks,
+  type FillBlanksAnswer,
+} from './fill-blanks';
 import {
   gradeMultipleChoice,
   multipleChoiceAnswerSchema,
@@ -14,12 +27,30 @@ import {
   type NumericInputAnswer,
 } from './numeric-input';
 import { gradeTapMatch, tapMatchAnswerSchema, tapMatchSchema, type TapMatchAnswer } from './tap-match';
+import {
+  gradeTapTargets,
+  tapTargetsAnswerSchema,
+  tapTargetsSchema,
+  type TapTargetsAnswer,
+} from './tap-targets';
+import {
+  gradeTracing,
+  MAX_TRACE_COUNT,
+  traceModel,
+  tracingAnswerSchema,
+  tracingSchema,
+  type TracingAnswer,
+} from './tracing';
 
 export const questionSchema = z.discriminatedUnion('type', [
   multipleChoiceSchema,
   dragOrderSchema,
   numericInputSchema,
   tapMatchSchema,
+  fillBlanksSchema,
+  tapTargetsSchema,
+  columnArithmeticSchema,
+  tracingSchema,
 ]);
 export type Question = z.infer<typeof questionSchema>;
 export type QuestionType = Question['type'];
@@ -30,6 +61,10 @@ export interface AnswerByType {
   dragOrder: DragOrderAnswer;
   numericInput: NumericInputAnswer;
   tapMatch: TapMatchAnswer;
+  fillBlanks: FillBlanksAnswer;
+  tapTargets: TapTargetsAnswer;
+  columnArithmetic: ColumnArithmeticAnswer;
+  tracing: TracingAnswer;
 }
 export type Answer = AnswerByType[QuestionType];
 
@@ -37,6 +72,8 @@ interface QuestionRules<Type extends QuestionType> {
   answerSchema: z.ZodType<AnswerByType[Type]>;
   gradeAnswer(question: QuestionOf<Type>, answer: AnswerByType[Type]): GradeResult;
   getExpectedAnswer(question: QuestionOf<Type>): AnswerByType[Type];
+  /** After this many incorrect tries the step completes as missed. */
+  maxTryCount?: number;
 }
 
 const QUESTION_RULES: { [Type in QuestionType]: QuestionRules<Type> } = {
@@ -59,6 +96,27 @@ const QUESTION_RULES: { [Type in QuestionType]: QuestionRules<Type> } = {
     answerSchema: tapMatchAnswerSchema,
     gradeAnswer: gradeTapMatch,
     getExpectedAnswer: ({ correctPairs }) => ({ pairs: correctPairs }),
+  },
+  fillBlanks: {
+    answerSchema: fillBlanksAnswerSchema,
+    gradeAnswer: gradeFillBlanks,
+    getExpectedAnswer: ({ correctTileIds }) => ({ tileIds: correctTileIds }),
+  },
+  tapTargets: {
+    answerSchema: tapTargetsAnswerSchema,
+    gradeAnswer: gradeTapTargets,
+    getExpectedAnswer: ({ correctTargetIds }) => ({ targetIds: correctTargetIds }),
+  },
+  columnArithmetic: {
+    answerSchema: columnArithmeticAnswerSchema,
+    gradeAnswer: gradeColumnArithmetic,
+    getExpectedAnswer: solveColumns,
+  },
+  tracing: {
+    answerSchema: tracingAnswerSchema,
+    gradeAnswer: gradeTracing,
+    getExpectedAnswer: traceModel,
+    maxTryCount: MAX_TRACE_COUNT,
   },
 };
 
@@ -84,4 +142,11 @@ export function gradeAnswer(question: Question, input: unknown): GradeResult {
 
 export function getExpectedAnswer(question: Question): Answer {
   return getRules(question.type).getExpectedAnswer(question);
+}
+
+export function isQuestionCompleted(question: Question, tries: readonly { isCorrect: boolean }[]): boolean {
+  return (
+    tries.some(({ isCorrect }) => isCorrect) ||
+    tries.length >= (getRules(question.type).maxTryCount ?? Infinity)
+  );
 }

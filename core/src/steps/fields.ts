@@ -1,11 +1,8 @@
 import { z } from 'zod';
+import { pictureSchema } from './picture';
+import { mediaUrlSchema } from './values';
 
-export const contentTextSchema = z.string().trim().min(1);
-
-export const mediaUrlSchema = z
-  .string()
-  .trim()
-  .regex(/^(\/(?!\/)|https?:\/\/)/, 'must be a path such as /media/a.mp3, or an http(s) URL');
+export * from './values';
 
 const fractionSchema = z.number().min(0).max(1);
 const ROUNDING_TOLERANCE = 1e-6;
@@ -26,8 +23,18 @@ const textbookLinkSchema = z.object({
 });
 export type TextbookLink = z.infer<typeof textbookLinkSchema>;
 
+/** A drawn picture, or the URL of an image file. */
+export const pictureShape = { picture: pictureSchema.optional(), image: mediaUrlSchema.optional() };
+
+/** One clip per verse of the quotation that a text of the step cites as `citation`. */
+const recitationSchema = z.object({
+  citation: z.string(),
+  verses: z.array(z.object({ audio: mediaUrlSchema })),
+});
+
 /** Keys that the payload of any step kind may carry. */
 export const commonPayloadShape = {
-  image: mediaUrlSchema.optional(),
+  ...pictureShape,
   textbook: textbookLinkSchema.optional(),
+  recitations: z.array(recitationSchema).optional(),
 };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { splitWords } from '../text/arabic';
-import { commonPayloadShape, contentTextSchema, mediaUrlSchema } from './fields';
+import { commonPayloadShape, contentTextSchema, mediaUrlSchema, pictureShape } from './fields';
 
 const millisecondsSchema = z.number().min(0);
 
@@ -30,7 +30,7 @@ export type ListeningSentence = z.infer<typeof sentenceSchema>;
 const glossaryEntrySchema = z.object({
   word: contentTextSchema,
   meaning: contentTextSchema,
-  image: mediaUrlSchema.optional(),
+  ...pictureShape,
   audio: mediaUrlSchema.optional(),
 });
 export type GlossaryEntry = z.infer<typeof glossaryEntrySchema>;

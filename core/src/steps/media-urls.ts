@@ -2,6 +2,19 @@ import type { LessonDetail } from '../api/curriculum';
 import type { Step } from './step';
 
 const MEDIA_KEY_PATTERN = /^(image|audio|imageUrl|mediaUrl)$|(Audio|Image)$/;
+const GENERATED_MEDIA_PATTERN =
+  /\/(audio|images|pages|videos)\/[0-9a-f]{12}\.\w+$|\/[0-9a-f]{12}(-[0-9a-f]{6}){2}\.mp3$|\/textbooks\/.+\/[0-9a-f]{16}\//;
+
+export const MEDIA_PATH = '/media';
+
+export function isServerMedia(url: string): boolean {
+  return url.startsWith(`${MEDIA_PATH}/`);
+}
+
+/** The content tools name a file by a hash. An editor's file can be replaced under the same name. */
+export function isImmutableMedia(path: string): boolean {
+  return GENERATED_MEDIA_PATTERN.test(path);
+}
 
 export interface MediaReference {
   /** The dotted path of the field, such as `payload.options.0.image`. */

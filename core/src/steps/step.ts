@@ -3,6 +3,7 @@ import { languageSchema, uuidSchema } from '../api/fields';
 import { questionSchema } from '../questions/registry';
 import { commonPayloadShape, contentTextSchema, mediaUrlSchema } from './fields';
 import { listeningPayloadSchema } from './listening';
+import { narrationPayloadSchema } from './narration';
 import { simulationPayloadSchema } from './simulation';
 
 function createStepSchema<Kind extends string, Payload extends z.ZodType>(kind: Kind, payload: Payload) {
@@ -19,14 +20,19 @@ function createStepSchema<Kind extends string, Payload extends z.ZodType>(kind: 
   });
 }
 
+export const questionStepSchema = createStepSchema('question', questionSchema).extend({
+  isBankQuestion: z.boolean().optional(),
+  /** Shared by the variants of one question within a lesson. */
+  templateKey: z.string().nullish(),
+  /** The number of times that `payload` has been edited. */
+  revision: z.int().optional(),
+});
+
 export const stepSchema = z.discriminatedUnion('kind', [
-  createStepSchema(
-    'narration',
-    z.object({ ...commonPayloadShape, transcript: contentTextSchema, caption: contentTextSchema.optional() }),
-  ),
+  createStepSchema('narration', narrationPayloadSchema),
   createStepSchema('video', z.object({ ...commonPayloadShape, transcript: contentTextSchema.optional() })),
   createStepSchema('listening', listeningPayloadSchema),
-  createStepSchema('question', questionSchema),
+  questionStepSchema,
   createStepSchema('simulation', simulationPayloadSchema),
   createStepSchema('homeTask', z.object({ ...commonPayloadShape, instruction: contentTextSchema })),
 ]);

@@ -31,7 +31,7 @@ export function splitWords(text: string): string[] {
  * unless it starts with a Latin word and has more than twice as many Latin as Arabic words.
  */
 export function detectTextDirection(text: string, fallback: TextDirection): TextDirection {
-  const arabicWordCount = text.match(/\p{Script=Arabic}(?<=\p{L})\S*/gu)?.length ?? 0;
+  const arabicWordCount = text.match(/(?=\p{L})\p{Script=Arabic}\S*/gu)?.length ?? 0;
   const latinWordCount = text.match(/[a-z]\S*/gi)?.length ?? 0;
   if (arabicWordCount === 0) return latinWordCount === 0 ? fallback : 'ltr';
   const startsWithLatin = /^\P{L}*[a-z]/iu.test(text);

@@ -10,8 +10,8 @@ const RUN_PATTERNS = [
   createChainPattern('+−×÷:=<>'),
   createChainPattern('+−×÷:'),
   new RegExp(`${OPERAND}(?: ،)?`, 'gu'),
-  // A verse number follows its verse; the lookbehind keeps the vowelled word out of the run's length.
-  /(?<=[\p{L}\p{M}]) \(\p{Nd}+\)/gu,
+  // A verse number follows its verse, of which only the last character counts in the run's length.
+  /[\p{L}\p{M}] \(\p{Nd}+\)/gu,
   /\[[^[\]]+\]/g,
   /[a-z](?:[a-z ,'’]*[a-z])?/gi,
 ];

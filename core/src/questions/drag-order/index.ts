@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { shuffleItems, type RandomSource } from '../../numbers/random';
+import { shuffleUnsolved, type RandomSource } from '../../numbers/random';
 import {
   createItemListSchema,
   gradeByIncorrectItems,
@@ -48,8 +48,9 @@ export function gradeDragOrder(
 
 /** Returns a random order that is not a solution, unless all cards have the same value. */
 export function createInitialOrder(question: DragOrderQuestion, random: RandomSource): string[] {
-  const order = shuffleItems(question.correctOrder, random);
-  const isSolved = gradeDragOrder(question, { order }).status === 'correct';
-  // A rotation by one changes the sequence of values whenever two cards differ.
-  return isSolved ? [...order.slice(1), ...order.slice(0, 1)] : order;
+  return shuffleUnsolved(
+    question.correctOrder,
+    random,
+    (order) => gradeDragOrder(question, { order }).status === 'correct',
+  );
 }

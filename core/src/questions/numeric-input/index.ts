@@ -7,15 +7,13 @@ import {
   parseNumber,
   type ParsedNumber,
 } from '../../numbers/parse-number';
-import { contentTextSchema } from '../../steps/fields';
+import { acceptJsonNumber, contentTextSchema } from '../../steps/fields';
 import { feedbackShape, questionShape, type GradeResult, type RequiredFormat } from '../common';
 
-const numberTextSchema = z
-  .string()
-  .refine(
-    (text) => typeof parseNumber(text) !== 'string',
-    'must be an unambiguous number such as "12", "3.5" or "1/2"',
-  );
+const numberTextSchema = acceptJsonNumber(z.string()).refine(
+  (text) => typeof parseNumber(text) !== 'string',
+  'must be an unambiguous number such as "12", "3.5" or "1/2"',
+);
 
 /** Reports whether some input in `format` equals `value`; 1/3 has no integer or finite decimal form. */
 function canBeWrittenAs(value: string, format: RequiredFormat): boolean {
@@ -72,23 +70,31 @@ export function gradeNumericInput(question: NumericInputQuestion, answer: Numeri
   return { status: 'correct' };
 }
 
-export type SymbolKey = 'minus' | 'separator' | 'fraction' | 'mixedNumber';
+export type SymbolKey = 'minus' | 'separator';
 
-/** Lists the keys, beside the digits, that the expected answer and its common errors need. */
-export function listSymbolKeys({
+interface NumberEntry {
+  /** One field, or stacked boxes without or with a whole part. */
+  layout: 'line' | 'fraction' | 'mixedNumber';
+  symbolKeys: SymbolKey[];
+}
+
+/** Returns the boxes, and the keys beside the digits, that the expected answer and its common errors need. */
+export function getNumberEntry({
   correctValue,
   commonErrors = [],
   requiredFormat,
-}: NumericInputQuestion): SymbolKey[] {
+}: NumericInputQuestion): NumberEntry {
   const numbers = [correctValue, ...commonErrors.map(({ value }) => value)]
     .map(parseNumber)
     .filter((number) => typeof number !== 'string');
-  const fractions = numbers.filter(({ notation }) => notation === 'fraction');
-  const keys: SymbolKey[] = [];
-  if (numbers.some(({ numerator }) => numerator < 0n)) keys.push('minus');
-  if (requiredFormat === 'decimal' || numbers.some(({ notation }) => notation === 'decimal'))
-    keys.push('separator');
-  if (requiredFormat === 'reducedFraction' || fractions.length > 0) keys.push('fraction');
-  if (fractions.some(({ numerator, denominator }) => numerator > denominator)) keys.push('mixedNumber');
-  return keys;
+  const symbolKeys: SymbolKey[] = numbers.some(({ numerator }) => numerator < 0n) ? ['minus'] : [];
+  const format =
+    requiredFormat ?? numbers.find(({ notation }) => notation !== 'integer')?.notation ?? 'integer';
+  if (format === 'integer') return { layout: 'line', symbolKeys };
+  if (format === 'decimal') return { layout: 'line', symbolKeys: [...symbolKeys, 'separator'] };
+  const hasWholePart = numbers.some(
+    ({ notation, numerator, denominator }, index) =>
+      notation === 'integer' || (index === 0 && numerator > denominator),
+  );
+  return { layout: hasWholePart ? 'mixedNumber' : 'fraction', symbolKeys };
 }

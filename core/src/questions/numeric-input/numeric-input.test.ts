@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { listSymbolKeys } from '.';
+import { getNumberEntry } from '.';
 import { gradeAnswer, questionSchema } from '../registry';
 
 const createQuestion = (fields) => ({ type: 'numericInput', prompt: '?', hint: 'hint', ...fields });
@@ -49,11 +49,13 @@ test.each([
 });
 
 test.each([
-  [{ correctValue: '12' }, []],
-  [{ correctValue: '-3.5' }, ['minus', 'separator']],
-  [{ correctValue: '1/2' }, ['fraction']],
-  [{ correctValue: '7/3' }, ['fraction', 'mixedNumber']],
-  [{ correctValue: '1/2', requiredFormat: 'decimal' }, ['separator', 'fraction']],
-])('%j needs the keys %j', (fields, expectedKeys) => {
-  expect(listSymbolKeys(createQuestion(fields))).toEqual(expectedKeys);
+  [{ correctValue: '12' }, 'line', []],
+  [{ correctValue: '-3.5' }, 'line', ['minus', 'separator']],
+  [{ correctValue: '1/2', commonErrors: [{ value: '0.2' }] }, 'fraction', []],
+  [{ correctValue: '7/3' }, 'mixedNumber', []],
+  [{ correctValue: '3/7', commonErrors: [{ value: '7/3' }] }, 'fraction', []],
+  [{ correctValue: '2', commonErrors: [{ value: '1/8' }] }, 'mixedNumber', []],
+  [{ correctValue: '1/2', requiredFormat: 'decimal' }, 'line', ['separator']],
+])('%j needs the layout %s and the keys %j', (fields, layout, symbolKeys) => {
+  expect(getNumberEntry(createQuestion(fields))).toEqual({ layout, symbolKeys });
 });

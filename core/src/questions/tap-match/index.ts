@@ -39,6 +39,8 @@ export const tapMatchSchema = z
   .object({
     ...questionShape,
     type: z.literal('tapMatch'),
+    /** With `diagram`, each target's id is that of a region of the question's picture. */
+    layout: z.enum(['columns', 'groups', 'diagram']).optional(),
     sourceItems: createItemListSchema(questionItemSchema, 1),
     targetItems: createItemListSchema(questionItemSchema),
     correctPairs: pairsSchema.min(1),
@@ -46,6 +48,10 @@ export const tapMatchSchema = z
   .refine((question) => areValidPairs(question.correctPairs, question), {
     path: ['correctPairs'],
     message: 'must pair existing source and target ids, each source at most once',
+  })
+  .refine(({ layout, picture }) => layout !== 'diagram' || picture, {
+    path: ['picture'],
+    message: 'is required by the diagram layout',
   });
 export type TapMatchQuestion = z.infer<typeof tapMatchSchema>;
 

@@ -1,0 +1,12 @@
+export { listEmoji, parseChoice, tokenizeSource, type PictureArguments } from './arguments';
+export { ANCHOR_RATIOS } from './canvas';
+export * from './draw-picture';
+export * from './drawing';
+export { parseEmojiGroups } from './emoji';
+export * from './geometry';
+export { createPoints } from './marks';
+export { PICTURE_KINDS } from './registry';
+export * from './source';
+export * from './stage-timing';
+export { estimateTextWidth, wrapText } from './text-metrics';
+export * from './unknown-kinds';
