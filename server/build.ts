@@ -1,4 +1,5 @@
 import { build } from 'esbuild';
+import runtimeManifest from '../runtime/package.json' with { type: 'json' };
 import manifest from './package.json' with { type: 'json' };
 
 await build({
@@ -9,6 +10,8 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  // `core` is TypeScript source, so it is bundled; the other dependencies load from node_modules.
-  external: Object.keys(manifest.dependencies).filter((name) => name !== '@sunbula/core'),
+  // The workspaces are TypeScript source, so they are bundled; the other dependencies load from node_modules.
+  external: Object.keys({ ...manifest.dependencies, ...runtimeManifest.dependencies }).filter(
+    (name) => !name.startsWith('@sunbula/'),
+  ),
 });

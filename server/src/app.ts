@@ -1,10 +1,10 @@
+import { MEDIA_PATH } from '@sunbula/core';
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import { xContentTypeOptions } from 'helmet';
 import type { Dependencies } from './context';
-import { ApiError } from './lib/api-error';
-import { MEDIA_PATH } from './lib/media-files';
+import { ApiError } from './http/api-error';
 import { createErrorHandler, MAX_BODY_BYTES } from './middleware/errors';
 import { createRequestLog } from './middleware/request-log';
 import { createRouteHandler } from './middleware/route-handler';
@@ -16,10 +16,11 @@ const PREFLIGHT_MAX_AGE_SECONDS = 7200;
 export function createApp(dependencies: Dependencies): Express {
   const app = express();
   app.disable('x-powered-by');
+  app.set('trust proxy', dependencies.trustedProxies);
   // Any origin may call the API: it uses bearer tokens and no cookies.
   app.use(
     createRequestLog(dependencies.logger),
-    cors({ maxAge: PREFLIGHT_MAX_AGE_SECONDS }),
+    cors({ maxAge: PREFLIGHT_MAX_AGE_SECONDS, exposedHeaders: 'Retry-After' }),
     xContentTypeOptions(),
   );
 

@@ -1,6 +1,6 @@
-import { readSettings, settingsSchema } from './config/settings';
-import { runCommand } from './lib/command';
-import { migrateDatabase } from './lib/migrations';
+import { readSettings, runCommand } from '@sunbula/runtime';
+import { settingsSchema } from './config/settings';
+import { migrateDatabase } from './database/migrations';
 
 await runCommand(async () => {
   const { DATABASE_URL } = readSettings(settingsSchema.pick({ DATABASE_URL: true }));

@@ -1,8 +1,8 @@
+import { readSettings, runCommand, waitForTerminationSignal } from '@sunbula/runtime';
 import { WEB_APP_DIRECTORY } from './config/paths';
-import { readSettings, settingsSchema } from './config/settings';
-import { runCommand, waitForTerminationSignal } from './lib/command';
-import { createLogger } from './lib/logger';
-import { createSmtpMailer } from './lib/mailer';
+import { settingsSchema } from './config/settings';
+import { createLogger } from './logger';
+import { createSmtpMailer } from './mail/mailer';
 import { startServer } from './start-server';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -19,6 +19,7 @@ await runCommand(async () => {
     getCurrentTime: () => new Date(),
     mediaDirectory: settings.MEDIA_DIRECTORY,
     webAppDirectory: WEB_APP_DIRECTORY,
+    trustedProxies: settings.TRUSTED_PROXIES,
   });
   const terminationSignal = waitForTerminationSignal();
   logger.info({ port: server.port }, 'Listening');

@@ -1,18 +1,19 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import { CommandError } from '@sunbula/runtime';
 import { createApp } from './app';
 import { createCatalogCache } from './catalog/catalog-cache';
 import type { Dependencies } from './context';
-import { createChallengeScheduler } from './lib/challenge-scheduler';
-import { CommandError } from './lib/command';
-import { createPool } from './lib/database';
-import { createHttpServer } from './lib/http-server';
-import { assertDatabaseIsMigrated } from './lib/migrations';
-import { createRankCache } from './lib/rank-cache';
-import { createRateLimits } from './lib/rate-limits';
+import { createChallengeScheduler } from './challenges/challenge-scheduler';
+import { createPool } from './database/pool';
+import { createClientQueues } from './http/client-queues';
+import { createMediaMonitor } from './media/media-monitor';
+import { createHttpServer } from './http/http-server';
+import { assertDatabaseIsMigrated } from './database/migrations';
+import { createRankCache } from './challenges/rank-cache';
+import { createRateLimits } from './accounts/rate-limits';
 import { getCatalogVersion } from './models/curriculum.model';
 import { deleteExpiredRows } from './models/maintenance.model';
-import { createProgressBatcher } from './progress/progress-batcher';
 import { createLeaderboardServer } from './realtime/leaderboard-socket';
 
 const MAINTENANCE_INTERVAL_MS = 60_000;
@@ -21,7 +22,7 @@ const DRAIN_POLL_INTERVAL_MS = 50;
 
 export interface ServerOptions extends Pick<
   Dependencies,
-  'logger' | 'mailer' | 'getCurrentTime' | 'mediaDirectory' | 'webAppDirectory'
+  'logger' | 'mailer' | 'getCurrentTime' | 'mediaDirectory' | 'webAppDirectory' | 'trustedProxies'
 > {
   databaseUrl: string;
   poolSize: number;
@@ -36,7 +37,14 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-async function runMaintenance({ pool, catalogCache, challengeScheduler, getCurrentTime }: Dependencies) {
+async function runMaintenance({
+  pool,
+  catalogCache,
+  challengeScheduler,
+  checkMedia,
+  getCurrentTime,
+}: Dependencies) {
+  await checkMedia();
   await catalogCache.getCatalog(await getCatalogVersion(pool));
   await challengeScheduler.synchronize(getCurrentTime());
   await deleteExpiredRows(pool, getCurrentTime());
@@ -52,15 +60,17 @@ export async function startServer({
   const { logger } = adapters;
   await assertDatabaseIsMigrated(databaseUrl);
   const pool = createPool(databaseUrl, poolSize, logger);
-  const leaderboardServer = await createLeaderboardServer(databaseUrl, pool, logger);
+  const runForClient = createClientQueues();
+  const leaderboardServer = await createLeaderboardServer(databaseUrl, { pool, logger, runForClient });
   const dependencies: Dependencies = {
     ...adapters,
     pool,
     catalogCache: createCatalogCache(pool, logger),
     challengeScheduler: createChallengeScheduler(pool),
-    progressBatcher: createProgressBatcher(pool),
     rankCache: createRankCache(pool),
     rateLimits: createRateLimits(pool),
+    runForClient,
+    checkMedia: createMediaMonitor(adapters.mediaDirectory, logger),
     notifyLeaderboardChange: leaderboardServer.notifyChange,
     disconnectSockets: leaderboardServer.disconnectSockets,
   };

@@ -1,64 +1,71 @@
-import { questionSchema, stepSchema } from '@sunbula/core';
+import { stepSchema } from '@sunbula/core';
+import { hasUnknownPictureKind } from '@sunbula/core/pictures';
 import type { Logger } from 'pino';
 import { z } from 'zod';
-import type { Database } from '../lib/database';
+import type { Database } from '../database/pool';
 import {
   getCatalogVersion,
   listLessonRows,
   listSkillRows,
   listStepRows,
-  listStepVersions,
+  type LessonRow,
   type StepRow,
 } from '../models/curriculum.model';
-import { buildCatalog, type Catalog, type StepRecord } from './catalog';
+import { buildCatalog, groupLessonSteps, type Catalog, type LessonSteps, type StepRecord } from './catalog';
 
-/** Bounds the memory and the event-loop time of one parsing pass. */
-const STEP_BATCH_SIZE = 500;
+/** The app takes an unknown picture kind for one of a later release, so a misspelled kind is not served. */
+const servedStepSchema = stepSchema.refine(
+  ({ payload }) => !hasUnknownPictureKind(payload),
+  'unknown picture kind',
+);
 
 function parseStepRow(row: StepRow, logger: Logger): StepRecord {
-  const { id, lessonId, skillId, rowVersion, isArchived } = row;
-  const { data: step, error } = stepSchema.safeParse(row);
+  const { id, lessonId, kind, skillId, revision, isArchived, isBankQuestion } = row;
+  const { data: step, error } = servedStepSchema.safeParse(row);
   if (error && !isArchived)
     logger.warn(
       { lessonId, stepId: id, reason: z.prettifyError(error) },
-      'Invalid step: its lesson is not listed',
+      isBankQuestion ? 'Invalid bank question: it is not served' : 'Invalid step: its lesson is not listed',
     );
-  const questionRevisions = row.earlierPayloads.flatMap(
-    (payload) => questionSchema.safeParse(payload).data ?? [],
-  );
-  if (step?.kind === 'question') questionRevisions.unshift(step.payload);
-  return { id, lessonId, skillId, rowVersion, isArchived, step, questionRevisions };
+  return {
+    id,
+    lessonId,
+    kind,
+    skillId,
+    revision,
+    isArchived,
+    isBankQuestion,
+    json: step && Buffer.from(JSON.stringify(step)),
+  };
 }
 
-/** Reads and parses only the steps that changed since `previous`. */
+async function loadLessonSteps(database: Database, { id, stepsVersion }: LessonRow, logger: Logger) {
+  const rows = await listStepRows(database, id);
+  return groupLessonSteps(
+    stepsVersion,
+    rows.map((row) => parseStepRow(row, logger)),
+  );
+}
+
+/** Reads and parses the steps of only those lessons in which a step changed since `previous`. */
 async function loadCatalog(database: Database, previous: Catalog, logger: Logger): Promise<Catalog> {
   // Read first: after a concurrent edit the version is outdated, which causes another load.
   const version = await getCatalogVersion(database);
   if (version === previous.version) return previous;
 
-  const stepVersions = await listStepVersions(database);
-  const changedIds = stepVersions
-    .filter(({ id, rowVersion }) => previous.stepsById.get(id)?.rowVersion !== rowVersion)
-    .map(({ id }) => id);
-  const changedRecords = new Map<string, StepRecord>();
-  for (let offset = 0; offset < changedIds.length; offset += STEP_BATCH_SIZE) {
-    for (const row of await listStepRows(database, changedIds.slice(offset, offset + STEP_BATCH_SIZE))) {
-      changedRecords.set(row.id, parseStepRow(row, logger));
-    }
+  const lessons: [LessonRow, LessonSteps][] = [];
+  for (const row of await listLessonRows(database)) {
+    const cached = previous.lessonsById.get(row.id);
+    const isCurrent = cached?.stepsVersion === row.stepsVersion;
+    lessons.push([row, isCurrent ? cached : await loadLessonSteps(database, row, logger)]);
   }
-
-  return buildCatalog(
-    version,
-    await listLessonRows(database),
-    await listSkillRows(database),
-    stepVersions.flatMap(({ id }) => changedRecords.get(id) ?? previous.stepsById.get(id) ?? []),
-  );
+  return buildCatalog(version, lessons, await listSkillRows(database));
 }
 
 export type CatalogCache = ReturnType<typeof createCatalogCache>;
 
 export function createCatalogCache(database: Database, logger: Logger) {
-  let catalog = buildCatalog(-1, [], [], []);
+  let catalog = buildCatalog(-1, [], []);
   let pendingLoad: Promise<unknown> | undefined;
 
   function reloadCatalog(): Promise<unknown> {

@@ -1,23 +1,28 @@
-import type { Lesson, LessonSkill, Question, Step } from '@sunbula/core';
-import type { LessonRow, SkillRow } from '../models/curriculum.model';
+import { listQuestionSkillIds, type Lesson, type LessonSkill, type Step } from '@sunbula/core';
+import type { LessonRow, SkillRow, StepRow } from '../models/curriculum.model';
 
-export interface StepRecord {
-  id: string;
-  lessonId: string;
-  skillId: string | null;
-  rowVersion: string;
-  isArchived: boolean;
-  /** Undefined if the row fails the step schema. */
-  step: Step | undefined;
-  /** The valid payloads that this question has had, newest first. */
-  questionRevisions: Question[];
+export interface StepRecord extends StepRow {
+  /**
+   * The parsed step as UTF-8 JSON, which takes less than half the memory of its objects and is outside the
+   * collected heap. Undefined if the row fails the step schema.
+   */
+  json: Buffer | undefined;
 }
 
-export interface CatalogLesson {
+/** The steps of one lesson. Successive catalogs share it until one of its rows changes. */
+export interface LessonSteps {
+  stepsVersion: string | null;
+  /** Every row, in order. */
+  records: StepRecord[];
+  /** The sequence: the valid steps that are neither archived nor in the bank. */
+  steps: StepRecord[];
+  bank: StepRecord[];
+  hasValidSequence: boolean;
+}
+
+export interface CatalogLesson extends LessonSteps {
   lesson: Lesson;
-  /** The valid steps that are not archived, in order. */
-  steps: Step[];
-  /** The lesson is published and all its steps are valid. */
+  /** The lesson is published and has a valid sequence. */
   isListed: boolean;
 }
 
@@ -32,36 +37,50 @@ export interface Catalog {
   lessonsById: ReadonlyMap<string, CatalogLesson>;
   stepsById: ReadonlyMap<string, StepRecord>;
   skillsById: ReadonlyMap<string, CatalogSkill>;
-  /** In curriculum order. */
-  listedLessons: readonly Lesson[];
+  /** The listed lessons of each subject and grade, in curriculum order. */
+  courses: ReadonlyMap<string, Lesson[]>;
 }
 
-function listQuestionSkillIds(steps: readonly Step[]): string[] {
-  return [
-    ...new Set(steps.flatMap(({ kind, skillId }) => (kind === 'question' && skillId ? [skillId] : []))),
-  ];
+export function decodeStep(record: StepRecord | undefined): Step | undefined {
+  return record?.json && JSON.parse(record.json.toString());
 }
 
-/** `lessonRows` and `stepRecords` must be in curriculum order. */
+export function decodeSteps(records: readonly StepRecord[]): Step[] {
+  return records.flatMap((record) => decodeStep(record) ?? []);
+}
+
+export function groupLessonSteps(stepsVersion: string | null, records: StepRecord[]): LessonSteps {
+  const liveRecords = records.filter(({ isArchived }) => !isArchived);
+  const sequenceRecords = liveRecords.filter(({ isBankQuestion }) => !isBankQuestion);
+  return {
+    stepsVersion,
+    records,
+    steps: sequenceRecords.filter(({ json }) => json),
+    bank: liveRecords.filter(({ json, isBankQuestion }) => isBankQuestion && json),
+    hasValidSequence: sequenceRecords.every(({ json }) => json),
+  };
+}
+
+type Course = Pick<Lesson, 'subjectId' | 'grade'>;
+
+const getCourseKey = ({ subjectId, grade }: Course) => `${grade}/${subjectId}`;
+
+/** `lessons` must be in curriculum order. */
 export function buildCatalog(
   version: number,
-  lessonRows: readonly LessonRow[],
+  lessons: readonly [LessonRow, LessonSteps][],
   skillRows: readonly SkillRow[],
-  stepRecords: readonly StepRecord[],
 ): Catalog {
-  const lessonsById = new Map<string, CatalogLesson>(
-    lessonRows.map((row) => [row.id, { lesson: { ...row, skills: [] }, steps: [], isListed: row.published }]),
-  );
-  for (const { lessonId, isArchived, step } of stepRecords) {
-    const entry = lessonsById.get(lessonId);
-    if (!entry || isArchived) continue;
-    if (step) entry.steps.push(step);
-    else entry.isListed = false;
-  }
+  const entries = lessons.map(([{ stepsVersion, ...row }, lessonSteps]): CatalogLesson => ({
+    ...lessonSteps,
+    lesson: { ...row, skills: [] },
+    isListed: row.published && lessonSteps.hasValidSequence,
+  }));
 
-  const listedEntries = [...lessonsById.values()].filter(({ isListed }) => isListed);
+  const courses = new Map<string, Lesson[]>();
   const firstLessonIds = new Map<string | null, string>();
-  for (const { lesson, steps } of listedEntries.toReversed()) {
+  for (const { lesson, steps } of entries.filter(({ isListed }) => isListed).toReversed()) {
+    courses.set(getCourseKey(lesson), [lesson, ...(courses.get(getCourseKey(lesson)) ?? [])]);
     for (const skillId of listQuestionSkillIds(steps)) firstLessonIds.set(skillId, lesson.id);
   }
 
@@ -75,19 +94,20 @@ export function buildCatalog(
       },
     ]),
   );
-  for (const { lesson, steps } of lessonsById.values()) {
+  const stepsById = new Map<string, StepRecord>();
+  for (const { lesson, steps, records } of entries) {
+    for (const record of records) stepsById.set(record.id, record);
     lesson.skills = listQuestionSkillIds(steps)
       .flatMap((skillId) => skillsById.get(skillId) ?? [])
       .map(({ id, title, prerequisiteLessonId }) => ({ id, title, prerequisiteLessonId }));
   }
 
-  return {
-    version,
-    lessonsById,
-    skillsById,
-    stepsById: new Map(stepRecords.map((record) => [record.id, record])),
-    listedLessons: listedEntries.map(({ lesson }) => lesson),
-  };
+  const lessonsById = new Map(entries.map((entry) => [entry.lesson.id, entry]));
+  return { version, lessonsById, skillsById, stepsById, courses };
+}
+
+export function listCourseLessons(catalog: Catalog, course: Course): Lesson[] {
+  return catalog.courses.get(getCourseKey(course)) ?? [];
 }
 
 export function findListedLesson(catalog: Catalog, lessonId: string | null): CatalogLesson | undefined {
@@ -97,4 +117,24 @@ export function findListedLesson(catalog: Catalog, lessonId: string | null): Cat
 
 export function listLessonSkillIds(catalog: Catalog, lessonId: string): string[] {
   return catalog.lessonsById.get(lessonId)?.lesson.skills.map(({ id }) => id) ?? [];
+}
+
+export function listSequenceIds(catalog: Catalog, lessonId: string): string[] {
+  return catalog.lessonsById.get(lessonId)?.steps.map(({ id }) => id) ?? [];
+}
+
+/** Skips the ids of deleted steps. */
+export function listStepRecords(catalog: Catalog, stepIds: readonly string[]): StepRecord[] {
+  return stepIds.map((id) => catalog.stepsById.get(id)).filter((record) => record !== undefined);
+}
+
+export function findStepLesson(catalog: Catalog, stepId: string): Lesson | undefined {
+  return catalog.lessonsById.get(catalog.stepsById.get(stepId)?.lessonId ?? '')?.lesson;
+}
+
+/** Whether a device that holds the lesson `attemptLessonId` can ask the step as a question. */
+export function isLiveQuestion(catalog: Catalog, stepId: string, attemptLessonId: string): boolean {
+  const record = catalog.stepsById.get(stepId);
+  if (record?.kind !== 'question' || !record.json || record.isArchived) return false;
+  return record.lessonId === attemptLessonId || findListedLesson(catalog, record.lessonId) !== undefined;
 }

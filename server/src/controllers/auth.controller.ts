@@ -1,10 +1,11 @@
 import type { Session, SignInRequest, SignUpRequest } from '@sunbula/core';
 import type { FamilyContext, PublicContext } from '../context';
-import { ApiError, requireFound } from '../lib/api-error';
-import { computeSha256, createSessionToken, hashSecret } from '../lib/credentials';
-import { isUniqueViolation, type Database } from '../lib/database';
-import { findAccountByEmail, insertAccount, type Account } from '../models/family.model';
-import { deleteSession, insertSession } from '../models/session.model';
+import { ApiError, requireFound } from '../http/api-error';
+import { computeSha256, createSessionToken, hashSecret } from '../accounts/credentials';
+import { verifyPassword } from '../accounts/rate-limits';
+import { isUniqueViolation, type Database } from '../database/pool';
+import { findAccountByEmail, insertAccount, replacePasswordHash, type Account } from '../models/family.model';
+import { endSession, insertSession } from '../models/session.model';
 
 async function startSession(database: Database, account: Account | undefined): Promise<Session> {
   const token = createSessionToken();
@@ -14,9 +15,10 @@ async function startSession(database: Database, account: Account | undefined): P
 }
 
 export async function signUp(
-  { pool }: PublicContext,
+  { dependencies, pool, clientAddress }: PublicContext,
   { email, password, displayName, language = 'ar' }: SignUpRequest,
 ): Promise<Session> {
+  await dependencies.rateLimits.signUps.admitEvent(clientAddress);
   const passwordHash = await hashSecret(password);
   const family = await insertAccount(pool, { email, passwordHash, displayName, language }).catch(
     (error: unknown) => {
@@ -31,12 +33,15 @@ export async function signIn(
   { email, password }: SignInRequest,
 ): Promise<Session> {
   const account = await findAccountByEmail(pool, email);
-  const isCorrect = await dependencies.rateLimits.verifyPassword(email, account?.passwordHash, password);
-  return startSession(pool, isCorrect ? account : undefined);
+  const { signInFailures } = dependencies.rateLimits;
+  const match = await verifyPassword(signInFailures, email, account?.passwordHash, password);
+  const session = await startSession(pool, match && account);
+  if (account && match === 'outdated') await replacePasswordHash(pool, account, await hashSecret(password));
+  return session;
 }
 
 export async function signOut({ dependencies, pool, familyId, tokenHash }: FamilyContext) {
-  await deleteSession(pool, tokenHash);
+  await endSession(pool, tokenHash);
   dependencies.disconnectSockets(familyId, tokenHash);
   return null;
 }

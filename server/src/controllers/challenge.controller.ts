@@ -1,6 +1,6 @@
 import type { Challenge, Leaderboard } from '@sunbula/core';
 import type { FamilyContext } from '../context';
-import { requireFound } from '../lib/api-error';
+import { requireFound } from '../http/api-error';
 import { findChallenge, listChallenges } from '../models/challenge.model';
 import { findOwnEntry, listTopEntries, MAX_COUNTED_ENTRIES } from '../models/leaderboard.model';
 import { requireChild } from './child.controller';
@@ -19,7 +19,7 @@ export async function getLeaderboard(
   { id, childId }: { id: string; childId: string },
 ): Promise<Leaderboard> {
   const { pool, dependencies } = context;
-  const { nickname, avatarId } = await requireChild(context, childId);
+  const { nickname, nicknameAlias, avatarId } = await requireChild(context, childId);
   requireFound(await findChallenge(pool, id), 'Challenge');
   const [entries, own] = await Promise.all([listTopEntries(pool, id), findOwnEntry(pool, id, childId)]);
   if (!own) return { entries, ownEntry: null };
@@ -28,5 +28,13 @@ export async function getLeaderboard(
     own.higherEntryCount < MAX_COUNTED_ENTRIES
       ? own.higherEntryCount
       : Math.max(MAX_COUNTED_ENTRIES, await dependencies.rankCache.countHigherEntries(id, own.points));
-  return { entries, ownEntry: { rank: higherEntryCount + 1, nickname, avatarId, points: own.points } };
+  return {
+    entries,
+    ownEntry: {
+      rank: higherEntryCount + 1,
+      nickname: nicknameAlias ?? nickname,
+      avatarId,
+      points: own.points,
+    },
+  };
 }

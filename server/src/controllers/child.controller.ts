@@ -1,9 +1,15 @@
-import { containsFirstName, type Child, type ChildRequest } from '@sunbula/core';
+import {
+  getAvatarThreshold,
+  isAvatarUnlocked,
+  type Child,
+  type ChildRequest,
+  type NewChildRequest,
+} from '@sunbula/core';
 import type { FamilyContext } from '../context';
-import { ApiError, requireFound } from '../lib/api-error';
-import { isUniqueViolation, runInTransaction } from '../lib/database';
-import { isNicknameBlocked } from '../lib/nickname-blocklist';
-import { listEnteredChallengeIds } from '../models/challenge.model';
+import { ApiError, requireFound } from '../http/api-error';
+import { isUniqueViolation, runInTransaction } from '../database/pool';
+import { findNicknameViolation } from '../nicknames/nickname-rules';
+import { listEnteredChallengeIds, updateWithdrawals } from '../models/challenge.model';
 import {
   deleteChild,
   findChild,
@@ -12,14 +18,23 @@ import {
   lockChild,
   updateChild,
 } from '../models/child.model';
+import { lockFamily } from '../models/family.model';
+import { findProgress } from '../models/progress.model';
 
-const MAX_CHILD_COUNT = 100;
+export const MAX_CHILD_COUNT = 100;
 const NICKNAME_MESSAGE = 'Choose another nickname';
 
-function assertNicknameAllowed({ nickname, firstName }: ChildRequest): void {
-  if (isNicknameBlocked(nickname)) throw new ApiError('nicknameBlocked', NICKNAME_MESSAGE);
-  if (containsFirstName(nickname, firstName))
-    throw new ApiError('nicknameContainsFirstName', NICKNAME_MESSAGE);
+function assertNicknameAllowed(profile: ChildRequest): void {
+  const errorCode = findNicknameViolation(profile);
+  if (errorCode) throw new ApiError(errorCode, NICKNAME_MESSAGE);
+}
+
+function assertAvatarUnlocked(avatarId: string, masteredSkillCount = 0): void {
+  if (!isAvatarUnlocked(avatarId, masteredSkillCount))
+    throw new ApiError(
+      'invalidRequest',
+      `avatarId ${avatarId} needs ${getAvatarThreshold(avatarId)} mastered skill(s)`,
+    );
 }
 
 function rethrowNicknameConflict(error: unknown): never {
@@ -37,11 +52,21 @@ export function getChildren({ pool, familyId }: FamilyContext): Promise<Child[]>
   return listChildren(pool, familyId);
 }
 
-export async function addChild({ pool, familyId }: FamilyContext, profile: ChildRequest): Promise<Child> {
-  assertNicknameAllowed(profile);
-  const child = await insertChild(pool, familyId, profile, MAX_CHILD_COUNT).catch(rethrowNicknameConflict);
-  if (!child) throw new ApiError('childLimitReached', `A family has at most ${MAX_CHILD_COUNT} children`);
-  return child;
+export function addChild({ pool, familyId }: FamilyContext, profile: NewChildRequest): Promise<Child> {
+  return runInTransaction(pool, async (transaction) => {
+    requireFound(await lockFamily(transaction, familyId), 'Family');
+    const children = await listChildren(transaction, familyId);
+    const storedChild = children.find(({ id }) => id === profile.id);
+    if (storedChild) return storedChild;
+    if (children.length >= MAX_CHILD_COUNT)
+      throw new ApiError('childLimitReached', `A family has at most ${MAX_CHILD_COUNT} children`);
+    assertNicknameAllowed(profile);
+    assertAvatarUnlocked(profile.avatarId);
+    return requireFound(
+      await insertChild(transaction, familyId, profile).catch(rethrowNicknameConflict),
+      'Child',
+    );
+  });
 }
 
 export async function editChild(
@@ -51,7 +76,12 @@ export async function editChild(
   const child = await runInTransaction(pool, async (transaction) => {
     const profile = { ...requireFound(await lockChild(transaction, familyId, id), 'Child'), ...changes };
     if (changes.nickname || changes.firstName) assertNicknameAllowed(profile);
-    return updateChild(transaction, id, profile).catch(rethrowNicknameConflict);
+    if (changes.avatarId) {
+      const progress = await findProgress(transaction, familyId, id);
+      assertAvatarUnlocked(changes.avatarId, progress?.masteredSkillIds.length);
+    }
+    if (changes.grade) await updateWithdrawals(transaction, id, changes.grade, now);
+    return updateChild(transaction, id, changes).catch(rethrowNicknameConflict);
   });
   dependencies.notifyLeaderboardChange(await listEnteredChallengeIds(pool, familyId, now));
   return requireFound(child, 'Child');

@@ -8,13 +8,13 @@ import {
   type Step,
   type Subject,
 } from '@sunbula/core';
-import { findListedLesson } from '../catalog/catalog';
+import { decodeSteps, findListedLesson, listCourseLessons } from '../catalog/catalog';
 import type { FamilyContext } from '../context';
-import { requireFound } from '../lib/api-error';
-import { getMediaByteSize } from '../lib/media-files';
+import { requireFound } from '../http/api-error';
+import { statMediaFiles } from '../media/media-files';
 import { listSubjects } from '../models/curriculum.model';
 import { listTextbookPages } from '../models/textbook.model';
-import { getProgress } from './progress.controller';
+import { getLessonProgress } from './progress.controller';
 
 export function getSubjects({ pool }: FamilyContext, { grade }: { grade?: number }): Promise<Subject[]> {
   return listSubjects(pool, grade);
@@ -24,18 +24,19 @@ export async function getLessons(
   context: FamilyContext,
   { subject, grade, childId }: { subject: string; grade: number; childId?: string },
 ): Promise<Lesson[] | ChildLesson[]> {
-  const lessons = context.catalog.listedLessons.filter(
-    (lesson) => lesson.grade === grade && lesson.subjectId === subject,
-  );
-  return childId ? computeLessonStates(lessons, await getProgress(context, { id: childId })) : lessons;
+  const lessons = listCourseLessons(context.catalog, { subjectId: subject, grade });
+  return childId ? computeLessonStates(lessons, await getLessonProgress(context, childId)) : lessons;
 }
 
 export async function getLesson(
   { pool, catalog }: FamilyContext,
   { id }: { id: string },
 ): Promise<LessonDetail> {
-  const { lesson, steps } = requireFound(findListedLesson(catalog, id), 'Lesson');
-  const imageUrls = [lesson.textbookPageImage, ...steps.map(({ payload }) => payload.textbook?.pageImage)];
+  const { lesson, steps, bank } = requireFound(findListedLesson(catalog, id), 'Lesson');
+  const imageUrls = [
+    lesson.textbookPageImage,
+    ...decodeSteps([...steps, ...bank]).map(({ payload }) => payload.textbook?.pageImage),
+  ];
   const pages = await listTextbookPages(
     pool,
     lesson,
@@ -49,13 +50,17 @@ export async function getLesson(
 }
 
 export function getSteps({ catalog }: FamilyContext, { id }: { id: string }): Step[] {
-  return requireFound(findListedLesson(catalog, id), 'Lesson').steps;
+  return decodeSteps(requireFound(findListedLesson(catalog, id), 'Lesson').steps);
+}
+
+export function getBank({ catalog }: FamilyContext, { id }: { id: string }): Step[] {
+  return decodeSteps(requireFound(findListedLesson(catalog, id), 'Lesson').bank);
 }
 
 export async function getLessonMedia(context: FamilyContext, params: { id: string }): Promise<MediaFile[]> {
-  const urls = listLessonMediaUrls(await getLesson(context, params), getSteps(context, params));
-  const { mediaDirectory } = context.dependencies;
-  return Promise.all(
-    urls.map(async (url) => ({ url, byteSize: await getMediaByteSize(mediaDirectory, url) })),
-  );
+  const urls = listLessonMediaUrls(await getLesson(context, params), [
+    ...getSteps(context, params),
+    ...getBank(context, params),
+  ]);
+  return statMediaFiles(context.dependencies.mediaDirectory, urls);
 }

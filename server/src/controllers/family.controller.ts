@@ -1,15 +1,19 @@
 import type { Family, Language } from '@sunbula/core';
+import { clearAccountLimits, verifyPassword } from '../accounts/rate-limits';
 import type { FamilyContext } from '../context';
-import { ApiError, requireFound } from '../lib/api-error';
+import { runInTransaction } from '../database/pool';
+import { ApiError, requireFound } from '../http/api-error';
 import { listEnteredChallengeIds } from '../models/challenge.model';
 import { deleteFamily, findAccountByFamilyId, updateFamily } from '../models/family.model';
+import { endFamilySessions } from '../models/session.model';
 
 async function confirmPassword(
-  { dependencies, pool, familyId }: FamilyContext,
+  { dependencies, pool, familyId, tokenHash }: FamilyContext,
   password: string,
 ): Promise<Family> {
   const { family, passwordHash } = requireFound(await findAccountByFamilyId(pool, familyId), 'Family');
-  if (!(await dependencies.rateLimits.verifyPassword(family.email, passwordHash, password)))
+  const { confirmationFailures } = dependencies.rateLimits;
+  if (!(await verifyPassword(confirmationFailures, tokenHash.toString('hex'), passwordHash, password)))
     throw new ApiError('incorrectPassword', 'password is incorrect');
   return family;
 }
@@ -34,8 +38,11 @@ export async function removeFamily(context: FamilyContext, { password }: { passw
   const { dependencies, pool, familyId, now } = context;
   const { email } = await confirmPassword(context, password);
   const challengeIds = await listEnteredChallengeIds(pool, familyId, now);
-  await dependencies.rateLimits.clearAccount(email);
-  await deleteFamily(pool, familyId);
+  await clearAccountLimits(dependencies.rateLimits, email);
+  await runInTransaction(pool, async (transaction) => {
+    await endFamilySessions(transaction, familyId, 'accountDeleted');
+    await deleteFamily(transaction, familyId);
+  });
   dependencies.disconnectSockets(familyId);
   dependencies.notifyLeaderboardChange(challengeIds);
   return null;

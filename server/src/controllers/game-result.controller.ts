@@ -1,13 +1,12 @@
-import type { GameResult } from '@sunbula/core';
+import { correctTimestamp, type GameResult } from '@sunbula/core';
 import type { FamilyContext } from '../context';
-import { requireFound } from '../lib/api-error';
-import { correctTimestamp } from '../lib/time';
+import { requireFound } from '../http/api-error';
 import { insertGameResult, listGameResults } from '../models/game-result.model';
 import { requireChild } from './child.controller';
 
 export async function saveGameResult(context: FamilyContext, request: GameResult & { sentAt?: string }) {
   await requireChild(context, request.childId);
-  const playedAt = correctTimestamp(request.playedAt, request.sentAt, context.now).toISOString();
+  const playedAt = correctTimestamp(request.playedAt, request.sentAt, context.now);
   return requireFound(await insertGameResult(context.pool, { ...request, playedAt }), 'Game result');
 }
 

@@ -1,7 +1,8 @@
 import type { PublicContext } from '../context';
-import { queryRows } from '../lib/database';
+import { queryRows } from '../database/pool';
 
-export async function checkHealth({ pool }: PublicContext) {
-  await queryRows(pool, 'SELECT 1');
-  return { status: 'ok' };
+/** Missing media is no failure: a load balancer would then stop the answers too. */
+export async function checkHealth({ pool, dependencies }: PublicContext) {
+  const [media] = await Promise.all([dependencies.checkMedia(), queryRows(pool, 'SELECT 1')]);
+  return { status: media === 'ok' ? 'ok' : 'degraded', media } as const;
 }

@@ -1,48 +1,64 @@
 import {
   applyFirstTry,
-  classifySkills,
-  type Dashboard,
+  correctTimestamp,
+  type ClassPositionRequest,
+  type LessonProgress,
   type Mastery,
   type ProgressSnapshot,
 } from '@sunbula/core';
-import { findListedLesson } from '../catalog/catalog';
 import type { FamilyContext } from '../context';
-import { requireFound } from '../lib/api-error';
-import { runInTransaction } from '../lib/database';
-import { getWeek } from '../lib/time';
-import { listDailyMinutes } from '../models/attempt.model';
+import { requireFound } from '../http/api-error';
+import { runInTransaction } from '../database/pool';
 import { lockChild } from '../models/child.model';
+import { upsertClassPosition } from '../models/class-position.model';
 import { listFirstTries, listMastery, replaceMastery } from '../models/mastery.model';
-import { findProgress } from '../models/progress.model';
-import { buildBaseSnapshot, resolveRecommendation } from '../progress/snapshot';
+import {
+  findLessonProgress,
+  findProgress,
+  insertUnlockedLessons,
+  type LessonProgressRow,
+} from '../models/progress.model';
+import { buildLessonProgress, buildSnapshot, listUnlockedSuccessorIds } from '../progress/snapshot';
 import { requireChild } from './child.controller';
 
-export async function getProgress(
-  { pool, catalog, familyId }: FamilyContext,
-  { id }: { id: string },
-): Promise<ProgressSnapshot> {
-  const row = requireFound(await findProgress(pool, familyId, id), 'Child');
-  return {
-    ...buildBaseSnapshot(catalog, row),
-    passedLessonIds: row.passedLessonIds,
-    recommendations: row.recommendations.flatMap((stored) => resolveRecommendation(catalog, stored) ?? []),
-    unfinishedAttempts: row.unfinishedAttempts.filter(({ lessonId }) => findListedLesson(catalog, lessonId)),
-  };
+/**
+ * A lesson that is published after a passed one opens without any request of the child. It is recorded when
+ * it is first reported as open, so that it never locks again.
+ */
+async function recordUnlocks<Row extends LessonProgressRow>(
+  { pool, catalog }: FamilyContext,
+  row: Row,
+): Promise<Row> {
+  const newIds = listUnlockedSuccessorIds(catalog, row.passedLessonIds).filter(
+    (id) => !row.unlockedLessonIds.includes(id),
+  );
+  if (newIds.length > 0) await insertUnlockedLessons(pool, row.childId, newIds);
+  return { ...row, unlockedLessonIds: [...row.unlockedLessonIds, ...newIds] };
 }
 
-export async function getDashboard(context: FamilyContext, { id }: { id: string }): Promise<Dashboard> {
+export async function getProgress(context: FamilyContext, { id }: { id: string }): Promise<ProgressSnapshot> {
+  const row = requireFound(await findProgress(context.pool, context.familyId, id), 'Child');
+  return buildSnapshot(context.catalog, await recordUnlocks(context, row));
+}
+
+export async function getLessonProgress(context: FamilyContext, childId: string): Promise<LessonProgress> {
+  const row = requireFound(await findLessonProgress(context.pool, context.familyId, childId), 'Child');
+  return buildLessonProgress(context.catalog, await recordUnlocks(context, row));
+}
+
+export async function saveClassPosition(
+  context: FamilyContext,
+  { id, lessonId, sentAt, ...request }: ClassPositionRequest & { id: string },
+): Promise<ProgressSnapshot['classPositions']> {
   const { pool, catalog, now } = context;
   await requireChild(context, id);
-  const week = getWeek(now);
-  const [mastery, activeDays] = await Promise.all([listMastery(pool, id), listDailyMinutes(pool, id, week)]);
-  const skills = mastery.flatMap(({ skillId, value }) => {
-    const skill = catalog.skillsById.get(skillId);
-    return skill ? [{ skillId, title: skill.title, subjectId: skill.subjectId, value }] : [];
-  });
-  return {
-    ...classifySkills(skills),
-    week: week.dates.map((date) => activeDays.find((day) => day.date === date) ?? { date, minutes: 0 }),
-  };
+  const subjectId = requireFound(
+    lessonId ? catalog.lessonsById.get(lessonId)?.lesson.subjectId : request.subjectId,
+    'Lesson',
+  );
+  const changedAt = correctTimestamp(request.changedAt, sentAt, now);
+  await upsertClassPosition(pool, id, { subjectId, lessonId, changedAt });
+  return (await getLessonProgress(context, id)).classPositions;
 }
 
 export async function getMastery(
@@ -54,17 +70,17 @@ export async function getMastery(
 }
 
 export function recomputeMastery(
-  { pool, familyId, now }: FamilyContext,
+  { pool, familyId }: FamilyContext,
   { childId }: { childId: string },
 ): Promise<Mastery[]> {
   return runInTransaction(pool, async (transaction) => {
     requireFound(await lockChild(transaction, familyId, childId), 'Child');
-    const valuesBySkillId = new Map<string, number>();
-    for (const { skillId, isCorrect } of await listFirstTries(transaction, childId)) {
-      const skill = { value: valuesBySkillId.get(skillId), hasOpenRecommendation: false };
-      valuesBySkillId.set(skillId, applyFirstTry(skill, isCorrect).value);
+    const rowsBySkillId = new Map<string, Omit<Mastery, 'childId'>>();
+    for (const { skillId, isCorrect, lastUpdated } of await listFirstTries(transaction, childId)) {
+      const skill = { value: rowsBySkillId.get(skillId)?.value, hasOpenRecommendation: false };
+      rowsBySkillId.set(skillId, { skillId, value: applyFirstTry(skill, isCorrect).value, lastUpdated });
     }
-    await replaceMastery(transaction, childId, valuesBySkillId, now);
+    await replaceMastery(transaction, childId, [...rowsBySkillId.values()]);
     return listMastery(transaction, childId);
   });
 }

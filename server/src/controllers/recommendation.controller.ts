@@ -1,8 +1,8 @@
 import type { Recommendation } from '@sunbula/core';
 import { findListedLesson } from '../catalog/catalog';
 import type { FamilyContext } from '../context';
-import { requireFound } from '../lib/api-error';
-import { MESSAGES } from '../lib/messages';
+import { requireFound } from '../http/api-error';
+import { MESSAGES } from '../locales/messages';
 import {
   listVisibleRecommendations,
   updateDismissed,
@@ -18,11 +18,15 @@ function describeRecommendation(
   const skill = catalog.skillsById.get(row.skillId);
   if (!skill) return undefined;
   const { lessonId = null, sourceLessonId = null } = resolveRecommendation(catalog, row) ?? {};
-  const lessonTitle = findListedLesson(catalog, lessonId)?.lesson.title ?? null;
+  const lesson = findListedLesson(catalog, lessonId)?.lesson;
+  const lessonTitle = lesson?.title ?? null;
+  const { subjectId, grade } = lesson ?? skill;
   const details = {
     lessonId,
     sourceLessonId,
     lessonTitle,
+    subjectId,
+    grade,
     skillTitle: skill.title,
     parentTip: skill.parentTip,
   };

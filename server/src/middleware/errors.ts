@@ -1,8 +1,8 @@
 import { STATUS_CODES } from 'node:http';
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { ApiError } from '../lib/api-error';
-import { isForeignKeyViolation } from '../lib/database';
+import { ApiError } from '../http/api-error';
+import { isForeignKeyViolation } from '../database/pool';
 
 export const MAX_BODY_BYTES = 256 * 1024;
 

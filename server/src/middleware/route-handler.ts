@@ -1,9 +1,10 @@
 import type { Request, RequestHandler } from 'express';
 import type { z } from 'zod';
 import type { Dependencies } from '../context';
-import { ApiError, requireAuthenticated } from '../lib/api-error';
-import { computeSha256 } from '../lib/credentials';
-import { findSession } from '../models/session.model';
+import { ApiError, requireAuthenticated } from '../http/api-error';
+import { computeSha256 } from '../accounts/credentials';
+import { authenticateToken } from '../accounts/authentication';
+import { getClientAddress } from '../http/client-address';
 import type { Access, ContextByAccess, Route } from '../routes/route';
 import { sendCacheableData } from './cacheable-response';
 
@@ -18,6 +19,10 @@ export function parseInput<Input>(schema: z.ZodType<Input>, input: unknown, inpu
   throw new ApiError('invalidRequest', descriptions.join('; '));
 }
 
+function getBearerToken(request: Request): string | undefined {
+  return request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+}
+
 async function createContext(
   dependencies: Dependencies,
   access: Access,
@@ -25,37 +30,47 @@ async function createContext(
 ): Promise<ContextByAccess[Access]> {
   const { pool } = dependencies;
   const now = dependencies.getCurrentTime();
-  if (access === 'public') return { dependencies, pool, now };
+  if (access === 'public') return { dependencies, pool, now, clientAddress: getClientAddress(request) };
 
-  const tokenHash = computeSha256(
-    requireAuthenticated(request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1]),
-  );
+  const tokenHash = computeSha256(requireAuthenticated(getBearerToken(request)));
   if (access === 'token') return { dependencies, pool, now, tokenHash };
 
-  const { familyId, language, catalogVersion } = requireAuthenticated(await findSession(pool, tokenHash));
+  const { familyId, language, catalogVersion } = await authenticateToken(pool, tokenHash);
   const catalog = await dependencies.catalogCache.getCatalog(catalogVersion);
   return { dependencies, pool, now, tokenHash, familyId, language, catalog };
 }
 
-async function parseRequest(dependencies: Dependencies, route: Route, request: Request): Promise<object> {
+function parseRequest(route: Route, request: Request): object {
+  return {
+    ...(route.body && parseInput(route.body, request.body, 'body')),
+    ...(route.query && parseInput(route.query, request.query, 'query')),
+    ...(route.params && parseInput(route.params, request.params, 'path')),
+  };
+}
+
+async function callController(dependencies: Dependencies, route: Route, request: Request): Promise<unknown> {
+  const context = await createContext(dependencies, route.access, request);
   try {
-    return {
-      ...(route.body && parseInput(route.body, request.body, 'body')),
-      ...(route.query && parseInput(route.query, request.query, 'query')),
-      ...(route.params && parseInput(route.params, request.params, 'path')),
-    };
+    return await route.handle(context, parseRequest(route, request));
   } catch (error) {
-    // The controller will not look up the token, and 401 takes precedence over 400.
-    if (route.access === 'token') await createContext(dependencies, 'family', request);
+    // This lookup finds the reason of a 401, which also takes precedence over a 400.
+    if (route.access === 'token' && error instanceof ApiError && [400, 401].includes(error.status))
+      await createContext(dependencies, 'family', request);
     throw error;
   }
 }
 
-/** Authenticates, validates, calls the route's controller and wraps its result in `{data}`. */
+/** Each public route has its own queue, so that a school's sign-ins do not delay its health checks. */
+function getClientKey({ access, path }: Route, request: Request): string {
+  return (access !== 'public' && getBearerToken(request)) || `${path} ${getClientAddress(request)}`;
+}
+
+/** Waits in the client's queue, authenticates, validates, calls the controller and wraps its result in `{data}`. */
 export function createRouteHandler(route: Route, dependencies: Dependencies): RequestHandler {
   return async (request, response) => {
-    const context = await createContext(dependencies, route.access, request);
-    const data = await route.handle(context, await parseRequest(dependencies, route, request));
+    const data = await dependencies.runForClient(getClientKey(route, request), () =>
+      callController(dependencies, route, request),
+    );
     response.status(route.successStatus ?? 200);
     if (route.isCacheable) return sendCacheableData(request, response, data);
     // `response.json` would hash the body for an ETag that no client may use.

@@ -1,19 +1,16 @@
 import type { ServerResponse } from 'node:http';
+import { isImmutableMedia } from '@sunbula/core';
 import express, { type RequestHandler } from 'express';
 import expressStaticGzip from 'express-static-gzip';
 import helmet from 'helmet';
 
-/** The content tools name a file by a hash. An editor's file can be replaced under the same name. */
-const GENERATED_MEDIA_PATTERN =
-  /\/(audio|images|pages|videos)\/[0-9a-f]{12}\.\w+$|\/textbooks\/.+\/[0-9a-f]{16}\//;
 const HASHED_ASSET_PATTERN = /[.-][0-9a-f]{32}[.@][^\\/]*$/;
 
-function createCacheControlSetter(immutablePathPattern: RegExp) {
+function createCacheControlSetter(isImmutable: (filePath: string) => boolean) {
   return (response: ServerResponse, filePath: string): void => {
-    const isImmutable = immutablePathPattern.test(filePath);
     response.setHeader(
       'Cache-Control',
-      isImmutable ? 'public, max-age=31536000, immutable' : 'public, no-cache',
+      isImmutable(filePath) ? 'public, max-age=31536000, immutable' : 'public, no-cache',
     );
   };
 }
@@ -32,7 +29,7 @@ export function createMediaHandlers(mediaDirectory: string): RequestHandler[] {
     express.static(mediaDirectory, {
       index: false,
       redirect: false,
-      setHeaders: createCacheControlSetter(GENERATED_MEDIA_PATTERN),
+      setHeaders: createCacheControlSetter(isImmutableMedia),
     }),
   ];
 }
@@ -60,7 +57,9 @@ export function createWebAppHandlers(webAppDirectory: string): RequestHandler[] 
     expressStaticGzip(webAppDirectory, {
       enableBrotli: true,
       orderPreference: ['br'],
-      serveStatic: { setHeaders: createCacheControlSetter(HASHED_ASSET_PATTERN) },
+      serveStatic: {
+        setHeaders: createCacheControlSetter((filePath) => HASHED_ASSET_PATTERN.test(filePath)),
+      },
     }),
   ];
 }

@@ -1,80 +1,86 @@
-import { ATTEMPT_PAGE_SIZE, type Attempt, type Dashboard, type StepTry } from '@sunbula/core';
-import { formatIsoSql, queryRow, queryRows, type Database } from '../lib/database';
-import { TIME_ZONE, type Week } from '../lib/time';
-import { selectDistinctTriesSql } from './progress.model';
+import {
+  ATTEMPT_PAGE_SIZE,
+  type AnswerSubmission,
+  type AttemptResult,
+  type StoredAttempt,
+} from '@sunbula/core';
+import { formatIsoSql, queryRow, queryRows, type Database } from '../database/pool';
 
-export type AttemptRow = Omit<Attempt, 'lessonTitle' | 'subjectId'>;
+const TEST_COUNT_PER_SUBJECT = 3;
 
-const ATTEMPT_COLUMNS = `id, child_id AS "childId", lesson_id AS "lessonId", status, current_step AS "currentStep",
-  current_step_id AS "currentStepId", correct, total, score, minutes,
-  ${formatIsoSql('started_at')} AS "startedAt", ${formatIsoSql('finished_at')} AS "finishedAt"`;
-
-/** Not scoped by family: the caller must compare `childId`. */
-export function findAttempt(database: Database, attemptId: string) {
-  return queryRow<AttemptRow>(database, `SELECT ${ATTEMPT_COLUMNS} FROM attempts WHERE id = $1`, [attemptId]);
+/** `stepIds` and `minutesByDate` are null in a row that was inserted without them. */
+export interface AttemptRow
+  extends Omit<StoredAttempt, 'stepIds'>, Pick<AttemptResult, 'correct' | 'total' | 'score'> {
+  stepIds: string[] | null;
+  minutesByDate: Record<string, number> | null;
 }
 
-export function listDistinctTries(database: Database, attemptId: string) {
-  return queryRows<StepTry>(database, selectDistinctTriesSql('$1'), [attemptId]);
-}
+/** The time of an attempt's latest activity, as `attempts_activity_idx` has it. */
+export const ACTIVITY_TIME_SQL = 'coalesce(finished_at, updated_at, started_at)';
+
+export const ATTEMPT_COLUMNS = `id, child_id AS "childId", lesson_id AS "lessonId", kind, status,
+  step_ids AS "stepIds", has_own_list AS "hasOwnList", current_step AS "currentStep",
+  current_step_id AS "currentStepId", correct, total, score, minutes, minutes_by_date AS "minutesByDate",
+  ${formatIsoSql('started_at')} AS "startedAt", ${formatIsoSql('finished_at')} AS "finishedAt",
+  ${formatIsoSql(ACTIVITY_TIME_SQL)} AS "updatedAt"`;
 
 /**
- * Stores the attempt, which supersedes the child's other unfinished attempts at the lesson. Returns
- * undefined if the id belongs to another child.
+ * Selects each step's first correct and first incorrect try, in stored order. They determine points and score. A
+ * repeat that is not marked as one, such as a row of version 1.0.0, is included and affects neither.
  */
-export function upsertAttempt(database: Database, attempt: AttemptRow) {
+export const selectTriesColumn = (attemptIdSql: string) => `to_json(ARRAY(
+    SELECT json_build_object('stepId', step_id, 'isCorrect', is_correct) FROM step_answers
+    WHERE attempt_id = ${attemptIdSql} AND NOT is_repeat ORDER BY sequence_number
+  )) AS tries`;
+
+export function findAttempt(database: Database, familyId: string, attemptId: string) {
   return queryRow<AttemptRow>(
     database,
-    `WITH superseded AS (
-       UPDATE attempts SET resume_order = NULL
-       WHERE child_id = $2 AND lesson_id = $3 AND id <> $1 AND status = 'inProgress' AND resume_order IS NOT NULL
-     )
-     INSERT INTO attempts (id, child_id, lesson_id, started_at, status, current_step, current_step_id,
-       correct, total, score, minutes, finished_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
-     ON CONFLICT (id) DO UPDATE SET
-       (status, current_step, current_step_id, correct, total, score, minutes, finished_at, resume_order) =
-       ($5, $6, $7, $8, $9, $10, $11, $12, excluded.resume_order)
-     WHERE attempts.child_id = $2
-     RETURNING ${ATTEMPT_COLUMNS}`,
-    [
-      attempt.id,
-      attempt.childId,
-      attempt.lessonId,
-      attempt.startedAt,
-      attempt.status,
-      attempt.currentStep,
-      attempt.currentStepId,
-      attempt.correct,
-      attempt.total,
-      attempt.score,
-      attempt.minutes,
-      attempt.finishedAt,
-    ],
+    `SELECT ${ATTEMPT_COLUMNS} FROM attempts
+     WHERE id = $2 AND (SELECT family_id FROM children WHERE id = child_id) = $1`,
+    [familyId, attemptId],
+  );
+}
+
+/** Lists the incorrect first tries, in stored order. */
+export function listMissedAnswers(database: Database, attemptId: string) {
+  return queryRows<AnswerSubmission>(
+    database,
+    `SELECT id, step_id AS "stepId", answer, revision, ${formatIsoSql('answered_at')} AS "answeredAt" FROM (
+       SELECT DISTINCT ON (step_id) * FROM step_answers WHERE attempt_id = $1 ORDER BY step_id, sequence_number
+     ) first_try WHERE NOT is_correct ORDER BY sequence_number`,
+    [attemptId],
+  );
+}
+
+export function listLatestTests(database: Database, childId: string, grade: number) {
+  return queryRows<AttemptRow>(
+    database,
+    `SELECT ${ATTEMPT_COLUMNS} FROM (
+       SELECT attempts.*, row_number() OVER (PARTITION BY subject_id ORDER BY finished_at DESC) AS recency
+       FROM attempts JOIN lessons ON lessons.id = lesson_id
+       WHERE child_id = $1 AND kind = 'test' AND status = 'completed' AND grade = $2
+     ) test WHERE recency <= ${TEST_COUNT_PER_SUBJECT} ORDER BY finished_at DESC`,
+    [childId, grade],
   );
 }
 
 export function listAttemptPage(database: Database, childId: string, beforeAttemptId: string | undefined) {
   const cursorSql = beforeAttemptId
-    ? 'AND (started_at, id) < ((SELECT started_at FROM attempts WHERE id = $2), $2)'
+    ? `AND (${ACTIVITY_TIME_SQL}, id) < ((SELECT ${ACTIVITY_TIME_SQL} FROM attempts WHERE id = $2), $2)`
     : '';
   return queryRows<AttemptRow>(
     database,
     `SELECT ${ATTEMPT_COLUMNS} FROM attempts WHERE child_id = $1 ${cursorSql}
-     ORDER BY started_at DESC, id DESC LIMIT ${ATTEMPT_PAGE_SIZE}`,
+     ORDER BY ${ACTIVITY_TIME_SQL} DESC, id DESC LIMIT ${ATTEMPT_PAGE_SIZE}`,
     beforeAttemptId ? [childId, beforeAttemptId] : [childId],
   );
 }
 
-/** An attempt's minutes count on the day on which it finished or, while unfinished, started. */
-export function listDailyMinutes(database: Database, childId: string, week: Week) {
-  return queryRows<Dashboard['week'][number]>(
+export function listAttemptsActiveSince(database: Database, childId: string, time: Date) {
+  return queryRows<AttemptRow>(
     database,
-    `SELECT to_char(coalesce(finished_at, started_at) AT TIME ZONE $4, 'YYYY-MM-DD') AS date,
-       sum(minutes)::double precision AS minutes
-     FROM attempts
-     WHERE child_id = $1 AND coalesce(finished_at, started_at) >= $2 AND coalesce(finished_at, started_at) < $3
-     GROUP BY date`,
-    [childId, week.startsAt, week.endsAt, TIME_ZONE],
+    `SELECT ${ATTEMPT_COLUMNS} FROM attempts WHERE child_id = $1 AND ${ACTIVITY_TIME_SQL} >= $2`,
+    [childId, time],
   );
 }

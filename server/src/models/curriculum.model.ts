@@ -1,15 +1,17 @@
-import type { Lesson, Subject } from '@sunbula/core';
-import { queryRow, queryRows, type Database } from '../lib/database';
-
-const MAX_REVISION_COUNT = 3;
+import type { Lesson, StepKind, Subject } from '@sunbula/core';
+import { queryRow, queryRows, type Database } from '../database/pool';
 
 export const CATALOG_VERSION_COLUMN = '(SELECT version FROM catalog_version) AS "catalogVersion"';
 
-export type LessonRow = Omit<Lesson, 'skills'>;
+export interface LessonRow extends Omit<Lesson, 'skills'> {
+  /** Changes whenever a step of the lesson is inserted, updated or deleted. Null without steps. */
+  stepsVersion: string | null;
+}
 
 export interface SkillRow {
   id: string;
   subjectId: string;
+  grade: number;
   title: string;
   prerequisiteSkillId: string | null;
   parentTip: string | null;
@@ -20,9 +22,18 @@ export interface StepRow {
   id: string;
   lessonId: string;
   skillId: string | null;
-  rowVersion: string;
+  kind: StepKind;
   isArchived: boolean;
-  earlierPayloads: unknown[];
+  isBankQuestion: boolean;
+  /** The number of the step's rows in `question_revisions`. */
+  revision: number;
+}
+
+/** A payload that an edit replaced. */
+export interface RevisionRow {
+  stepId: string;
+  payload: unknown;
+  replacedAtMs: number;
 }
 
 export async function getCatalogVersion(database: Database): Promise<number> {
@@ -39,44 +50,50 @@ export function listSubjects(database: Database, grade: number | undefined) {
   );
 }
 
+/** `xmin`, the transaction that wrote a row, changes with every update. */
 export function listLessonRows(database: Database) {
   return queryRows<LessonRow>(
     database,
     `SELECT id, subject_id AS "subjectId", grade, semester, unit, unit_title AS "unitTitle", sort_order AS "order",
        title, nullif(btrim(image_url), '') AS "imageUrl", printed_page AS "printedPage",
-       nullif(btrim(textbook_page_image), '') AS "textbookPageImage", published
-     FROM lessons ORDER BY grade, semester, unit, sort_order, id`,
+       nullif(btrim(textbook_page_image), '') AS "textbookPageImage", published, "stepsVersion"
+     FROM lessons LEFT JOIN (
+       SELECT lesson_id AS id, count(*) || '/' || sum(xmin::text::bigint) AS "stepsVersion" FROM steps GROUP BY lesson_id
+     ) versions USING (id)
+     ORDER BY grade, semester, unit, sort_order, id`,
   );
 }
 
 export function listSkillRows(database: Database) {
   return queryRows<SkillRow>(
     database,
-    `SELECT id, subject_id AS "subjectId", title, prerequisite_skill_id AS "prerequisiteSkillId",
+    `SELECT id, subject_id AS "subjectId", grade, title, prerequisite_skill_id AS "prerequisiteSkillId",
        parent_tip AS "parentTip"
      FROM skills`,
   );
 }
 
-/** `xmin`, the transaction that wrote the row, changes with every update. */
-export function listStepVersions(database: Database) {
-  return queryRows<{ id: string; rowVersion: string }>(
+export function listStepRows(database: Database, lessonId: string) {
+  return queryRows<StepRow>(
     database,
-    'SELECT id, xmin::text AS "rowVersion" FROM steps ORDER BY sort_order, id',
+    `SELECT id, lesson_id AS "lessonId", archived_at IS NOT NULL AS "isArchived",
+       sort_order AS "order", kind, nullif(btrim(narration_audio), '') AS "narrationAudio",
+       nullif(btrim(media_url), '') AS "mediaUrl", language, skill_id AS "skillId",
+       is_bank_question AS "isBankQuestion", nullif(btrim(template_key), '') AS "templateKey",
+       jsonb_strip_nulls(payload) AS payload,
+       (SELECT count(*)::integer FROM question_revisions WHERE step_id = steps.id) AS revision
+     FROM steps WHERE lesson_id = $1 ORDER BY sort_order, id`,
+    [lessonId],
   );
 }
 
-export function listStepRows(database: Database, stepIds: string[]) {
-  return queryRows<StepRow>(
+/** Lists the rows oldest first, so the index of a row among those of its step is its revision. */
+export function listRevisionRows(database: Database, stepIds: string[]) {
+  return queryRows<RevisionRow>(
     database,
-    `SELECT id, lesson_id AS "lessonId", xmin::text AS "rowVersion", archived_at IS NOT NULL AS "isArchived",
-       sort_order AS "order", kind, nullif(btrim(narration_audio), '') AS "narrationAudio",
-       nullif(btrim(media_url), '') AS "mediaUrl", language, skill_id AS "skillId",
-       jsonb_strip_nulls(payload) AS payload, ARRAY(
-         SELECT jsonb_strip_nulls(payload) FROM question_revisions WHERE step_id = steps.id
-         ORDER BY id DESC LIMIT ${MAX_REVISION_COUNT}
-       ) AS "earlierPayloads"
-     FROM steps WHERE id = ANY($1)`,
+    `SELECT step_id AS "stepId", jsonb_strip_nulls(payload) AS payload,
+       date_part('epoch', replaced_at) * 1000 AS "replacedAtMs"
+     FROM question_revisions WHERE step_id = ANY($1) ORDER BY id`,
     [stepIds],
   );
 }

@@ -1,5 +1,5 @@
 import type { Family, Language } from '@sunbula/core';
-import { formatIsoSql, queryRow, queryRows, type Database } from '../lib/database';
+import { formatIsoSql, queryRow, queryRows, type Database } from '../database/pool';
 
 const FAMILY_COLUMNS = `families.id, parent_user_id AS "parentUserId", email, display_name AS "displayName",
   pin_hash AS "pinHash", language, ${formatIsoSql('created_at')} AS "createdAt"`;
@@ -56,6 +56,19 @@ export function updateFamily(
      FROM parent_users WHERE families.id = $1 AND parent_users.id = parent_user_id RETURNING ${FAMILY_COLUMNS}`,
     [familyId, changes.language, changes.pinHash],
   );
+}
+
+/** Has no effect if the password changed after `account` was read. */
+export async function replacePasswordHash(database: Database, account: Account, passwordHash: string) {
+  await queryRows(
+    database,
+    'UPDATE parent_users SET password_hash = $3 WHERE id = $1 AND password_hash = $2',
+    [account.family.parentUserId, account.passwordHash, passwordHash],
+  );
+}
+
+export function lockFamily(transaction: Database, familyId: string) {
+  return queryRow(transaction, 'SELECT FROM families WHERE id = $1 FOR NO KEY UPDATE', [familyId]);
 }
 
 export async function deleteFamily(database: Database, familyId: string): Promise<void> {

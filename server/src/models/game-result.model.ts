@@ -1,6 +1,7 @@
 import type { GameResult } from '@sunbula/core';
-import { formatIsoSql, queryRow, queryRows, type Database } from '../lib/database';
+import { formatIsoSql, queryRow, queryRows, type Database } from '../database/pool';
 
+export const RECENT_GAME_RESULT_COUNT = 100;
 const GAME_RESULT_COLUMNS = `id, child_id AS "childId", game_id AS "gameId", floor, stars, score,
   ${formatIsoSql('played_at')} AS "playedAt"`;
 
@@ -16,10 +17,16 @@ export function insertGameResult(database: Database, result: GameResult) {
   );
 }
 
+/** Lists the recent results and each floor's best, which decides its stars and the next floor's lock. */
 export function listGameResults(database: Database, childId: string) {
   return queryRows<GameResult>(
     database,
-    `SELECT ${GAME_RESULT_COLUMNS} FROM game_results WHERE child_id = $1 ORDER BY played_at, id`,
+    `SELECT ${GAME_RESULT_COLUMNS} FROM (
+       (SELECT DISTINCT ON (game_id, floor) * FROM game_results WHERE child_id = $1
+        ORDER BY game_id, floor, stars DESC, score DESC, played_at)
+       UNION
+       (SELECT * FROM game_results WHERE child_id = $1 ORDER BY played_at DESC LIMIT ${RECENT_GAME_RESULT_COUNT})
+     ) result ORDER BY played_at, id`,
     [childId],
   );
 }

@@ -1,5 +1,5 @@
 import type { Mastery } from '@sunbula/core';
-import { formatIsoSql, queryRows, type Database } from '../lib/database';
+import { formatIsoSql, queryRows, type Database } from '../database/pool';
 
 export function listMastery(database: Database, childId: string) {
   return queryRows<Mastery>(
@@ -10,13 +10,14 @@ export function listMastery(database: Database, childId: string) {
   );
 }
 
-/** Lists the first try of each attempt and step that has a skill, in stored order. */
+/** Lists the first try of each attempt and step that has a skill, in stored order. `lastUpdated` is its skill's. */
 export function listFirstTries(database: Database, childId: string) {
-  return queryRows<{ skillId: string; isCorrect: boolean }>(
+  return queryRows<{ skillId: string; isCorrect: boolean; lastUpdated: string }>(
     database,
-    `SELECT skill_id AS "skillId", is_correct AS "isCorrect"
+    `SELECT skill_id AS "skillId", is_correct AS "isCorrect",
+       ${formatIsoSql('max(answered_at) OVER (PARTITION BY skill_id)')} AS "lastUpdated"
      FROM (
-       SELECT DISTINCT ON (attempt_id, step_id) step_id, is_correct, sequence_number
+       SELECT DISTINCT ON (attempt_id, step_id) step_id, is_correct, answered_at, sequence_number
        FROM step_answers JOIN attempts ON attempts.id = attempt_id WHERE child_id = $1
        ORDER BY attempt_id, step_id, sequence_number
      ) first_try JOIN steps ON steps.id = step_id
@@ -28,16 +29,16 @@ export function listFirstTries(database: Database, childId: string) {
 export async function replaceMastery(
   database: Database,
   childId: string,
-  valuesBySkillId: ReadonlyMap<string, number>,
-  now: Date,
+  rows: readonly Omit<Mastery, 'childId'>[],
 ): Promise<void> {
   await queryRows(
     database,
-    `WITH removed AS (DELETE FROM mastery WHERE child_id = $1 AND skill_id <> ALL($2))
-     INSERT INTO mastery (child_id, skill_id, value, last_updated)
-     SELECT $1, skill.*, $4 FROM unnest($2::uuid[], $3::double precision[]) skill
+    `WITH skill AS (
+       SELECT * FROM json_to_recordset($2) AS row ("skillId" uuid, value float8, "lastUpdated" timestamptz)
+     ), removed AS (DELETE FROM mastery WHERE child_id = $1 AND skill_id NOT IN (SELECT "skillId" FROM skill))
+     INSERT INTO mastery (child_id, skill_id, value, last_updated) SELECT $1, * FROM skill
      ON CONFLICT (child_id, skill_id) DO UPDATE SET value = excluded.value, last_updated = excluded.last_updated
      WHERE mastery.value <> excluded.value`,
-    [childId, [...valuesBySkillId.keys()], [...valuesBySkillId.values()], now],
+    [childId, JSON.stringify(rows)],
   );
 }

@@ -1,4 +1,4 @@
-import { queryRow, queryRows, type Database } from '../lib/database';
+import { queryRow, queryRows, type Database } from '../database/pool';
 
 const MAX_GUESS_COUNT = 5;
 
@@ -12,7 +12,7 @@ export async function upsertResetCode(
   await queryRows(
     database,
     `INSERT INTO password_resets (parent_user_id, code_hash, expires_at) VALUES ($1, $2, $3)
-     ON CONFLICT (parent_user_id) DO UPDATE SET code_hash = $2, expires_at = $3, guess_count = 0`,
+     ON CONFLICT (parent_user_id) DO UPDATE SET code_hash = $2, expires_at = $3, guess_count = 0, is_redeemed = false`,
     [parentUserId, codeHash, expiresAt],
   );
 }
@@ -28,7 +28,7 @@ export async function consumeResetGuess(database: Database, parentUserId: string
   return row?.codeHash;
 }
 
-/** Deletes the code and sets the password. Returns false if a concurrent request used the code. */
+/** Uses up the code and sets the password. Returns false if a concurrent request used the code. */
 export async function redeemResetCode(
   database: Database,
   parentUserId: string,
@@ -38,7 +38,8 @@ export async function redeemResetCode(
   const rows = await queryRows(
     database,
     `WITH redeemed AS (
-       DELETE FROM password_resets WHERE parent_user_id = $1 AND code_hash = $2 RETURNING parent_user_id
+       UPDATE password_resets SET is_redeemed = true, guess_count = 0
+       WHERE parent_user_id = $1 AND code_hash = $2 AND NOT is_redeemed RETURNING parent_user_id
      )
      UPDATE parent_users SET password_hash = $3 FROM redeemed WHERE id = parent_user_id RETURNING id`,
     [parentUserId, codeHash, passwordHash],

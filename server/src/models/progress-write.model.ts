@@ -1,211 +1,127 @@
-import type { AttemptScore, OpenRecommendation, StepAnswer } from '@sunbula/core';
-import { queryRows, type Database } from '../lib/database';
+import type { ChallengeCredit, LessonHistory, OpenRecommendation, StepAnswer } from '@sunbula/core';
+import { queryRow, type Database } from '../database/pool';
+import { LIMIT_LOCK_WAIT_SQL } from '../database/sql';
+import type { AttemptRow } from './attempt.model';
 
-export interface AnswerRow extends Omit<StepAnswer, 'answeredAt'> {
-  /** Milliseconds since the Unix epoch. */
-  answeredAtMs: number;
-  /** An earlier answer of the attempt has the same `stepId` and `isCorrect`. */
-  isRepeat: boolean;
-  points: number;
-}
-
-/** The rows of one child that an attempt event or a batch of answers changes. */
-export interface ProgressChanges {
-  answers: AnswerRow[];
-  scores: AttemptScore[];
-  mastery: { skillId: string; value: number }[];
+/** The rows that one request changes, by the statement that writes them. */
+export interface ChangedRows {
+  attempts: AttemptRow[];
+  supersededAttempts: { id: string }[];
+  answers: (StepAnswer & { attemptId: string; isRepeat: boolean })[];
+  mastery: { skillId: string; value: number; answeredAt: string; isMastered: boolean }[];
+  histories: (LessonHistory & { lessonId: string })[];
   completions: { lessonId: string; isPassed: boolean }[];
+  unlockedLessons: { lessonId: string }[];
   closedRecommendations: { skillId: string }[];
   openedRecommendations: (OpenRecommendation & { text: string })[];
+  challengeCredits: ChallengeCredit[];
+  challengeEntries: Pick<ChallengeCredit, 'challengeId' | 'points'>[];
 }
 
 export interface ProgressWrite {
   childId: string;
-  attemptId: string;
-  lessonId: string;
-  /** The version of the progress from which `changes` were computed. */
+  /** The version of the progress from which the write was computed. */
   progressVersion: number;
-  changes: Partial<ProgressChanges>;
-  now: Date;
+  addedPoints: number;
+  activeDates: string[];
+  rows: Partial<ChangedRows>;
 }
 
-export interface ProgressWriteResult {
-  childId: string;
-  changedChallengeIds: string[] | null;
-}
+/** The optimistic lock: `child` has no row if the progress has changed, so nothing else is written. */
+const CHILD_STATEMENT = `
+  UPDATE children SET progress_version = progress_version + 1, points = points + $3, active_dates = $4
+  WHERE id = $1 AND progress_version = $2 RETURNING ${LIMIT_LOCK_WAIT_SQL}`;
 
-type ChangeKind = keyof ProgressChanges;
-type ChangeRow<Kind extends ChangeKind> = ProgressChanges[Kind][number];
-type ColumnType = 'boolean' | 'integer' | 'float8' | 'uuid' | 'text' | 'jsonb';
+/** `$rows` stands for the statement's rows, as a JSON array. */
+const STATEMENTS: Record<keyof ChangedRows, string> = {
+  attempts: `
+    INSERT INTO attempts (child_id, id, lesson_id, kind, has_own_list, started_at, status, step_ids, current_step,
+      current_step_id, correct, total, score, minutes, minutes_by_date, updated_at, finished_at)
+    SELECT $1, row.* FROM child, json_to_recordset($rows) AS row (
+      id uuid, "lessonId" uuid, kind text, "hasOwnList" boolean, "startedAt" timestamptz, status text,
+      "stepIds" uuid[], "currentStep" integer, "currentStepId" uuid, correct integer, total integer, score float8,
+      minutes integer, "minutesByDate" jsonb, "updatedAt" timestamptz, "finishedAt" timestamptz)
+    ON CONFLICT (id) DO UPDATE SET status = excluded.status, step_ids = excluded.step_ids,
+      current_step = excluded.current_step, current_step_id = excluded.current_step_id,
+      correct = excluded.correct, total = excluded.total, score = excluded.score, minutes = excluded.minutes,
+      minutes_by_date = excluded.minutes_by_date, updated_at = excluded.updated_at,
+      finished_at = excluded.finished_at, resume_order = excluded.resume_order
+    WHERE attempts.child_id = $1`,
 
-/** Each column is one array parameter, which PostgreSQL parses faster than rows in JSON. */
-const COLUMN_TYPES: { [Kind in ChangeKind]: Record<keyof ChangeRow<Kind>, ColumnType> } = {
-  answers: {
-    id: 'uuid',
-    stepId: 'uuid',
-    answer: 'jsonb',
-    isCorrect: 'boolean',
-    answeredAtMs: 'float8',
-    isRepeat: 'boolean',
-    points: 'integer',
-  },
-  scores: { correct: 'integer', total: 'integer', score: 'float8' },
-  mastery: { skillId: 'uuid', value: 'float8' },
-  completions: { lessonId: 'uuid', isPassed: 'boolean' },
-  closedRecommendations: { skillId: 'uuid' },
-  openedRecommendations: { skillId: 'uuid', lessonId: 'uuid', sourceLessonId: 'uuid', text: 'text' },
-};
-const CHANGE_KINDS = Object.keys(COLUMN_TYPES) as ChangeKind[];
+  supersededAttempts: `
+    UPDATE attempts SET resume_order = NULL
+    FROM child, json_to_recordset($rows) AS row (id uuid) WHERE attempts.id = row.id`,
 
-/** SKIP LOCKED: a statement for many children must not wait for one of them, or deadlock. */
-const CHILD_CLAUSE = `child AS (
-    UPDATE children SET points = points + earned_points, progress_version = version + 1
-    FROM unnest($1::uuid[], $2::uuid[], $3::uuid[], $4::integer[], $5::integer[], $6::timestamptz[])
-      WITH ORDINALITY AS write (child_id, attempt_id, lesson_id, version, earned_points, now, write_number)
-    WHERE id = (SELECT id FROM children WHERE id = child_id FOR NO KEY UPDATE SKIP LOCKED)
-      AND progress_version = version
-    RETURNING write_number, child_id, attempt_id, lesson_id, grade, now)`;
-const CHILD_PARAMETER_COUNT = 6;
+  answers: `
+    INSERT INTO step_answers (id, attempt_id, step_id, answer, is_correct, is_repeat, revision, answered_at)
+    SELECT row.* FROM child, json_to_recordset($rows) AS row (id uuid, "attemptId" uuid, "stepId" uuid,
+      answer jsonb, "isCorrect" boolean, "isRepeat" boolean, revision integer, "answeredAt" timestamptz)`,
 
-/**
- * The common table expressions of each kind of change. `rows` joins the kind's rows, as `change`, to
- * `child`, which holds only the writes whose optimistic lock succeeded. ORDER BY sets sequence_number.
- */
-const CLAUSE_BUILDERS: Record<ChangeKind, (rows: string) => string> = {
-  answers: (rows) => `new_answers AS (
-    SELECT attempt_id, change.*, to_timestamp("answeredAtMs" / 1000) AS answered_at FROM ${rows}
-  ), answers AS (
-    INSERT INTO step_answers (id, attempt_id, step_id, answer, is_correct, is_repeat, answered_at)
-    SELECT id, attempt_id, "stepId", answer, "isCorrect", "isRepeat", answered_at
-    FROM new_answers ORDER BY row_number
-  ), uncredited AS (
-    SELECT child_id, challenges.id AS challenge_id, lesson_id, earned.*
-    FROM child JOIN challenges USING (grade), LATERAL (
-      SELECT array_agg("stepId") AS step_ids, sum(points) AS points FROM new_answers
-      WHERE write_number = child.write_number AND points > 0 AND answered_at >= starts_at
-        AND "stepId" <> ALL(coalesce((
-          SELECT step_ids FROM challenge_credits
-          WHERE (child_id, challenge_id, lesson_id) = (child.child_id, challenges.id, child.lesson_id)), '{}'))
-      HAVING count(*) > 0
-    ) earned
-    WHERE now < ends_at
-      AND (subject_id IS NULL OR subject_id = (SELECT subject_id FROM lessons WHERE id = lesson_id))
-  ), credits AS (
-    INSERT INTO challenge_credits AS credit (child_id, challenge_id, lesson_id, step_ids)
-    SELECT child_id, challenge_id, lesson_id, step_ids FROM uncredited
-    ON CONFLICT (child_id, challenge_id, lesson_id) DO UPDATE SET step_ids = credit.step_ids || excluded.step_ids
-  ), entries AS (
-    INSERT INTO challenge_entries AS entry (child_id, challenge_id, points)
-    SELECT child_id, challenge_id, points FROM uncredited
-    ON CONFLICT (child_id, challenge_id) DO UPDATE SET points = entry.points + excluded.points)`,
+  mastery: `
+    INSERT INTO mastery (child_id, skill_id, value, last_updated, mastered_at)
+    SELECT $1, "skillId", value, "answeredAt", CASE WHEN "isMastered" THEN now() END
+    FROM child, json_to_recordset($rows) AS row (
+      "skillId" uuid, value float8, "answeredAt" timestamptz, "isMastered" boolean)
+    ON CONFLICT (child_id, skill_id) DO UPDATE SET value = excluded.value,
+      last_updated = greatest(mastery.last_updated, excluded.last_updated),
+      mastered_at = coalesce(mastery.mastered_at, excluded.mastered_at)`,
 
-  scores: (rows) => `scores AS (
-    UPDATE attempts SET correct = change.correct, total = change.total, score = change.score
-    FROM ${rows} WHERE id = attempt_id)`,
+  histories: `
+    INSERT INTO question_histories (child_id, lesson_id, seen, missed)
+    SELECT $1, row.* FROM child, json_to_recordset($rows) AS row ("lessonId" uuid, seen text, missed text)
+    ON CONFLICT (child_id, lesson_id) DO UPDATE SET seen = excluded.seen, missed = excluded.missed, updated_at = now()`,
 
-  mastery: (rows) => `skills AS (
-    INSERT INTO mastery (child_id, skill_id, value, last_updated)
-    SELECT child_id, "skillId", value, now FROM ${rows}
-    ON CONFLICT (child_id, skill_id) DO UPDATE SET value = excluded.value, last_updated = excluded.last_updated)`,
-
-  completions: (rows) => `completions AS (
+  completions: `
     INSERT INTO lesson_completions (child_id, lesson_id, is_passed)
-    SELECT child_id, "lessonId", "isPassed" FROM ${rows}
-    ON CONFLICT (child_id, lesson_id) DO UPDATE SET is_passed = true WHERE excluded.is_passed)`,
+    SELECT $1, row.* FROM child, json_to_recordset($rows) AS row ("lessonId" uuid, "isPassed" boolean)
+    ON CONFLICT (child_id, lesson_id) DO UPDATE SET is_passed = true WHERE excluded.is_passed`,
 
-  closedRecommendations: (rows) => `closed AS (
-    UPDATE recommendations SET closed_at = now FROM ${rows}
-    WHERE recommendations.child_id = child.child_id AND skill_id = "skillId" AND closed_at IS NULL)`,
+  unlockedLessons: `
+    INSERT INTO unlocked_lessons (child_id, lesson_id)
+    SELECT $1, row.* FROM child, json_to_recordset($rows) AS row ("lessonId" uuid) ON CONFLICT DO NOTHING`,
 
-  // A conflict is a recommendation that closed and opened again within the batch.
-  openedRecommendations: (rows) => `opened AS (
-    INSERT INTO recommendations (child_id, skill_id, lesson_id, source_lesson_id, text, created_at)
-    SELECT child_id, "skillId", "lessonId", "sourceLessonId", text, now FROM ${rows} ORDER BY row_number
+  closedRecommendations: `
+    UPDATE recommendations SET closed_at = now() FROM child, json_to_recordset($rows) AS row ("skillId" uuid)
+    WHERE child_id = $1 AND skill_id = "skillId" AND closed_at IS NULL`,
+
+  // A conflict is a recommendation that moved on, or that closed and opened again within the request.
+  // An editor's row has no source lesson and keeps its text.
+  openedRecommendations: `
+    INSERT INTO recommendations (child_id, skill_id, lesson_id, source_lesson_id, previous_lesson_id, text)
+    SELECT $1, row.* FROM child, json_to_recordset($rows) AS row (
+      "skillId" uuid, "lessonId" uuid, "sourceLessonId" uuid, "previousLessonId" uuid, text text)
     ON CONFLICT (child_id, skill_id) WHERE closed_at IS NULL DO UPDATE SET
-      sequence_number = DEFAULT, dismissed = false, created_at = excluded.created_at,
-      text = excluded.text, lesson_id = excluded.lesson_id, source_lesson_id = excluded.source_lesson_id)`,
+      sequence_number = DEFAULT, dismissed = false, created_at = now(), text = excluded.text,
+      lesson_id = excluded.lesson_id, source_lesson_id = excluded.source_lesson_id,
+      previous_lesson_id = excluded.previous_lesson_id
+    WHERE recommendations.source_lesson_id IS NOT NULL`,
+
+  challengeCredits: `
+    INSERT INTO challenge_credits AS credit (child_id, challenge_id, lesson_id, step_ids)
+    SELECT $1, "challengeId", "lessonId", array_agg("stepId")
+    FROM child, json_to_recordset($rows) AS row ("challengeId" uuid, "lessonId" uuid, "stepId" uuid)
+    GROUP BY "challengeId", "lessonId"
+    ON CONFLICT (child_id, challenge_id, lesson_id) DO UPDATE SET step_ids = credit.step_ids || excluded.step_ids`,
+
+  challengeEntries: `
+    INSERT INTO challenge_entries AS entry (child_id, challenge_id, points)
+    SELECT $1, "challengeId", sum(points)
+    FROM child, json_to_recordset($rows) AS row ("challengeId" uuid, points integer) GROUP BY "challengeId"
+    ON CONFLICT (child_id, challenge_id) DO UPDATE SET points = entry.points + excluded.points`,
 };
 
-function buildStatement(kinds: readonly ChangeKind[]): string {
-  let parameterCount = CHILD_PARAMETER_COUNT;
-  const clauses = kinds.map((kind) => {
-    const types = ['integer', ...Object.values(COLUMN_TYPES[kind])];
-    const columns = types.map((type) =>
-      type === 'jsonb'
-        ? `jsonb_array_elements($${++parameterCount})`
-        : `unnest($${++parameterCount}::${type}[])`,
-    );
-    const names = Object.keys(COLUMN_TYPES[kind]).map((name) => `"${name}"`);
-    return CLAUSE_BUILDERS[kind](`child JOIN ROWS FROM (${columns.join(', ')})
-      WITH ORDINALITY AS change (write_number, ${names.join(', ')}, row_number) USING (write_number)`);
-  });
-  const challengeIdsSql = kinds.includes('answers')
-    ? '(SELECT json_agg(challenge_id) FROM uncredited WHERE child_id = child.child_id)'
-    : 'NULL';
-  return `WITH ${[CHILD_CLAUSE, ...clauses].join(', ')}
-    SELECT child_id AS "childId", ${challengeIdsSql} AS "changedChallengeIds" FROM child`;
-}
-
-const statementsByKinds = new Map<string, string>();
-
-function getStatement(kinds: readonly ChangeKind[]): string {
-  const key = kinds.join();
-  const statement = statementsByKinds.get(key) ?? buildStatement(kinds);
-  statementsByKinds.set(key, statement);
-  return statement;
-}
-
-/** pg escapes and quotes each element of an array, which only text needs. */
-function toArrayParameter(type: ColumnType, values: unknown[]): unknown {
-  if (type === 'jsonb') return JSON.stringify(values);
-  return type === 'text' ? values : `{${values.join()}}`;
-}
-
-/** Transposes the rows of `kind` into its array parameters. */
-function listColumnValues<Kind extends ChangeKind>(kind: Kind, writes: readonly ProgressWrite[]) {
-  const writeNumbers: number[] = [];
-  const rows: ChangeRow<Kind>[] = [];
-  for (const [index, { changes }] of writes.entries()) {
-    for (const row of changes[kind] ?? []) {
-      writeNumbers.push(index + 1);
-      rows.push(row);
-    }
-  }
-  const names = Object.keys(COLUMN_TYPES[kind]) as (keyof ChangeRow<Kind>)[];
-  return [
-    toArrayParameter('integer', writeNumbers),
-    ...names.map((name) =>
-      toArrayParameter(
-        COLUMN_TYPES[kind][name],
-        rows.map((row) => row[name]),
-      ),
-    ),
-  ];
-}
-
 /**
- * Applies `writes` in one statement that includes only the kinds of change that occur. A write has no effect,
- * and its result is undefined, if its child is locked elsewhere, has changed since `progressVersion`, or has
- * an earlier write in `writes`.
+ * Runs the statements that have rows as the parts of one atomic WITH query. Returns false, and writes nothing,
+ * if the child's progress has changed since `progressVersion`.
  */
-export async function writeProgress(
-  database: Database,
-  writes: readonly ProgressWrite[],
-): Promise<(ProgressWriteResult | undefined)[]> {
-  const firstWrites = writes.filter(
-    (write) => write === writes.find(({ childId }) => childId === write.childId),
-  );
-  const kinds = CHANGE_KINDS.filter((kind) => firstWrites.some(({ changes }) => changes[kind]?.length));
-  const results = await queryRows<ProgressWriteResult>(database, getStatement(kinds), [
-    firstWrites.map(({ childId }) => childId),
-    firstWrites.map(({ attemptId }) => attemptId),
-    firstWrites.map(({ lessonId }) => lessonId),
-    firstWrites.map(({ progressVersion }) => progressVersion),
-    firstWrites.map(({ changes }) => changes.answers?.reduce((sum, { points }) => sum + points, 0) ?? 0),
-    firstWrites.map(({ now }) => now),
-    ...kinds.flatMap((kind) => listColumnValues(kind, firstWrites)),
-  ]);
-  return writes.map((write) =>
-    firstWrites.includes(write) ? results.find(({ childId }) => childId === write.childId) : undefined,
-  );
+export async function writeProgress(database: Database, write: ProgressWrite): Promise<boolean> {
+  const values = [write.childId, write.progressVersion, write.addedPoints, write.activeDates];
+  const parts = [`child AS (${CHILD_STATEMENT})`];
+  for (const [name, statement] of Object.entries(STATEMENTS)) {
+    const rows = write.rows[name as keyof ChangedRows];
+    if (!rows?.length) continue;
+    values.push(JSON.stringify(rows));
+    parts.push(`write_${name} AS (${statement.replace('$rows', () => `$${values.length}`)})`);
+  }
+  return (await queryRow(database, `WITH ${parts.join(', ')} SELECT FROM child`, values)) !== undefined;
 }

@@ -1,10 +1,11 @@
 import type { Recommendation } from '@sunbula/core';
-import { formatIsoSql, queryRow, queryRows, type Database } from '../lib/database';
+import { formatIsoSql, queryRow, queryRows, type Database } from '../database/pool';
 import type { StoredRecommendation } from './progress.model';
 
 export type RecommendationRow = StoredRecommendation &
   Pick<Recommendation, 'id' | 'childId' | 'text' | 'createdAt' | 'dismissed'>;
 
+const MAX_RECOMMENDATION_COUNT = 50;
 const RECOMMENDATION_COLUMNS = `id, child_id AS "childId", skill_id AS "skillId", lesson_id AS "lessonId",
   source_lesson_id AS "sourceLessonId", text, dismissed, ${formatIsoSql('created_at')} AS "createdAt"`;
 
@@ -13,7 +14,8 @@ export function listVisibleRecommendations(database: Database, childId: string) 
   return queryRows<RecommendationRow>(
     database,
     `SELECT ${RECOMMENDATION_COLUMNS} FROM recommendations
-     WHERE child_id = $1 AND closed_at IS NULL AND NOT dismissed ORDER BY sequence_number DESC`,
+     WHERE child_id = $1 AND closed_at IS NULL AND NOT dismissed ORDER BY sequence_number DESC
+     LIMIT ${MAX_RECOMMENDATION_COUNT}`,
     [childId],
   );
 }

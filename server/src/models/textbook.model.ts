@@ -1,5 +1,5 @@
 import type { Lesson, TextbookPage } from '@sunbula/core';
-import { queryRows, type Database } from '../lib/database';
+import { queryRows, type Database } from '../database/pool';
 
 /** The number of pages on each side of a referenced page that a lesson includes. */
 const NEIGHBOUR_PAGE_COUNT = 2;
@@ -16,7 +16,8 @@ export function listTextbookPages(database: Database, lesson: Lesson, imageUrls:
        UNION
        SELECT image_url, textbook_id, page_index
        FROM textbook_pages JOIN textbooks ON textbooks.id = textbook_id
-       WHERE (subject_id, grade, semester, printed_page) = ($2, $3, $4, $5)
+       WHERE (subject_id, grade, semester, printed_page)
+         = ($2, $3, $4, coalesce((SELECT listed_page FROM lessons WHERE id = $7), $5))
      ), book_lessons AS (
        SELECT id, textbook_page_image AS image_url, printed_page AS lesson_page,
          row_number() OVER (ORDER BY unit, sort_order) AS lesson_index

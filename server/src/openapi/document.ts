@@ -3,12 +3,16 @@ import * as core from '@sunbula/core';
 import { z } from 'zod';
 import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
 import manifest from '../../package.json' with { type: 'json' };
-import { STATUS_BY_ERROR_CODE } from '../lib/api-error';
+import { STATUS_BY_ERROR_CODE } from '../http/api-error';
 import { ROUTES } from '../routes';
 import type { Route } from '../routes/route';
 
 const errorSchema = z.object({
-  error: z.object({ code: z.enum(Object.keys(STATUS_BY_ERROR_CODE)), message: z.string() }),
+  error: z.object({
+    code: z.enum(Object.keys(STATUS_BY_ERROR_CODE)),
+    message: z.string(),
+    reason: z.enum(core.SESSION_END_REASONS).optional(),
+  }),
 });
 
 const COMPONENT_SCHEMAS = {
@@ -21,6 +25,7 @@ const COMPONENT_SCHEMAS = {
   HomeTaskEntry: core.homeTaskEntrySchema,
   Lesson: core.lessonSchema,
   Mastery: core.masterySchema,
+  Picture: core.pictureSchema,
   Recommendation: core.recommendationSchema,
   Step: core.stepSchema,
   Subject: core.subjectSchema,
@@ -35,7 +40,7 @@ function listErrorCodes({ access, params, query, body, errors = [] }: Route): co
   if (params || query || body) codes.push('invalidRequest');
   if (body) codes.push('payloadTooLarge');
   if (access !== 'public') codes.push('unauthenticated');
-  return [...codes, 'unavailable'];
+  return [...codes, 'rateLimited', 'unavailable'];
 }
 
 function describeOperation(route: Route): ZodOpenApiOperationObject {

@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import type { Logger } from 'pino';
-import { createPool } from '../lib/database';
+import { createPool } from '../database/pool';
 
 /** One connection listens and one publishes. */
 const CONNECTION_COUNT = 2;

@@ -3,22 +3,24 @@ import type { Server as HttpServer } from 'node:http';
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { leaderboardSubscriptionSchema, type LeaderboardEntry } from '@sunbula/core';
 import type pg from 'pg';
-import type { Logger } from 'pino';
 import { Server, type Socket } from 'socket.io';
+import { authenticateToken } from '../accounts/authentication';
+import type { Dependencies } from '../context';
 import { requireChild } from '../controllers/child.controller';
-import { requireAuthenticated, requireFound } from '../lib/api-error';
-import { computeSha256 } from '../lib/credentials';
+import { ApiError, requireFound } from '../http/api-error';
+import { computeSha256 } from '../accounts/credentials';
 import { reportError } from '../middleware/errors';
 import { parseInput } from '../middleware/route-handler';
 import { findChallenge } from '../models/challenge.model';
 import { listTopEntries } from '../models/leaderboard.model';
-import { findSession } from '../models/session.model';
 import { createAdapterPool } from './adapter-pool';
 import { createCoalescer } from './coalescer';
+import { limitPacketRate } from './packet-limit';
 
 const UPDATE_INTERVAL_MS = 1000;
 const INSTANCE_NOTIFICATION_INTERVAL_MS = 250;
 const MAX_PACKET_BYTES = 4096;
+export const MAX_SESSION_SOCKET_COUNT = 50;
 
 interface ClientEvents {
   'leaderboard:subscribe'(subscription: unknown, acknowledge: unknown): void;
@@ -36,10 +38,13 @@ function getSessionRoom(familyId: string, tokenHash?: Buffer): string {
   return `sessions/${familyId}/${tokenHash?.toString('hex') ?? 'all'}`;
 }
 
+function getToken({ handshake }: LeaderboardSocket): string {
+  return typeof handshake.auth.token === 'string' ? handshake.auth.token : '';
+}
+
 async function authenticateSocket(pool: pg.Pool, socket: LeaderboardSocket) {
-  const token: unknown = socket.handshake.auth.token;
-  const tokenHash = computeSha256(requireAuthenticated(typeof token === 'string' ? token : undefined));
-  return { tokenHash, ...requireAuthenticated(await findSession(pool, tokenHash)) };
+  const tokenHash = computeSha256(getToken(socket));
+  return { tokenHash, ...(await authenticateToken(pool, tokenHash)) };
 }
 
 async function subscribeSocket(
@@ -51,15 +56,24 @@ async function subscribeSocket(
   const { familyId, tokenHash } = await authenticateSocket(pool, socket);
   await requireChild({ pool, familyId }, childId);
   requireFound(await findChallenge(pool, challengeId), 'Challenge');
-  if (socket.connected)
-    await socket.join([challengeId, getSessionRoom(familyId), getSessionRoom(familyId, tokenHash)]);
+  const sessionRoom = getSessionRoom(familyId, tokenHash);
+  const socketIds = socket.nsp.adapter.rooms.get(sessionRoom) ?? new Set();
+  if (socketIds.size >= MAX_SESSION_SOCKET_COUNT && !socketIds.has(socket.id))
+    throw new ApiError(
+      'rateLimited',
+      `The limit is ${MAX_SESSION_SOCKET_COUNT} subscribed sockets per session`,
+    );
+  if (socket.connected) await socket.join([challengeId, getSessionRoom(familyId), sessionRoom]);
 }
 
 /**
  * Instances exchange only the id of a changed challenge. Each one reads and sends the entries for its own
  * sockets, so a socket receives at most one update a second however many instances store answers.
  */
-export async function createLeaderboardServer(databaseUrl: string, pool: pg.Pool, logger: Logger) {
+export async function createLeaderboardServer(
+  databaseUrl: string,
+  { pool, logger, runForClient }: Pick<Dependencies, 'pool' | 'logger' | 'runForClient'>,
+) {
   const adapterPool = createAdapterPool(databaseUrl, logger);
   const io = new Server<ClientEvents, ServerEvents, InstanceEvents>({
     adapter: createAdapter(adapterPool, {
@@ -87,14 +101,16 @@ export async function createLeaderboardServer(databaseUrl: string, pool: pg.Pool
 
   io.on('leaderboard:change', scheduleUpdate);
   io.use((socket, next) => {
-    authenticateSocket(pool, socket).then(
+    runForClient(getToken(socket), () => authenticateSocket(pool, socket)).then(
       () => next(),
       (error: unknown) => next(new Error(reportError(error, logger).code)),
     );
   });
   io.on('connection', (socket) => {
     socket.on('leaderboard:subscribe', async (subscription, acknowledge) => {
-      const result = await subscribeSocket(pool, socket, subscription).then(
+      const result = await runForClient(getToken(socket), () =>
+        subscribeSocket(pool, socket, subscription),
+      ).then(
         () => ({ data: null }),
         (error: unknown) => reportError(error, logger).toFailure(),
       );
@@ -104,7 +120,7 @@ export async function createLeaderboardServer(databaseUrl: string, pool: pg.Pool
 
   return {
     attach(httpServer: HttpServer): void {
-      io.attach(httpServer);
+      io.attach(httpServer).engine.on('connection', limitPacketRate);
     },
     notifyChange(challengeIds: readonly string[]): void {
       for (const challengeId of challengeIds) {

@@ -26,7 +26,7 @@ export const activityRoutes = [
   defineRoute({
     method: 'get',
     path: '/game-results',
-    summary: 'List game results, oldest first',
+    summary: 'List the recent game results and the best of each floor, oldest first',
     access: 'family',
     query: childSelectorSchema,
     response: z.array(gameResultSchema),
@@ -67,7 +67,7 @@ export const activityRoutes = [
   defineRoute({
     method: 'put',
     path: '/home-tasks',
-    summary: 'Add or advance a home task; its state never moves back',
+    summary: 'Add or advance a home task; its state never moves back, and a confirmed one never changes',
     access: 'family',
     body: homeTaskRequestSchema,
     response: homeTaskEntrySchema,

@@ -2,6 +2,7 @@ import {
   answerBatchRequestSchema,
   answerBatchResultSchema,
   answerSubmissionSchema,
+  attemptDetailSchema,
   attemptRequestSchema,
   attemptSchema,
   MAX_ANSWER_BATCH_SIZE,
@@ -9,7 +10,8 @@ import {
 } from '@sunbula/core';
 import { z } from 'zod';
 import { storeAnswers } from '../controllers/answer.controller';
-import { getAttempts, saveAttempt } from '../controllers/attempt.controller';
+import { saveAttempt } from '../controllers/attempt.controller';
+import { getAttemptDetail, getAttempts } from '../controllers/history.controller';
 import { childSelectorSchema, defineRoute, idParamsSchema } from './route';
 
 export const attemptRoutes = [
@@ -30,9 +32,9 @@ export const attemptRoutes = [
     method: 'put',
     path: '/attempts/:id',
     summary: 'Create or update an attempt; a completed attempt never changes',
-    access: 'family',
+    access: 'token',
     params: idParamsSchema,
-    body: attemptRequestSchema,
+    body: z.compile(attemptRequestSchema),
     response: attemptSchema,
     errors: ['notFound', 'conflict'],
     handle: saveAttempt,
@@ -40,11 +42,21 @@ export const attemptRoutes = [
   defineRoute({
     method: 'get',
     path: '/attempts',
-    summary: 'List a page of attempts, newest first',
+    summary: 'List a page of attempts, latest activity first',
     access: 'family',
     query: childSelectorSchema.extend({ beforeAttemptId: uuidSchema.optional() }),
     response: z.array(attemptSchema),
     errors: ['notFound'],
     handle: getAttempts,
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/attempts/:id',
+    summary: 'Get an attempt with its missed questions, as they were shown',
+    access: 'family',
+    params: idParamsSchema,
+    response: attemptDetailSchema,
+    errors: ['notFound'],
+    handle: getAttemptDetail,
   }),
 ];

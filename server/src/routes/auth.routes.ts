@@ -29,7 +29,7 @@ export const authRoutes = [
     access: 'public',
     body: signInRequestSchema,
     response: sessionSchema,
-    errors: ['invalidCredentials', 'rateLimited'],
+    errors: ['invalidCredentials'],
     handle: signIn,
   }),
   defineRoute({
@@ -44,7 +44,7 @@ export const authRoutes = [
   defineRoute({
     method: 'post',
     path: '/auth/reset/confirm',
-    summary: 'Set a new password and revoke all sessions',
+    summary: 'Set a new password and revoke all sessions; a repeat succeeds without effect',
     access: 'public',
     body: resetConfirmRequestSchema,
     response: z.null(),

@@ -1,7 +1,14 @@
-import { childRequestSchema, childSchema } from '@sunbula/core';
+import { childRequestSchema, childSchema, newChildRequestSchema } from '@sunbula/core';
 import { z } from 'zod';
 import { addChild, editChild, getChildren, removeChild } from '../controllers/child.controller';
 import { defineRoute, idParamsSchema } from './route';
+
+const NICKNAME_ERRORS = [
+  'nicknameTaken',
+  'nicknameBlocked',
+  'nicknameContainsFirstName',
+  'nicknameContainsPhoneNumber',
+] as const;
 
 export const childRoutes = [
   defineRoute({
@@ -15,12 +22,12 @@ export const childRoutes = [
   defineRoute({
     method: 'post',
     path: '/children',
-    summary: 'Add a child',
+    summary: 'Add a child; a repeated id returns the stored child',
     access: 'family',
-    body: childRequestSchema,
+    body: newChildRequestSchema,
     response: childSchema,
     successStatus: 201,
-    errors: ['nicknameTaken', 'nicknameBlocked', 'nicknameContainsFirstName', 'childLimitReached'],
+    errors: ['notFound', ...NICKNAME_ERRORS, 'childLimitReached'],
     handle: addChild,
   }),
   defineRoute({
@@ -31,7 +38,7 @@ export const childRoutes = [
     params: idParamsSchema,
     body: childRequestSchema.partial(),
     response: childSchema,
-    errors: ['notFound', 'nicknameTaken', 'nicknameBlocked', 'nicknameContainsFirstName'],
+    errors: ['notFound', ...NICKNAME_ERRORS],
     handle: editChild,
   }),
   defineRoute({

@@ -2,20 +2,27 @@ import {
   childLessonSchema,
   gradeSchema,
   lessonDetailSchema,
+  lessonFingerprintsRequestSchema,
+  lessonFingerprintsSchema,
   lessonSchema,
   mediaFileSchema,
+  stepReportRequestSchema,
   stepSchema,
   subjectSchema,
   uuidSchema,
 } from '@sunbula/core';
 import { z } from 'zod';
 import {
+  getBank,
   getLesson,
   getLessonMedia,
   getLessons,
   getSteps,
   getSubjects,
 } from '../controllers/curriculum.controller';
+import { saveStepReport } from '../controllers/report.controller';
+import { getLessonFingerprints } from '../controllers/fingerprint.controller';
+import { getPhraseRecordings } from '../controllers/recording.controller';
 import { defineRoute, idParamsSchema } from './route';
 
 const gradeParameterSchema = z.coerce.number().pipe(gradeSchema);
@@ -59,13 +66,24 @@ export const curriculumRoutes = [
   defineRoute({
     method: 'get',
     path: '/lessons/:id/steps',
-    summary: 'List the steps of a lesson',
+    summary: 'List the sequence of a lesson',
     access: 'family',
     params: idParamsSchema,
     response: z.array(stepSchema),
     errors: ['notFound'],
     isCacheable: true,
     handle: getSteps,
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/lessons/:id/questions',
+    summary: 'List the bank questions of a lesson',
+    access: 'family',
+    params: idParamsSchema,
+    response: z.array(stepSchema),
+    errors: ['notFound'],
+    isCacheable: true,
+    handle: getBank,
   }),
   defineRoute({
     method: 'get',
@@ -77,5 +95,33 @@ export const curriculumRoutes = [
     errors: ['notFound'],
     isCacheable: true,
     handle: getLessonMedia,
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/lessons/fingerprints',
+    summary: 'Get a value per listed lesson that changes with its content, textbook pages and files',
+    access: 'family',
+    body: lessonFingerprintsRequestSchema,
+    response: lessonFingerprintsSchema,
+    handle: getLessonFingerprints,
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/reports',
+    summary: 'Report a mistake in a step; a repeated report counts once',
+    access: 'family',
+    body: stepReportRequestSchema,
+    response: z.null(),
+    errors: ['notFound'],
+    handle: saveStepReport,
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/recordings',
+    summary: 'List the recordings that replace the bundled letters and interface phrases, by area/key',
+    access: 'family',
+    response: z.record(z.string(), mediaFileSchema),
+    isCacheable: true,
+    handle: getPhraseRecordings,
   }),
 ];

@@ -33,7 +33,7 @@ export const familyRoutes = [
     access: 'family',
     body: pinUpdateRequestSchema,
     response: familySchema,
-    errors: ['incorrectPassword', 'rateLimited'],
+    errors: ['incorrectPassword'],
     handle: setPin,
   }),
   defineRoute({
@@ -43,7 +43,7 @@ export const familyRoutes = [
     access: 'family',
     body: passwordConfirmationSchema,
     response: z.null(),
-    errors: ['incorrectPassword', 'rateLimited'],
+    errors: ['incorrectPassword'],
     handle: removeFamily,
   }),
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { checkHealth } from '../controllers/health.controller';
+import { MEDIA_STATUSES } from '../media/media-monitor';
 import { activityRoutes } from './activity.routes';
 import { attemptRoutes } from './attempt.routes';
 import { authRoutes } from './auth.routes';
@@ -12,9 +13,9 @@ import { defineRoute, type Route } from './route';
 const healthRoute = defineRoute({
   method: 'get',
   path: '/health',
-  summary: 'Succeed while the database answers',
+  summary: 'Succeed while the database answers, and report the media directory',
   access: 'public',
-  response: z.object({ status: z.string() }),
+  response: z.object({ status: z.enum(['ok', 'degraded']), media: z.enum(MEDIA_STATUSES) }),
   handle: checkHealth,
 });
 

@@ -1,4 +1,6 @@
 import {
+  classPositionRequestSchema,
+  classPositionsSchema,
   dashboardSchema,
   masterySchema,
   progressSnapshotSchema,
@@ -6,7 +8,13 @@ import {
   recommendationUpdateRequestSchema,
 } from '@sunbula/core';
 import { z } from 'zod';
-import { getDashboard, getMastery, getProgress, recomputeMastery } from '../controllers/progress.controller';
+import { getDashboard } from '../controllers/dashboard.controller';
+import {
+  getMastery,
+  getProgress,
+  recomputeMastery,
+  saveClassPosition,
+} from '../controllers/progress.controller';
 import { dismissRecommendation, getRecommendations } from '../controllers/recommendation.controller';
 import { childSelectorSchema, defineRoute, idParamsSchema } from './route';
 
@@ -22,9 +30,20 @@ export const progressRoutes = [
     handle: getProgress,
   }),
   defineRoute({
+    method: 'put',
+    path: '/children/:id/class-position',
+    summary: "Set or clear the class position in a subject, and get the child's positions",
+    access: 'family',
+    params: idParamsSchema,
+    body: classPositionRequestSchema,
+    response: classPositionsSchema,
+    errors: ['notFound'],
+    handle: saveClassPosition,
+  }),
+  defineRoute({
     method: 'get',
     path: '/children/:id/dashboard',
-    summary: "Get strengths, needs and this week's minutes",
+    summary: "Get strengths, needs, test results and this week's activity",
     access: 'family',
     params: idParamsSchema,
     response: dashboardSchema,

@@ -1,0 +1,4 @@
+export * from './command';
+export * from './connection';
+export * from './paths';
+export * from './settings';
