@@ -1,4 +1,4 @@
-import type { Mailer } from '../server/src/lib/mailer';
+import type { Mailer } from '../server/src/mail/mailer';
 
 export const consoleMailer: Mailer = {
   async sendMail({ to, subject, text }) {

@@ -1,7 +1,6 @@
 import { exec } from 'node:child_process';
 import { promisify } from 'node:util';
-import { PROJECT_DIRECTORY } from '../server/src/config/paths';
-import { CommandError } from '../server/src/lib/command';
+import { CommandError, PROJECT_DIRECTORY } from '@sunbula/runtime';
 
 /** Runs the loader and returns its report. */
 export async function loadStarterContent(databaseUrl: string, mediaDirectory: string): Promise<string> {

@@ -1,7 +1,6 @@
+import { CommandError, readSettings, runWithConnection } from '@sunbula/runtime';
 import pg from 'pg';
-import { readSettings, settingsSchema } from '../server/src/config/settings';
-import { CommandError } from '../server/src/lib/command';
-import { runWithConnection } from '../server/src/lib/migrations';
+import { settingsSchema } from '../server/src/config/settings';
 
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/sunbula_dev';
 const INVALID_CATALOG_NAME = '3D000';
@@ -20,8 +19,18 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   return url.href;
 }
 
+function quoteDatabaseName(databaseUrl: string): string {
+  return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  await runWithConnection(replaceDatabaseName(databaseUrl, 'postgres'), (client) =>
+    client.query(`DROP DATABASE ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`),
+  );
+}
+
 export async function createDatabase(databaseUrl: string): Promise<void> {
-  const databaseName = pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+  const databaseName = quoteDatabaseName(databaseUrl);
   await runWithConnection(replaceDatabaseName(databaseUrl, 'postgres'), (client) =>
     client
       .query(`CREATE DATABASE ${databaseName} TEMPLATE template0 ENCODING 'UTF8'`)

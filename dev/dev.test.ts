@@ -1,9 +1,11 @@
+import { CommandError, runWithConnection } from '@sunbula/runtime';
+import { renderUnicodeCompact } from 'uqr';
 import { expect, onTestFinished, test } from 'vitest';
-import { CommandError } from '../server/src/lib/command';
-import { assertDatabaseIsMigrated, migrateDatabase, runWithConnection } from '../server/src/lib/migrations';
+import { assertDatabaseIsMigrated, migrateDatabase } from '../server/src/database/migrations';
 import { createEmptyDatabase } from '../test/support/database';
 import { createDatabaseIfMissing, replaceDatabaseName } from './database';
 import { findLanAddress } from './network';
+import { formatStartMessage } from './start-message';
 import { createTestLoginIfMissing, TEST_LOGIN } from './test-logins';
 
 test('the database, its tables and the test login are created once', async () => {
@@ -35,4 +37,12 @@ test('the network address skips loopback and virtual interfaces, and falls back 
   ];
   expect(findLanAddress({ lo, docker0, wlan0 })).toBe('192.168.1.20');
   expect(findLanAddress({ lo, docker0 })).toBe('localhost');
+});
+
+test("the QR code opens in any phone's browser, and the steps for Expo Go name the missing login", () => {
+  const options = { host: '192.168.1.20', port: 8081, apiUrl: 'http://192.168.1.20:3000' };
+  const message = formatStartMessage({ ...options, isLoggedIn: false });
+  expect(message).toContain(renderUnicodeCompact('http://192.168.1.20:8081'));
+  expect(message).toContain('npx expo login');
+  expect(formatStartMessage({ ...options, isLoggedIn: true })).not.toContain('npx expo login');
 });

@@ -1,8 +1,8 @@
 import type { ChildRequest } from '@sunbula/core';
 import bcrypt from 'bcryptjs';
 import pg from 'pg';
-import { hashSecret } from '../server/src/lib/credentials';
-import { runInTransaction } from '../server/src/lib/database';
+import { hashSecret } from '../server/src/accounts/credentials';
+import { runInTransaction } from '../server/src/database/pool';
 import { insertChild } from '../server/src/models/child.model';
 import { findAccountByEmail, insertAccount, updateFamily } from '../server/src/models/family.model';
 
@@ -28,6 +28,6 @@ export async function createTestLoginIfMissing(databaseUrl: string): Promise<voi
     });
     if (!family) throw new Error(`insertAccount returned no row for ${email}`);
     await updateFamily(transaction, family.id, { pinHash: await bcrypt.hash(pin, 6) });
-    for (const child of TEST_CHILDREN) await insertChild(transaction, family.id, child, TEST_CHILDREN.length);
+    for (const child of TEST_CHILDREN) await insertChild(transaction, family.id, child);
   }).finally(() => pool.end());
 }

@@ -5,16 +5,16 @@ export interface Finding {
   /** Counts from 1. */
   stepNumber?: number;
   stepId?: string;
+  /** The position in a file's `bank`, from 1, with a variant's values. */
+  bankEntry?: string;
   field?: string;
   message: string;
 }
 
 export type FieldFinding = Pick<Finding, 'field' | 'message'>;
 
-export function formatFinding({ location, stepNumber, stepId, field, message }: Finding): string {
+export function formatFinding({ location, stepNumber, stepId, bankEntry, field, message }: Finding): string {
   const step = stepNumber && `step ${stepNumber}${stepId ? ` (steps ${stepId})` : ''}`;
-  return [location, step, field, message].filter(Boolean).join(': ');
+  const bank = bankEntry && `bank ${bankEntry}`;
+  return [location, bank ?? step, field, message].filter(Boolean).join(': ');
 }
-
-/** An error that the user can fix; commands print its message without a stack trace. */
-export class ContentError extends Error {}

@@ -7,10 +7,13 @@ import { z } from 'zod';
 import { drawLogo } from './logo';
 
 const IMAGE_SIZE = 256;
+const HOME_SCREEN_ICON_SIZES = [180, 192, 512];
+const ICON_BACKGROUND = '#1B5E20';
 const listPath = path.resolve(import.meta.dirname, '../../app-images.yaml');
 const assetsDirectory = path.resolve(import.meta.dirname, '../../../mobile/assets');
 const imagesDirectory = path.join(assetsDirectory, 'images');
 const brandDirectory = path.join(assetsDirectory, 'brand');
+const webIconsDirectory = path.resolve(assetsDirectory, '../public/icons');
 
 function drawNotoIcon(iconName: string): Buffer {
   const icon = noto.icons[iconName];
@@ -24,7 +27,9 @@ drawings.set('logo', drawLogo({ scale: 1.25 }));
 
 await rm(imagesDirectory, { recursive: true, force: true });
 await Promise.all(
-  [imagesDirectory, brandDirectory].map((directory) => mkdir(directory, { recursive: true })),
+  [imagesDirectory, brandDirectory, webIconsDirectory].map((directory) =>
+    mkdir(directory, { recursive: true }),
+  ),
 );
 for (const [name, svg] of drawings) {
   await sharp(svg)
@@ -32,10 +37,17 @@ for (const [name, svg] of drawings) {
     .webp({ quality: 85 })
     .toFile(path.join(imagesDirectory, `${name}.webp`));
 }
-await sharp(drawLogo({ scale: 1, background: '#1B5E20' }))
+await sharp(drawLogo({ scale: 1, background: ICON_BACKGROUND }))
   .removeAlpha()
   .toFile(path.join(brandDirectory, 'icon.png'));
 await sharp(drawLogo({ scale: 0.66 })).toFile(path.join(brandDirectory, 'adaptive-icon.png'));
+for (const size of HOME_SCREEN_ICON_SIZES) {
+  // This scale keeps the logo inside a maskable icon's safe zone, a circle of 80% of its width.
+  await sharp(drawLogo({ scale: 0.88, background: ICON_BACKGROUND }))
+    .resize(size)
+    .removeAlpha()
+    .toFile(path.join(webIconsDirectory, `icon-${size}.png`));
+}
 
 const names = [...drawings.keys()].sort();
 const moduleLines = [

@@ -1,25 +1,27 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
+import { STARTER_MEDIA_DIRECTORY } from '@sunbula/runtime';
 import { expect, it } from 'vitest';
-import { listLessonSpeech } from '../compile/speech-requests';
-import { computeHash, getClipId, LESSON_AUDIO_DIRECTORY, readClipManifest } from './clip-manifest';
+import { listSpeechRequests } from '../compile/speech-requests';
+import { readValidLessonFiles } from '../lesson-file/read-lesson-files';
+import { readClipIndex } from './clip-files';
+import { findCurrentFile } from './clip-store';
 import { listPendingRequests } from './generate-clips';
 import { BUNDLED_AUDIO_DIRECTORY, readInterfaceAreas } from './interface-clips';
 
-const store = { audioDirectory: LESSON_AUDIO_DIRECTORY, manifest: readClipManifest() };
+const index = readClipIndex(STARTER_MEDIA_DIRECTORY, 'generated');
 const REMEDY = 'run npm run content:generate-audio';
 
 it('has a current clip for every spoken text of every lesson', () => {
-  const requests = listLessonSpeech().flatMap((lesson) => lesson.requests);
-  expect(listPendingRequests(store, requests), REMEDY).toEqual([]);
+  expect(listPendingRequests(index, listSpeechRequests(readValidLessonFiles())), REMEDY).toEqual([]);
 });
 
 it('bundles the current clip of every interface phrase', () => {
   for (const { name, phrases } of readInterfaceAreas()) {
     for (const { key, request } of phrases) {
+      expect(listPendingRequests(index, [request]), REMEDY).toEqual([]);
       const bytes = readFileSync(path.join(BUNDLED_AUDIO_DIRECTORY, name, `${key}.mp3`));
-      expect(listPendingRequests(store, [request]), REMEDY).toEqual([]);
-      expect(store.manifest.get(getClipId(request)).fileName, REMEDY).toBe(`${computeHash(bytes)}.mp3`);
+      expect(bytes.equals(readFileSync(findCurrentFile(index, request).filePath)), REMEDY).toBe(true);
     }
   }
 });

@@ -1,46 +1,45 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-import { ContentError } from '../finding';
-import { getClipId, type SpeechRequest } from './clip-manifest';
-import { type ClipStore, saveClip } from './clip-store';
-import type { EncodeAudio } from './ffmpeg';
+import { getClipId, listTokens, type SpeechRequest } from './clip';
+import { type ClipFile, type ClipIndex, writeClipFile } from './clip-files';
+import { findCurrentFile } from './clip-store';
+import { encodeMp3 } from './ffmpeg';
 import { toMilliseconds } from './samples';
-import { getSpokenText } from './speech-plan';
-import { computeInputHash, type SynthesizeSpeech } from './synthesis/synthesize-speech';
+import { getSpokenText, isSyllable } from './speech-plan';
+import { computeInputHash, synthesizeSpeech } from './synthesize-speech';
 import { buildSentenceTimings } from './timings';
+import type { Voices } from './voice';
 
-export interface GenerationDependencies {
-  synthesizeSpeech: SynthesizeSpeech;
-  encodeAudio: EncodeAudio;
+/** The lower rate drops the weak bands that tell one isolated letter from another. */
+const BIT_RATES_KBPS = { text: 16, syllable: 48 };
+
+function listDistinctRequests(requests: SpeechRequest[]): SpeechRequest[] {
+  return [...new Map(requests.map((request) => [getClipId(request), request])).values()];
 }
 
-/** The distinct requests that have neither a recording nor a current generated clip. */
-export function listPendingRequests(store: ClipStore, requests: SpeechRequest[]): SpeechRequest[] {
-  const requestsById = new Map(requests.map((request) => [getClipId(request), request]));
-  return [...requestsById].flatMap(([clipId, request]) => {
-    const entry = store.manifest.get(clipId);
-    if (entry?.source === 'recorded') return [];
-    const isCurrent =
-      entry?.inputHash === computeInputHash(request) &&
-      existsSync(path.join(store.audioDirectory, entry.fileName));
-    return isCurrent ? [] : [request];
-  });
+/** The distinct requests without a current generated clip. */
+export function listPendingRequests(index: ClipIndex, requests: SpeechRequest[]): SpeechRequest[] {
+  return listDistinctRequests(requests).filter((request) => !findCurrentFile(index, request));
+}
+
+/** The generated files that are not the current clip of any of `requests`. */
+export function listUnusedFiles(index: ClipIndex, requests: SpeechRequest[]): ClipFile[] {
+  const usedFiles = new Set(listDistinctRequests(requests).map((request) => findCurrentFile(index, request)));
+  return [...index.values()].flat().filter((file) => !usedFiles.has(file));
 }
 
 export async function generateClip(
-  store: ClipStore,
+  mediaDirectory: string,
   request: SpeechRequest,
-  { synthesizeSpeech, encodeAudio }: GenerationDependencies,
+  voices: Voices,
 ): Promise<void> {
-  const { samples, words } = await synthesizeSpeech(request).catch((error: unknown) => {
-    throw error instanceof ContentError
-      ? new ContentError(`${error.message}\nText: ${getSpokenText(request)}`)
-      : error;
-  });
-  saveClip(store, getClipId(request), encodeAudio(samples), {
-    durationMs: toMilliseconds(samples.length),
+  const { samples, words } = await synthesizeSpeech(request, voices);
+  writeClipFile(mediaDirectory, {
     source: 'generated',
-    inputHash: computeInputHash(request),
-    ...('sentences' in request && { sentences: buildSentenceTimings(request.sentences, words) }),
+    clipId: getClipId(request),
+    version: computeInputHash(request, voices),
+    mp3Bytes: encodeMp3(samples, BIT_RATES_KBPS[isSyllable(getSpokenText(request)) ? 'syllable' : 'text']),
+    timing: {
+      durationMs: toMilliseconds(samples.length),
+      sentences: buildSentenceTimings(listTokens(request), words),
+    },
   });
 }

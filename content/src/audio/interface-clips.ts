@@ -1,11 +1,12 @@
 import { copyFileSync, mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
+import { CommandError } from '@sunbula/runtime';
 import { z } from 'zod';
-import { ContentError } from '../finding';
 import { readYamlFile } from '../lesson-file/read-yaml-file';
-import { getClipId, type SpeechRequest } from './clip-manifest';
-import type { ClipStore } from './clip-store';
+import type { SpeechRequest } from './clip';
+import type { ClipIndex } from './clip-files';
+import { findCurrentFile } from './clip-store';
 
 export interface InterfaceArea {
   name: string;
@@ -29,7 +30,7 @@ function readInterfaceArea(filePath: string): InterfaceArea {
     };
   } catch (error) {
     if (!(error instanceof Error)) throw error;
-    throw new ContentError(
+    throw new CommandError(
       `${filePath}: ${error instanceof z.ZodError ? z.prettifyError(error) : error.message}`,
     );
   }
@@ -45,18 +46,19 @@ export function readInterfaceAreas(phraseDirectory = PHRASE_DIRECTORY): Interfac
 function formatIndexModule(areaName: string, keys: string[]): string {
   return [
     `// Generated from content/interface-phrases/${areaName}.yaml by npm run content:generate-audio.`,
+    "import { registerPhraseClips } from '@/lib/audio/phrase-keys';",
     // The suffix allows a key that is a reserved word, such as `continue`.
     ...keys.map((key) => `import ${key}Clip from './${key}.mp3';`),
     '',
-    `export const ${areaName}Clips = {`,
+    `export const ${areaName}Clips = registerPhraseClips('${areaName}', {`,
     ...keys.map((key) => `  ${key}: ${key}Clip,`),
-    '};\n',
+    '});\n',
   ].join('\n');
 }
 
-/** Replaces the area's directory in the app with copies of its stored clips and their index module. */
+/** Replaces the area's directory in the app with copies of its generated clips and their index module. */
 export function bundleInterfaceArea(
-  store: ClipStore,
+  index: ClipIndex,
   { name, phrases }: InterfaceArea,
   outputDirectory = BUNDLED_AUDIO_DIRECTORY,
 ): void {
@@ -65,9 +67,9 @@ export function bundleInterfaceArea(
   mkdirSync(areaDirectory, { recursive: true });
   const keys: string[] = [];
   for (const { key, request } of phrases) {
-    const entry = store.manifest.get(getClipId(request));
-    if (!entry) continue;
-    copyFileSync(path.join(store.audioDirectory, entry.fileName), path.join(areaDirectory, `${key}.mp3`));
+    const file = findCurrentFile(index, request);
+    if (!file) continue;
+    copyFileSync(file.filePath, path.join(areaDirectory, `${key}.mp3`));
     keys.push(key);
   }
   writeFileSync(path.join(areaDirectory, 'index.ts'), formatIndexModule(name, keys));

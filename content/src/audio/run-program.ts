@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { ContentError } from '../finding';
+import { CommandError } from '@sunbula/runtime';
 
 const MAX_OUTPUT_BYTE_SIZE = 128 * 1024 * 1024;
 
@@ -10,8 +10,8 @@ export function runProgram(program: string, args: string[], input?: string | Flo
     maxBuffer: MAX_OUTPUT_BYTE_SIZE,
   });
   if (error && 'code' in error && error.code === 'ENOENT') {
-    throw new ContentError(`${program} is not on PATH; install it as described in docs/voices.md`);
+    throw new CommandError(`${program} is not on PATH; install it as described in docs/voices.md`);
   }
-  if (status !== 0) throw new ContentError(`${program} failed: ${String(stderr).trim() || error?.message}`);
+  if (status !== 0) throw new CommandError(`${program} failed: ${String(stderr).trim() || error?.message}`);
   return stdout;
 }

@@ -11,6 +11,11 @@ export function toMilliseconds(sampleCount: number): number {
   return Math.round((sampleCount * 1000) / SAMPLE_RATE);
 }
 
+/** Copies `bytes`, because a Float32Array needs an aligned offset. */
+export function toFloatArray(bytes: Uint8Array): Float32Array {
+  return new Float32Array(new Uint8Array(bytes).buffer);
+}
+
 export function computeRms(values: Float32Array): number {
   return Math.sqrt(values.reduce((total, value) => total + value * value, 0) / Math.max(1, values.length));
 }

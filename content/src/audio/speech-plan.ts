@@ -1,4 +1,4 @@
-import type { SpeechRequest } from './clip-manifest';
+import { listTokens, type SpeechRequest } from './clip';
 
 export type Language = 'ar' | 'en';
 
@@ -12,7 +12,7 @@ export interface SpokenWord {
   tokenIndex: number;
 }
 
-/** One model input: a sentence, or the part of one that is in a single language. */
+/** One input of a voice: a sentence, or the part of one that is in a single language. */
 export interface Utterance {
   language: Language;
   words: SpokenWord[];
@@ -26,7 +26,7 @@ const WORD_OR_BREAK_PATTERN =
 const VOWEL_TERM_PATTERN =
   /تنوين|منون|[ضف](م|تح)(ة|تان|تين)|كسر(ة|تان|تين)|مرفوع|منصوب|مجرور|مضموم|إعراب|مربوطة/;
 const PAUSE_DURATIONS_MS = { '': 160, ',': 300, '.': 480, '?': 560, '!': 480 };
-/** Keeps an utterance within the model's 510 tokens. */
+/** Keeps an utterance within the English model's 510 tokens. */
 const MAX_UTTERANCE_LENGTH = 280;
 const COMMA_SPLIT_LENGTH = 110;
 
@@ -64,7 +64,7 @@ function splitSentence(tokens: string[], sentenceIndex: number): SpokenWord[] {
 }
 
 /** Whether `text` is one Arabic letter, with or without a short or long vowel. */
-function isSyllable(text: string): boolean {
+export function isSyllable(text: string): boolean {
   return /^[\u0621-\u064A](\p{M}*|\u064Eا|\u064Fو|\u0650ي)$/u.test(text);
 }
 
@@ -91,12 +91,11 @@ function canExtend({ language, words }: Utterance, word: SpokenWord): boolean {
 }
 
 export function planUtterances(request: SpeechRequest): Utterance[] {
-  const sentences = 'text' in request ? [[request.text]] : request.sentences;
   const keepsEndings = VOWEL_TERM_PATTERN.test(
     normalizeSpeech(getSpokenText(request)).replace(/\p{M}/gu, ''),
   );
   const utterances: Utterance[] = [];
-  for (const word of sentences.flatMap(splitSentence)) {
+  for (const word of listTokens(request).flatMap(splitSentence)) {
     const utterance = utterances.at(-1);
     const pauseMs = PAUSE_DURATIONS_MS[word.punctuation];
     if (utterance && canExtend(utterance, word)) {

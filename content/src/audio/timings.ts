@@ -1,4 +1,4 @@
-import type { SentenceTiming, TimeRange } from './clip-manifest';
+import type { SentenceTiming, TimeRange } from './clip';
 
 export interface TimedWord extends TimeRange {
   sentenceIndex: number;

@@ -6,6 +6,7 @@ import { checkMediaFiles } from './check-media';
 import { checkSteps } from './check-steps';
 import { checkPrerequisiteCycles } from './prerequisites';
 import { listArabicWords } from './spoken-text';
+import { listUnknownKeys } from './unknown-keys';
 
 type LessonFinding = Omit<Finding, 'location'>;
 
@@ -68,6 +69,16 @@ function checkPlayback({ steps }: LessonRows): LessonFinding[] {
   });
 }
 
+function checkPayloadKeys({ steps }: LessonRows): LessonFinding[] {
+  return steps.flatMap(({ kind, payload }, index) =>
+    listUnknownKeys(stepSchema, { kind, payload }).map(({ path, knownKeys }) => ({
+      stepNumber: index + 1,
+      field: path.join('.'),
+      message: `unknown key "${path.at(-1)}", which the app ignores; the keys are ${knownKeys.join(', ')}`,
+    })),
+  );
+}
+
 function toColumnPath(field: string | undefined): string | undefined {
   return field?.replace(/^\w+/, (key) => key.replace(/[A-Z]/g, '_$&').toLowerCase());
 }
@@ -84,6 +95,7 @@ export async function checkDatabase(
     const lesson = { ...rows, textbookPageImage };
     return [
       ...checkSteps(lesson.steps),
+      ...checkPayloadKeys(lesson),
       ...checkQuestionCounts(lesson),
       ...checkPlayback(lesson),
       ...checkMediaFiles(lesson, mediaDirectory),

@@ -1,19 +1,22 @@
-import { compileLesson, type CompiledLesson } from '../compile/compile-lesson';
+import { compileLesson, compileSkills } from '../compile/compile-lesson';
 import { EMPTY_MEDIA_RESOLVER } from '../compile/media-resolver';
 import type { Finding } from '../finding';
-import type { LessonFile } from '../lesson-file/lesson-schema';
+import { findSkillCode, type LessonFile } from '../lesson-file/lesson-schema';
 import { isQuestion } from '../lesson-file/step-schema';
 import { checkSteps } from './check-steps';
+import { locateFindings, type LessonFinding } from './locate-findings';
 import { checkPrerequisiteCycles } from './prerequisites';
 
-function checkQuestionReferences({ path, steps, skills, page }: LessonFile): Finding[] {
-  const findings: Finding[] = [];
-  for (const [index, step] of steps.entries()) {
+function checkQuestionReferences(lesson: LessonFile): LessonFinding[] {
+  const { steps, bank, skills, page } = lesson;
+  const findings: LessonFinding[] = [];
+  for (const [index, step] of [...steps, ...bank].entries()) {
     if (!isQuestion(step)) continue;
     const addFinding = (field: string, message: string) =>
-      findings.push({ location: path, stepNumber: index + 1, field, message });
-    if (step.skill && !skills.some(({ code }) => code === step.skill)) {
-      addFinding('skill', `"${step.skill}" is not one of the lesson's skills`);
+      findings.push({ stepNumber: index + 1, field, message });
+    const skillCode = findSkillCode(lesson, step);
+    if (skillCode && !skills.some(({ code }) => code === skillCode)) {
+      addFinding('skill', `"${skillCode}" is not one of the lesson's skills`);
     }
     if (step.exercise > page.exercises.length) {
       addFinding('exercise', `refers to exercise ${step.exercise} of a page with ${page.exercises.length}`);
@@ -25,19 +28,20 @@ function checkQuestionReferences({ path, steps, skills, page }: LessonFile): Fin
   return findings;
 }
 
-function checkSkills(lessons: CompiledLesson[]): Finding[] {
+function checkSkills(lessons: LessonFile[]): Finding[] {
   const skills = lessons.flatMap((lesson) =>
-    lesson.skills.map((skill) => ({ ...skill, location: lesson.path })),
+    compileSkills(lesson).map((skill) => ({ ...skill, location: lesson.path })),
   );
+  const firstDefinitions = new Map(skills.toReversed().map((skill) => [skill.id, skill]));
   const findings = checkPrerequisiteCycles(skills, 'skills.prerequisite');
   for (const skill of skills) {
     const { location, code, prerequisiteSkillId } = skill;
-    const firstDefinition = skills.find(({ id }) => id === skill.id);
+    const firstDefinition = firstDefinitions.get(skill.id);
     if (firstDefinition !== skill) {
       const message = `"${code}" is already defined in ${firstDefinition?.location}`;
       findings.push({ location, field: 'skills.code', message });
     }
-    if (prerequisiteSkillId && !skills.some(({ id }) => id === prerequisiteSkillId)) {
+    if (prerequisiteSkillId && !firstDefinitions.has(prerequisiteSkillId)) {
       const message = `no valid ${skill.subjectId} lesson defines the prerequisite of "${code}"`;
       findings.push({ location, field: 'skills.prerequisite', message });
     }
@@ -45,14 +49,20 @@ function checkSkills(lessons: CompiledLesson[]): Finding[] {
   return findings;
 }
 
-/** Finds the defects that would make a lesson unplayable; `content:load` refuses files that have one. */
-export function checkLessonIntegrity(lessons: LessonFile[]): Finding[] {
-  const compiledLessons = lessons.map((lesson) => compileLesson(lesson, EMPTY_MEDIA_RESOLVER));
+/**
+ * Finds the defects that would make a lesson unplayable; `content:load` refuses files that have one.
+ * `relatedLessons` define further skills, and are not checked themselves.
+ */
+export function checkLessonIntegrity(lessons: LessonFile[], relatedLessons: LessonFile[] = []): Finding[] {
   return [
-    ...lessons.flatMap(checkQuestionReferences),
-    ...compiledLessons.flatMap(({ path, steps }) =>
-      checkSteps(steps).map((finding) => ({ ...finding, location: path })),
+    ...lessons.flatMap((lesson) =>
+      locateFindings(lesson, [
+        ...checkQuestionReferences(lesson),
+        ...checkSteps(compileLesson(lesson, EMPTY_MEDIA_RESOLVER).steps),
+      ]),
     ),
-    ...checkSkills(compiledLessons),
+    ...checkSkills([...relatedLessons, ...lessons]).filter(
+      ({ location }) => !relatedLessons.some(({ path }) => path === location),
+    ),
   ];
 }

@@ -7,6 +7,7 @@ import { createMediaResolver } from '../compile/generated-media';
 import { listSpokenFields } from '../compile/speech-requests';
 import type { FieldFinding, Finding } from '../finding';
 import type { LessonFile } from '../lesson-file/lesson-schema';
+import { locateFindings } from './locate-findings';
 
 const MEDIA_URL_PREFIX = '/media/';
 
@@ -57,6 +58,6 @@ export function checkGeneratedMedia(lessons: LessonFile[], mediaDirectory: strin
       if (kind === 'video' && !mediaUrl)
         findings.push({ stepNumber: order, field: kind, message: formatMessage(kind) });
     }
-    return findings.map((finding) => ({ ...finding, location: lesson.path }));
+    return locateFindings(lesson, findings);
   });
 }

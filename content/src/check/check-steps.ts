@@ -10,9 +10,10 @@ import {
 } from '@sunbula/core';
 import type { StepRow } from '../compile/compile-lesson';
 import type { FieldFinding } from '../finding';
+import { checkPictures, checkRegions } from './check-pictures';
 
 function checkAnswers(question: Question): FieldFinding[] {
-  const findings: FieldFinding[] = [];
+  const findings = checkRegions(question);
   const expectedAnswer = getExpectedAnswer(question);
   const grade = gradeAnswer(question, expectedAnswer);
   if (grade.status !== 'correct') {
@@ -25,7 +26,7 @@ function checkAnswers(question: Question): FieldFinding[] {
     const values = question.options.map(getItemValue);
     for (const [index, option] of question.options.entries()) {
       if (values.indexOf(getItemValue(option)) === index) continue;
-      const name = option.text ?? option.label ?? option.image ?? option.audio;
+      const name = option.text ?? option.label ?? option.picture?.source ?? option.image ?? option.audio;
       findings.push({ field: 'payload.options', message: `duplicate option "${name}"` });
     }
   }
@@ -73,7 +74,7 @@ export function checkSteps(rows: StepRow[]): (FieldFinding & { stepNumber: numbe
   return results.flatMap(({ data, error }, index) => {
     const findings = error
       ? error.issues.map(({ path, message }) => ({ field: path.join('.'), message }))
-      : checkStep(data);
+      : [...checkStep(data), ...checkPictures(data.payload)];
     return findings.map((finding) => ({ ...finding, stepNumber: index + 1 }));
   });
 }

@@ -1,47 +1,44 @@
 import { parseArgs } from 'node:util';
-import { SingleBar } from 'cli-progress';
-import { getClipId } from '../audio/clip-manifest';
-import { pruneClips } from '../audio/clip-store';
-import { createSynthesizerFromOptions, MODEL_OPTIONS, openClipStore } from '../audio/command-setup';
-import { encodeMp3 } from '../audio/ffmpeg';
-import { generateClip, listPendingRequests } from '../audio/generate-clips';
+import { readSettings, runCommand, STARTER_MEDIA_DIRECTORY } from '@sunbula/runtime';
+import { z } from 'zod';
+import { getClipId } from '../audio/clip';
+import { readClipIndex } from '../audio/clip-files';
+import { listPendingRequests, listUnusedFiles } from '../audio/generate-clips';
+import { generateInParallel, parseWorkerCount } from '../audio/generation-pool';
 import { bundleInterfaceArea, readInterfaceAreas } from '../audio/interface-clips';
-import { listLessonSpeech } from '../compile/speech-requests';
-import { runCommand } from './run-command';
+import { VOICE_OPTIONS } from '../audio/voices';
+import { listSpeechRequests } from '../compile/speech-requests';
+import { readValidLessonFiles } from '../lesson-file/read-lesson-files';
+import { selectLessonPaths } from '../lesson-file/select-lesson-files';
+import { LESSON_DIRECTORY } from '../paths';
+import { finishGeneration } from './finish-generation';
 
 await runCommand(async () => {
-  const { values } = parseArgs({ options: { interface: { type: 'boolean' }, ...MODEL_OPTIONS } });
-  const dependencies = { synthesizeSpeech: createSynthesizerFromOptions(values), encodeAudio: encodeMp3 };
-  const areas = readInterfaceAreas();
-  const lessons = values.interface
-    ? []
-    : listLessonSpeech().sort((first, second) => first.grade - second.grade);
+  const { values, positionals } = parseArgs({
+    options: { interface: { type: 'boolean' }, threads: { type: 'string' }, ...VOICE_OPTIONS },
+    allowPositionals: true,
+  });
+  const workerCount = parseWorkerCount(values.threads);
+  const { ARABIC_VOICE_PATH } = readSettings(z.object({ ARABIC_VOICE_PATH: z.string().optional() }));
+  const voiceOptions = { 'arabic-voice': ARABIC_VOICE_PATH, ...values };
+  const isFullRun = !values.interface && positionals.length === 0;
+  const areas = isFullRun || values.interface ? readInterfaceAreas() : [];
+  const lessonPaths = isFullRun || positionals.length > 0 ? selectLessonPaths(positionals) : [];
   const requests = [
     ...areas.flatMap(({ phrases }) => phrases.map(({ request }) => request)),
-    ...lessons.flatMap((lesson) => lesson.requests),
+    ...listSpeechRequests(readValidLessonFiles(LESSON_DIRECTORY, lessonPaths)),
   ];
-  const store = openClipStore();
-  const pendingRequests = listPendingRequests(store, requests);
 
-  const progressBar = new SingleBar({
-    format: '{bar} {value}/{total} clips, {eta_formatted} left',
-    etaBuffer: 100,
-    noTTYOutput: true,
-    notTTYSchedule: 30_000,
+  const mediaDirectory = STARTER_MEDIA_DIRECTORY;
+  const pendingRequests = listPendingRequests(readClipIndex(mediaDirectory, 'generated'), requests);
+  await generateInParallel(pendingRequests, { mediaDirectory, workerCount, voiceOptions });
+
+  const index = readClipIndex(mediaDirectory, 'generated');
+  for (const area of areas) bundleInterfaceArea(index, area);
+  const unusedFiles = isFullRun ? listUnusedFiles(index, requests) : [];
+  await finishGeneration('Clips', {
+    generatedCount: pendingRequests.length,
+    unchangedCount: new Set(requests.map(getClipId)).size - pendingRequests.length,
+    unusedPaths: unusedFiles.map(({ filePath }) => filePath),
   });
-  if (pendingRequests.length > 0) progressBar.start(pendingRequests.length, 0);
-  try {
-    for (const request of pendingRequests) {
-      await generateClip(store, request, dependencies);
-      progressBar.increment();
-    }
-  } finally {
-    progressBar.stop();
-  }
-
-  for (const area of areas) bundleInterfaceArea(store, area);
-  const deletedCount = values.interface ? 0 : pruneClips(store, new Set(requests.map(getClipId)));
-  console.log(
-    `Clips: ${pendingRequests.length} generated, ${deletedCount} deleted, ${store.manifest.size} in total.`,
-  );
 });

@@ -1,9 +1,8 @@
-import { readValidLessonFiles } from '../lesson-file/read-lesson-files';
-import { STARTER_MEDIA_DIRECTORY } from '../paths';
+import { runCommand } from '@sunbula/runtime';
 import { generatePages } from '../pages/generate-pages';
-import { formatSummary } from '../rendering/output-directory';
-import { runCommand } from './run-command';
+import { finishGeneration } from './finish-generation';
+import { readGeneratorArguments } from './generator-arguments';
 
 await runCommand(async () => {
-  console.log(formatSummary('Pages', await generatePages(readValidLessonFiles(), STARTER_MEDIA_DIRECTORY)));
+  await finishGeneration('Pages', await generatePages(...readGeneratorArguments()));
 });

@@ -1,9 +1,12 @@
-import path from 'node:path';
-import { runWithDatabase } from '../database';
+import {
+  readDatabaseUrl,
+  readMediaDirectory,
+  resolveArgumentPath,
+  runCommand,
+  runWithConnection,
+} from '@sunbula/runtime';
 import { formatReport, parseImportArguments, USAGE } from '../textbook-import/command-line';
 import { importTextbook } from '../textbook-import/import-textbook';
-import { runCommand } from './run-command';
-import { readDatabaseUrl, readMediaDirectory } from './settings';
 
 const LOGGED_PAGE_INTERVAL = 10;
 
@@ -17,11 +20,11 @@ function printProgress(completedCount: number, pageCount: number): void {
 await runCommand(async () => {
   const options = parseImportArguments(process.argv.slice(2));
   if (!options) return console.log(USAGE);
-  // npm runs a script in the project's root; INIT_CWD is where the command was typed.
-  const filePath = path.resolve(process.env.INIT_CWD ?? '', options.filePath);
+  const filePath = resolveArgumentPath(options.filePath);
+  const pageListPath = options.pageListPath && resolveArgumentPath(options.pageListPath);
   const mediaDirectory = readMediaDirectory();
-  const report = await runWithDatabase(readDatabaseUrl(), (client) =>
-    importTextbook(client, { ...options, filePath, mediaDirectory, onProgress: printProgress }),
+  const report = await runWithConnection(readDatabaseUrl(), (client) =>
+    importTextbook(client, { ...options, filePath, pageListPath, mediaDirectory, onProgress: printProgress }),
   );
-  console.log(formatReport(report, options.pageOffset));
+  console.log(formatReport(report));
 });

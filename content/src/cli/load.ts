@@ -1,7 +1,6 @@
 import { parseArgs } from 'node:util';
+import { readDatabaseUrl, readMediaDirectory, runCommand } from '@sunbula/runtime';
 import { loadContent } from '../load/load-content';
-import { runCommand } from './run-command';
-import { readDatabaseUrl, readMediaDirectory } from './settings';
 
 await runCommand(async () => {
   parseArgs({ options: {} });

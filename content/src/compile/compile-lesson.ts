@@ -1,13 +1,18 @@
 import type { Lesson, Step, TextbookRegion } from '@sunbula/core';
 import type { LessonFile } from '../lesson-file/lesson-schema';
+import { omitEmojiBesideVerse } from '../lesson-file/quran';
 import { isQuestion, type SourceStep } from '../lesson-file/step-schema';
+import { compileLessonImage, compilePicture } from './compile-picture';
 import { compileStepContent, detectStepLanguage } from './compile-step';
-import { assignStepIds, getLessonId, getSkillId } from './ids';
+import { getLessonId, getSkillId, listInitialStepIds } from './ids';
 import type { MediaResolver, SamplePage } from './media-resolver';
-import { getPictureUrl } from './step-context';
 
 /** A step whose payload core's `stepSchema` has not validated yet. */
-export type StepRow = Omit<Step, 'payload'> & { payload: unknown };
+export type StepRow = Omit<Step, 'payload'> & {
+  payload: unknown;
+  isBankQuestion: boolean;
+  templateKey: string | null;
+};
 
 export interface SkillRow {
   id: string;
@@ -22,6 +27,7 @@ export interface SkillRow {
 export interface CompiledLesson extends Omit<Lesson, 'skills' | 'published' | 'textbookPageImage'> {
   path: string;
   skills: SkillRow[];
+  /** The sequence, then the bank. */
   steps: StepRow[];
   samplePage: SamplePage | undefined;
 }
@@ -37,14 +43,18 @@ function compileSteps(
   lesson: LessonFile,
   media: MediaResolver,
   samplePage: SamplePage | undefined,
+  stepIds: string[],
 ): StepRow[] {
   const lessonId = getLessonId(lesson);
-  return assignStepIds(lesson).map((step, index, steps) => {
-    const listeningStepId = steps.slice(0, index).findLast(({ kind }) => kind === 'listen')?.id;
-    const context = { lesson, media, stepId: step.id, stepNumber: index + 1, listeningStepId };
+  return [...lesson.steps, ...lesson.bank].map((step, index) => {
+    const stepId = `${stepIds[index]}`;
+    const isBankQuestion = index >= lesson.steps.length;
+    const listeningStepId =
+      stepIds[lesson.steps.slice(0, index).findLastIndex(({ kind }) => kind === 'listen')];
+    const context = { lesson, media, stepId, stepNumber: index + 1, isBankQuestion, listeningStepId };
     const content = compileStepContent(step, context);
     return {
-      id: step.id,
+      id: stepId,
       lessonId,
       order: index + 1,
       kind: content.kind,
@@ -52,16 +62,35 @@ function compileSteps(
       mediaUrl: content.mediaUrl ?? null,
       language: detectStepLanguage(step, context),
       skillId: content.skillId ?? null,
+      isBankQuestion,
+      templateKey: step.variant?.templateName ?? null,
       payload: {
         ...content.payload,
-        image: 'image' in step ? getPictureUrl(context, step.image, 'wide') : undefined,
+        picture:
+          'image' in step
+            ? compilePicture(context, isQuestion(step) ? step.image : omitEmojiBesideVerse(step))
+            : undefined,
         textbook: samplePage && { pageImage: samplePage.url, region: selectRegion(step, samplePage) },
       },
     };
   });
 }
 
-export function compileLesson(lesson: LessonFile, media: MediaResolver): CompiledLesson {
+export function compileSkills({ subjectId, grade, skills }: LessonFile): SkillRow[] {
+  return skills.map(({ prerequisite, ...skill }) => ({
+    ...skill,
+    id: getSkillId(subjectId, `${grade}/${skill.code}`),
+    subjectId,
+    grade,
+    prerequisiteSkillId: prerequisite ? getSkillId(subjectId, prerequisite) : null,
+  }));
+}
+
+export function compileLesson(
+  lesson: LessonFile,
+  media: MediaResolver,
+  stepIds = listInitialStepIds(lesson),
+): CompiledLesson {
   const { path, subjectId, grade, semester, unit, order, title } = lesson;
   const samplePage = media.findSamplePage(lesson);
   return {
@@ -75,15 +104,9 @@ export function compileLesson(lesson: LessonFile, media: MediaResolver): Compile
     title,
     unitTitle: lesson.unitTitle ?? null,
     printedPage: lesson.printedPage ?? null,
-    imageUrl: getPictureUrl({ lesson, media }, lesson.image, 'compact') ?? null,
+    imageUrl: compileLessonImage({ lesson, media }),
     samplePage,
-    skills: lesson.skills.map(({ prerequisite, ...skill }) => ({
-      ...skill,
-      id: getSkillId(subjectId, `${grade}/${skill.code}`),
-      subjectId,
-      grade,
-      prerequisiteSkillId: prerequisite ? getSkillId(subjectId, prerequisite) : null,
-    })),
-    steps: compileSteps(lesson, media, samplePage),
+    skills: compileSkills(lesson),
+    steps: compileSteps(lesson, media, samplePage, stepIds),
   };
 }

@@ -1,8 +1,11 @@
 import { detectTextDirection, getBookDirection, type Language, type StepKind } from '@sunbula/core';
+import { findSkillCode } from '../lesson-file/lesson-schema';
 import type { SourceStep, SourceStepOf } from '../lesson-file/step-schema';
+import { compileNarration } from './compile-narration';
+import { compilePicture } from './compile-picture';
 import { compileQuestion, findQuestionAudio } from './compile-question';
 import { getSkillId } from './ids';
-import { findTextClip, getPictureUrl, type StepContext } from './step-context';
+import { findTextClip, type StepContext } from './step-context';
 
 /** The columns of a step that depend on its kind. */
 interface StepContent {
@@ -57,7 +60,7 @@ function compileListening(step: SourceStepOf<'listen'>, context: StepContext): S
       glossary: step.glossary?.map(([word, meaning], index) => ({
         word: word.display,
         meaning: meaning.text.display,
-        image: getPictureUrl(context, meaning.picture, 'compact'),
+        picture: compilePicture(context, meaning.picture),
         audio: findTextClip(context, word, `glossary.${index + 1}`)?.url,
       })),
     },
@@ -72,11 +75,7 @@ export function compileStepContent(step: SourceStep, context: StepContext): Step
       return compileListening(step, context);
     case 'explain':
     case 'example':
-      return {
-        kind: 'narration',
-        narrationAudio: findTextClip(context, step.text, step.kind)?.url,
-        payload: { transcript: step.text.display, caption: step.caption },
-      };
+      return compileNarration(step, context, detectStepLanguage(step, context));
     case 'simulation':
       return {
         kind: 'simulation',
@@ -90,11 +89,12 @@ export function compileStepContent(step: SourceStep, context: StepContext): Step
         payload: { instruction: step.text.display },
       };
     default: {
-      const { subjectId, grade, skills } = context.lesson;
+      const { subjectId, grade } = context.lesson;
+      const skillCode = findSkillCode(context.lesson, step);
       return {
         kind: 'question',
         narrationAudio: findQuestionAudio(context, step.text, step.kind),
-        skillId: getSkillId(subjectId, `${grade}/${step.skill ?? skills[0]?.code}`),
+        skillId: skillCode && getSkillId(subjectId, `${grade}/${skillCode}`),
         payload: compileQuestion(step, context),
       };
     }

@@ -1,9 +1,11 @@
 import { v5 as createNameUuid } from 'uuid';
-import { computeHash } from '../audio/clip-manifest';
+import { computeHash } from '../hash';
 import type { Item } from '../lesson-file/fields';
 import type { LessonFile } from '../lesson-file/lesson-schema';
-import type { SourceStep } from '../lesson-file/step-schema';
-import type { Picture } from '../pictures/parse-picture';
+import { isQuestion, type SourceStep } from '../lesson-file/step-schema';
+import { getPictureKey } from '../pictures/picture-key';
+import { getItemKey } from '../questions/items';
+import { getQuestionKind } from '../questions/registry';
 
 // Pupils' rows reference these ids: a change to the namespace or to a key detaches their history.
 const UUID_NAMESPACE = '6f1d2c0e-8a47-4b53-9e26-5c3b7d9a41f8';
@@ -26,25 +28,10 @@ function createKeyCounter(): (key: string) => string {
   };
 }
 
-function getPictureKey(picture: Picture | undefined): unknown {
-  return picture?.type === 'svg' ? picture.name : picture;
-}
-
-function getItemKey({ picture, text }: Item): string {
-  return JSON.stringify([getPictureKey(picture), text.display || (picture ? '' : text.speech)]);
-}
-
 /** A question is identified by what grading depends on; no step by its wording or position. */
 function getStepIdentity(step: SourceStep): unknown {
+  if (isQuestion(step)) return getQuestionKind(step).getIdentity(step);
   switch (step.kind) {
-    case 'choose':
-      return [getItemKey(step.correct), step.incorrect.map(([item]) => getItemKey(item)).sort()];
-    case 'order':
-      return step.items.map(getItemKey);
-    case 'match':
-      return step.pairs.map((pair) => pair.map(getItemKey).join()).sort();
-    case 'number':
-      return [step.answer, step.format];
     case 'explain':
     case 'example':
       return getPictureKey(step.image);
@@ -55,14 +42,24 @@ function getStepIdentity(step: SourceStep): unknown {
   }
 }
 
-export type IdentifiedStep = SourceStep & { id: string };
+/** Steps with the same key differ only in wording. A template's variant is identified by its values. */
+export function listStepKeys({ steps, bank }: LessonFile): string[] {
+  return [...steps, ...bank].map(({ variant, ...step }) =>
+    JSON.stringify(
+      variant ? ['template', variant.templateName, variant.values] : [step.kind, getStepIdentity(step)],
+    ),
+  );
+}
 
-export function assignStepIds({ path, steps }: LessonFile): IdentifiedStep[] {
+/** `numberedKey` is a key of `listStepKeys` with its occurrence number, such as `<key>#1`. */
+export function getStepId({ path }: LessonFile, numberedKey: string): string {
+  return createNameUuid(`step/${path}/${numberedKey}`, UUID_NAMESPACE);
+}
+
+/** Returns the ids that the sequence's steps, then the bank's, have in a new database. */
+export function listInitialStepIds(lesson: LessonFile): string[] {
   const countKey = createKeyCounter();
-  return steps.map((step) => {
-    const key = countKey(JSON.stringify([step.kind, getStepIdentity(step)]));
-    return { ...step, id: createNameUuid(`step/${path}/${key}`, UUID_NAMESPACE) };
-  });
+  return listStepKeys(lesson).map((key) => getStepId(lesson, countKey(key)));
 }
 
 /** An item's id is a hash of its content, so it reveals neither its position nor its correctness. */

@@ -1,7 +1,7 @@
 import type { TextbookRegion } from '@sunbula/core';
-import type { Clip, SpeechRequest } from '../audio/clip-manifest';
+import type { Clip, SpeechRequest } from '../audio/clip';
 import type { LessonFile } from '../lesson-file/lesson-schema';
-import { getImageFileName, type ImageRequest } from '../pictures/image-request';
+import type { ImageLinker } from '../pictures/image-file';
 import type { VideoRequest } from '../video/video-file-name';
 
 export interface SamplePage {
@@ -19,7 +19,7 @@ export interface FieldPosition {
 
 /** Maps a lesson's sources to media files. `find…` returns undefined for a file that is not generated. */
 export interface MediaResolver {
-  getImageUrl(request: ImageRequest): string;
+  getImageUrl: ImageLinker;
   findClip(request: SpeechRequest, position: FieldPosition): Clip | undefined;
   findVideoUrl(request: VideoRequest): string | undefined;
   findSamplePage(lesson: LessonFile): SamplePage | undefined;
@@ -27,7 +27,7 @@ export interface MediaResolver {
 
 /** Resolves media as if no clip, video or page were generated. */
 export const EMPTY_MEDIA_RESOLVER: MediaResolver = {
-  getImageUrl: (request) => `/media/images/${getImageFileName(request)}`,
+  getImageUrl: ({ fileName }) => `/media/images/${fileName}`,
   findClip: () => undefined,
   findVideoUrl: () => undefined,
   findSamplePage: () => undefined,

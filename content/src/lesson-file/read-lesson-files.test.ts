@@ -43,10 +43,7 @@ test.each([
     'step 4: incorrect.1: must have text on both sides',
   ],
   [buildLessonDocument({}, { explain: { explain: '((٣' } }), 'step 1: explain: has "((" without'],
-  [
-    buildLessonDocument({}, { explain: { image: '🍎★' } }),
-    'step 1: image: "★" (code points 2605) is not a Noto emoji',
-  ],
+  [buildLessonDocument({}, { explain: { image: '🍎★' } }), 'step 1: image: "★" is not a Noto emoji'],
   [
     buildLessonDocument({}, { explain: { image: 'svg absent' } }),
     'step 1: image: content/illustrations/absent.svg does not',

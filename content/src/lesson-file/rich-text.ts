@@ -1,5 +1,6 @@
 import { splitWords } from '@sunbula/core';
-import { ContentError } from '../finding';
+import { CommandError } from '@sunbula/runtime';
+import { formatHadithQuotation } from './hadith';
 import { formatQuranQuotation } from './quran';
 
 export interface RichText {
@@ -7,6 +8,8 @@ export interface RichText {
   speech: string;
   /** The spoken form of each whitespace-separated token of `display`. */
   spokenTokens: string[];
+  /** For each `((+))`, the index of the spoken word that follows it. */
+  cueWordIndexes?: number[];
 }
 
 interface Segment {
@@ -16,12 +19,17 @@ interface Segment {
 
 const NOTATION_PATTERN = /\(\((?!\([^()]*\|)((?:[^()]|\([^()]*\))*)\)\)/;
 
+const CUE: Segment = { display: '', speech: '' };
+
 function parseNotation(notation: string, hasCitation: boolean): Segment {
+  if (notation.trim() === '+') return CUE;
   const reference = /^\s*quran\s(.*)$/s.exec(notation)?.[1];
   if (reference) return { display: formatQuranQuotation(reference, { hasCitation }), speech: '' };
+  const hadithReference = /^\s*hadith\s(.*)$/s.exec(notation)?.[1];
+  if (hadithReference) return formatHadithQuotation(hadithReference, { hasCitation });
   const separatorIndex = notation.lastIndexOf('|');
   if (separatorIndex === -1) {
-    throw new ContentError(`((${notation})) must be ((displayed|spoken)) or ((quran 112:1))`);
+    throw new CommandError(`((${notation})) must be ((displayed|spoken)), ((+)) or ((quran 112:1))`);
   }
   return {
     display: notation.slice(0, separatorIndex).trim(),
@@ -61,13 +69,24 @@ function listSpokenTokens(segments: Segment[]): string[] {
 export function parseRichText(source: string, { hasCitation = true } = {}): RichText {
   const segments = source.split(NOTATION_PATTERN).map((part, index) => {
     if (index % 2 === 1) return parseNotation(part, hasCitation);
-    if (part.includes('((')) throw new ContentError('has "((" without a matching "))"');
+    if (part.includes('((')) throw new CommandError('has "((" without a matching "))"');
     return { display: part, speech: part };
   });
+  const cueWordIndexes = segments.flatMap((segment, index) =>
+    segment === CUE
+      ? splitWords(
+          segments
+            .slice(0, index)
+            .map(({ speech }) => speech)
+            .join(''),
+        ).length
+      : [],
+  );
   return {
-    display: collapseWhitespace(segments.map(({ display }) => display).join('')),
+    display: collapseWhitespace(segments.map(({ display }) => display).join('')).replaceAll('٫', ','),
     speech: collapseWhitespace(segments.map(({ speech }) => speech).join('')),
     spokenTokens: listSpokenTokens(segments),
+    ...(cueWordIndexes.length > 0 && { cueWordIndexes }),
   };
 }
 

@@ -1,29 +1,20 @@
+import { MAX_KEY_WORD_COUNT } from '@sunbula/core';
 import { z } from 'zod';
+import type { Picture } from '../pictures/parse-picture';
+import { questionSchemas, type SourceQuestion } from '../questions/registry';
 import {
   createPairSchema,
   displayTextSchema,
+  illustrationShape,
   itemSchema,
   normalizeNumberText,
   parseItem,
   pictureSchema,
-  positiveIntegerSchema,
   richTextSchema,
   scalarSchema,
   splitPair,
 } from './fields';
-import { parseRichText } from './rich-text';
-
-const illustrationShape = { image: pictureSchema.optional(), caption: displayTextSchema.optional() };
-
-const questionShape = {
-  ...illustrationShape,
-  text: richTextSchema,
-  hint: richTextSchema,
-  solution: richTextSchema,
-  skill: scalarSchema.transform(normalizeNumberText).optional(),
-  sentence: positiveIntegerSchema.optional(),
-  exercise: positiveIntegerSchema.default(1),
-};
+import { parseRichText, type RichText } from './rich-text';
 
 const sentenceSchema = z.preprocess(
   (value) => {
@@ -55,14 +46,40 @@ function createStepSchema<Kind extends string, Shape extends z.ZodRawShape>(kind
   return z.strictObject({ kind: z.literal(kind), ...shape });
 }
 
+function checkCues(
+  { cueWordIndexes = [] }: RichText,
+  image: Picture | undefined,
+  context: z.RefinementCtx,
+): void {
+  const maxCueCount = (image?.stageCount ?? 1) - 1;
+  if (cueWordIndexes.length <= maxCueCount) return;
+  const message = `the text has ${cueWordIndexes.length} ((+)), but the picture has ${maxCueCount} stages after its first`;
+  context.addIssue({ code: 'custom', path: ['image'], message });
+}
+
+const narrationShape = {
+  text: richTextSchema,
+  heading: displayTextSchema.optional(),
+  ...illustrationShape,
+  words: z
+    .array(itemSchema.refine(({ text }) => text.display, 'needs a displayed word'))
+    .max(MAX_KEY_WORD_COUNT)
+    .optional(),
+};
+
+const slideSchema = z
+  .strictObject({ explain: richTextSchema, ...illustrationShape })
+  .superRefine(({ explain, image }, context) => checkCues(explain, image, context));
+
 const stepSchemas = [
-  createStepSchema('explain', { text: richTextSchema, ...illustrationShape }),
-  createStepSchema('example', { text: richTextSchema, ...illustrationShape }),
+  createStepSchema('explain', narrationShape).superRefine((step, context) =>
+    checkCues(step.text, step.image, context),
+  ),
+  createStepSchema('example', narrationShape).superRefine((step, context) =>
+    checkCues(step.text, step.image, context),
+  ),
   createStepSchema('video', {
-    slides: z
-      .array(z.strictObject({ explain: richTextSchema, ...illustrationShape }))
-      .min(3)
-      .max(5),
+    slides: z.array(slideSchema).min(3).max(5),
   }),
   createStepSchema('listen', {
     text: richTextSchema,
@@ -71,28 +88,13 @@ const stepSchemas = [
     sentences: z.array(sentenceSchema).min(1),
     glossary: z.array(createPairSchema(parseRichText, parseItem)).optional(),
   }),
-  createStepSchema('choose', {
-    ...questionShape,
-    correct: itemSchema,
-    incorrect: z.array(createPairSchema(parseItem, parseRichText)).min(1),
-  }),
-  createStepSchema('order', { ...questionShape, items: z.array(itemSchema).min(2) }),
-  createStepSchema('match', {
-    ...questionShape,
-    pairs: z.array(createPairSchema(parseItem, parseItem)).min(2),
-  }),
-  createStepSchema('number', {
-    ...questionShape,
-    answer: scalarSchema.transform(normalizeNumberText),
-    format: z.enum(['integer', 'decimal', 'reducedFraction']).optional(),
-    errors: z.array(createPairSchema(normalizeNumberText, parseRichText)).optional(),
-  }),
   createStepSchema('simulation', {
     text: richTextSchema,
     type: scalarSchema,
     config: z.unknown().transform(convertNumerals),
   }),
   createStepSchema('homeTask', { text: richTextSchema, image: pictureSchema.optional() }),
+  ...questionSchemas,
 ] as const;
 
 const taggedStepSchema = z.discriminatedUnion('kind', stepSchemas);
@@ -100,7 +102,6 @@ const STEP_KINDS: string[] = stepSchemas.map(({ shape }) => shape.kind.value);
 
 export type SourceStep = z.infer<typeof taggedStepSchema>;
 export type SourceStepOf<Kind extends SourceStep['kind']> = Extract<SourceStep, { kind: Kind }>;
-export type SourceQuestion = SourceStepOf<'choose' | 'order' | 'match' | 'number'>;
 
 export function isQuestion(step: SourceStep): step is SourceQuestion {
   return 'hint' in step;

@@ -1,12 +1,15 @@
-import { existsSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { getExpectedAnswer } from '@sunbula/core';
+import fc from 'fast-check';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { buildAnswer } from '../../../test/support/api-client';
 import {
   buildLessonDocument,
   createTemporaryDirectory,
   LESSON_PATH,
+  SOURCE_STEPS,
+  SUM_TEMPLATE,
   writeLessonDirectory,
 } from '../../../test/support/lesson-files';
 import { startTestServer } from '../../../test/support/server';
@@ -129,5 +132,50 @@ test('an invalid file changes nothing', async () => {
 test('another media directory receives the starter media', async () => {
   const mediaDirectory = createTemporaryDirectory();
   await loadFiles({}, { mediaDirectory });
-  expect(existsSync(path.join(mediaDirectory, 'pages', 'manifest.json'))).toBe(true);
+  expect(readdirSync(path.join(mediaDirectory, 'pages'))).toContainEqual(expect.stringMatching(/\.webp$/));
+});
+
+test('a bank is loaded outside the sequence, and an unchanged one is not written again', async () => {
+  const overrides = { steps: [SOURCE_STEPS.explain, { ask: 'sum' }], bank: [SUM_TEMPLATE] };
+  await loadLesson(overrides);
+  const { api } = await server.createFamily();
+  const { id } = await readLessonRow();
+  expect(await api.get(`/lessons/${id}/steps`)).toHaveLength(2);
+  expect((await api.get(`/lessons/${id}/questions`)).map(({ templateKey }) => templateKey)).toEqual(
+    Array(13).fill('sum'),
+  );
+  expect(await loadLesson(overrides)).toMatchObject({ unchanged: [LESSON_PATH] });
+});
+
+test('questions with the same answer keep their ids through any insertion, removal and reordering', async () => {
+  const prompts = ['٥ + ٧', '٦ + ٦', 'كَمْ شَهْرًا فِي السَّنَةِ؟', 'كَمْ حَرْفًا لِلْمُكَعَّبِ؟'];
+  const promptsById = new Map();
+  await fc.assert(
+    fc.asyncProperty(fc.shuffledSubarray(prompts, { minLength: 1 }), async (selectedPrompts) => {
+      await loadLesson({ steps: selectedPrompts.map((number) => ({ ...SOURCE_STEPS.number, number })) });
+      for (const { id, prompt } of await runQuery(`SELECT id, payload ->> 'prompt' AS prompt FROM steps`)) {
+        expect(promptsById.get(id) ?? prompt).toBe(prompt);
+        promptsById.set(id, prompt);
+      }
+    }),
+    {
+      seed: 1,
+      numRuns: 12,
+      examples: [[prompts.slice(0, 1)], [prompts.slice(1, 2)], [prompts.toReversed()]],
+    },
+  );
+  expect(promptsById.size).toBe(prompts.length);
+});
+
+test('a reworded question keeps its id beside an inserted one with the same answer', async () => {
+  const { number } = SOURCE_STEPS;
+  await loadLesson({ steps: [number] });
+  const [{ id }] = await runQuery('SELECT id FROM steps');
+  await loadLesson({
+    steps: [
+      { ...number, number: 'سُؤَالٌ آخَرُ؟', solution: 'حَلٌّ آخَرُ.' },
+      { ...number, number: 'كَمِ الْعَدَدُ؟' },
+    ],
+  });
+  expect(await runQuery('SELECT sort_order FROM steps WHERE id = $1', [id])).toEqual([{ sort_order: 2 }]);
 });

@@ -1,14 +1,23 @@
 import { cp } from 'node:fs/promises';
 import path from 'node:path';
+import { CommandError, runWithConnection, STARTER_MEDIA_DIRECTORY } from '@sunbula/runtime';
 import type { ClientBase } from 'pg';
+import { readClipStore } from '../audio/clip-store';
+import { writePhraseIndex } from '../audio/recording/phrase-index';
+import { linkRecitations } from '../audio/recording/recitations';
 import { checkLessonIntegrity } from '../check/check-files';
 import { compileLesson, type CompiledLesson, type SkillRow } from '../compile/compile-lesson';
 import { createMediaResolver } from '../compile/generated-media';
 import { getSkillId } from '../compile/ids';
-import { runWithDatabase } from '../database';
-import { ContentError, formatFinding } from '../finding';
+import type { MediaResolver } from '../compile/media-resolver';
+import { formatFinding } from '../finding';
+import type { LessonFile } from '../lesson-file/lesson-schema';
 import { readValidLessonFiles } from '../lesson-file/read-lesson-files';
-import { LESSON_DIRECTORY, STARTER_MEDIA_DIRECTORY } from '../paths';
+import { LESSON_DIRECTORY } from '../paths';
+import { copyLegacyRecordings, readLegacyManifest } from './legacy-recordings';
+import { obscureNumberedPages } from '../textbook-import/page-urls';
+import { matchStepIds, readStoredSteps, type StoredStep } from './match-step-ids';
+import { relinkClips } from './relink-clips';
 import { hashLessonRows, readStoredLessons, readStoredSkills } from './stored-lessons';
 import { toLessonRows, unpublishLesson, upsertSkills, writeLessons } from './write-lessons';
 
@@ -29,7 +38,7 @@ export interface LoadReport {
 }
 
 /** Uses the id of a skill that an editor created with the same subject, grade and code. */
-function adoptStoredSkillIds(lessons: CompiledLesson[], storedSkills: SkillRow[]): CompiledLesson[] {
+function resolveStoredSkillIds(lessons: CompiledLesson[], storedSkills: SkillRow[]): CompiledLesson[] {
   const storedIds = new Map(
     storedSkills.map(({ id, subjectId, grade, code }) => [getSkillId(subjectId, `${grade}/${code}`), id]),
   );
@@ -45,15 +54,35 @@ function adoptStoredSkillIds(lessons: CompiledLesson[], storedSkills: SkillRow[]
   }));
 }
 
+function compileWithStoredIds(
+  lesson: LessonFile,
+  media: MediaResolver,
+  storedSteps: Map<string, StoredStep>,
+): CompiledLesson {
+  const compiledLesson = compileLesson(lesson, media);
+  const stepIds = matchStepIds(lesson, compiledLesson.steps, storedSteps);
+  const hasInitialIds = compiledLesson.steps.every(({ id }, index) => id === stepIds[index]);
+  return hasInitialIds ? compiledLesson : compileLesson(lesson, media, stepIds);
+}
+
 async function synchronizeLessons(
   client: ClientBase,
-  compiledLessons: CompiledLesson[],
+  lessonFiles: LessonFile[],
+  mediaDirectory: string,
 ): Promise<LoadReport> {
   // Every write to the curriculum updates this row first, so no edit lands between comparison and write.
   await client.query('SELECT FROM catalog_version FOR UPDATE');
   const storedSkills = await readStoredSkills(client);
   const storedLessons = await readStoredLessons(client);
-  const lessons = adoptStoredSkillIds(compiledLessons, storedSkills);
+  const storedSteps = await readStoredSteps(client);
+  const manifest = readLegacyManifest(mediaDirectory, storedLessons, lessonFiles);
+  copyLegacyRecordings(mediaDirectory, manifest);
+  writePhraseIndex(mediaDirectory);
+  const media = createMediaResolver(STARTER_MEDIA_DIRECTORY, mediaDirectory);
+  const compiledLessons = lessonFiles.map((lesson) => compileWithStoredIds(lesson, media, storedSteps));
+  const lessons = resolveStoredSkillIds(compiledLessons, storedSkills);
+  const store = readClipStore(STARTER_MEDIA_DIRECTORY, mediaDirectory);
+  for (const { payload } of lessons.flatMap(({ steps }) => steps)) linkRecitations(payload, store.recited);
   const report: LoadReport = { written: [], unchanged: [], skipped: [], unpublished: [] };
 
   for (const lesson of lessons) {
@@ -82,6 +111,12 @@ async function synchronizeLessons(
     report[isEdited ? 'skipped' : 'unpublished'].push(sourceKey);
     if (!isEdited) await unpublishLesson(client, rows);
   }
+
+  const skippedPaths = new Set(report.skipped);
+  const editedSteps = storedLessons
+    .filter(({ sourceKey }) => !sourceKey || skippedPaths.has(sourceKey))
+    .flatMap(({ rows }) => rows.steps);
+  await relinkClips(client, editedSteps, lessons, { store, manifest });
   return report;
 }
 
@@ -92,16 +127,15 @@ export async function loadContent(
 ): Promise<LoadReport> {
   const lessonFiles = readValidLessonFiles(lessonDirectory);
   const findings = checkLessonIntegrity(lessonFiles);
-  if (findings.length > 0) throw new ContentError(findings.map(formatFinding).join('\n'));
+  if (findings.length > 0) throw new CommandError(findings.map(formatFinding).join('\n'));
 
   if (path.relative(STARTER_MEDIA_DIRECTORY, mediaDirectory) !== '') {
     await cp(STARTER_MEDIA_DIRECTORY, mediaDirectory, { recursive: true, force: false });
   }
-  const media = createMediaResolver(STARTER_MEDIA_DIRECTORY);
-  const lessons = lessonFiles.map((lesson) => compileLesson(lesson, media));
-  return runWithDatabase(databaseUrl, async (client) => {
+  return runWithConnection(databaseUrl, async (client) => {
+    await obscureNumberedPages(client, mediaDirectory);
     await client.query('BEGIN');
-    const report = await synchronizeLessons(client, lessons);
+    const report = await synchronizeLessons(client, lessonFiles, mediaDirectory);
     await client.query('COMMIT');
     return report;
   });

@@ -1,5 +1,5 @@
 import type { ClientBase } from 'pg';
-import { computeHash } from '../audio/clip-manifest';
+import { computeHash } from '../hash';
 import type { CompiledLesson, SkillRow } from '../compile/compile-lesson';
 
 /** The rows of a lesson that `content:load` owns. The textbook link is not one: an import may set it. */
@@ -31,7 +31,8 @@ export async function readStoredLessons(client: ClientBase): Promise<StoredLesso
             textbook_page_image AS "textbookPageImage", source_key AS "sourceKey", source_hash AS "sourceHash",
             (SELECT coalesce(json_agg(step ORDER BY "order", id), '[]') FROM (
                SELECT id, lesson_id AS "lessonId", sort_order AS "order", kind, language, payload,
-                      narration_audio AS "narrationAudio", media_url AS "mediaUrl", skill_id AS "skillId"
+                      narration_audio AS "narrationAudio", media_url AS "mediaUrl", skill_id AS "skillId",
+                      is_bank_question AS "isBankQuestion", template_key AS "templateKey"
                FROM steps WHERE lesson_id = lessons.id AND archived_at IS NULL
              ) AS step) AS steps,
             (SELECT coalesce(json_agg(skill), '[]') FROM (
@@ -56,5 +57,11 @@ function sortObjectKeys(_key: string, value: unknown): unknown {
 /** Gives compiled rows and the same rows read back from jsonb the same hash. */
 export function hashLessonRows({ skills, ...rows }: LessonRows): string {
   const stepSkills = rows.steps.map(({ skillId }) => skills.find(({ id }) => id === skillId));
-  return computeHash(JSON.stringify([rows, stepSkills], sortObjectKeys));
+  // The defaults of these columns stay out of the hash, which databases of 1.1.0 hold without them.
+  const steps = rows.steps.map(({ isBankQuestion, templateKey, ...step }) => ({
+    ...step,
+    isBankQuestion: isBankQuestion || undefined,
+    templateKey: templateKey ?? undefined,
+  }));
+  return computeHash(JSON.stringify([{ ...rows, steps }, stepSkills], sortObjectKeys));
 }

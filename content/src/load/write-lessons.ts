@@ -49,13 +49,15 @@ async function replaceSteps(client: ClientBase, lessons: CompiledLesson[]): Prom
     [lessons.map(({ id }) => id), steps.map(({ id }) => id)],
   );
   await client.query(
-    `INSERT INTO steps (id, lesson_id, sort_order, kind, narration_audio, media_url, language, skill_id, payload)
+    `INSERT INTO steps (id, lesson_id, sort_order, kind, narration_audio, media_url, language, skill_id, payload,
+                        is_bank_question, template_key)
      SELECT * FROM jsonb_to_recordset($1) AS step (
        id uuid, "lessonId" uuid, "order" int, kind text, "narrationAudio" text, "mediaUrl" text, language text,
-       "skillId" uuid, payload jsonb)
+       "skillId" uuid, payload jsonb, "isBankQuestion" boolean, "templateKey" text)
      ON CONFLICT (id) DO UPDATE SET sort_order = excluded.sort_order, narration_audio = excluded.narration_audio,
        media_url = excluded.media_url, language = excluded.language, skill_id = excluded.skill_id,
-       lesson_id = excluded.lesson_id, kind = excluded.kind, payload = excluded.payload, archived_at = NULL`,
+       lesson_id = excluded.lesson_id, kind = excluded.kind, payload = excluded.payload, archived_at = NULL,
+       is_bank_question = excluded.is_bank_question, template_key = excluded.template_key`,
     [JSON.stringify(steps)],
   );
 }

@@ -5,6 +5,7 @@ import { findChromiumPath } from './chromium-path';
 
 const FONTS = [
   ['Noto Naskh Arabic', 400, 'noto-naskh-arabic/400Regular/NotoNaskhArabic_400Regular.ttf'],
+  ['Noto Naskh Arabic', 500, 'noto-naskh-arabic/500Medium/NotoNaskhArabic_500Medium.ttf'],
   ['Noto Naskh Arabic', 700, 'noto-naskh-arabic/700Bold/NotoNaskhArabic_700Bold.ttf'],
   ['Cairo', 400, 'cairo/400Regular/Cairo_400Regular.ttf'],
   ['Cairo', 700, 'cairo/700Bold/Cairo_700Bold.ttf'],
@@ -27,7 +28,10 @@ export async function runInBrowser(
   { viewport, styleSheet = '' }: PageOptions,
   render: (page: Page) => Promise<void>,
 ): Promise<void> {
-  const browser = await chromium.launch({ executablePath: findChromiumPath(), args: ['--disable-lcd-text'] });
+  const browser = await chromium.launch({
+    executablePath: findChromiumPath(),
+    args: ['--disable-lcd-text', '--disable-font-subpixel-positioning'],
+  });
   try {
     const page = await browser.newPage({ viewport, offline: true });
     await page.setContent(
@@ -42,7 +46,10 @@ export async function runInBrowser(
 
 /** Replaces the body only, which keeps the fonts loaded. */
 export async function setBodyHtml(page: Page, html: string): Promise<void> {
-  await page.evaluate((markup) => void (document.body.innerHTML = markup), html);
+  await page.evaluate(async (markup) => {
+    document.body.innerHTML = markup;
+    await Promise.all([...document.images].map((image) => image.decode()));
+  }, html);
 }
 
 /** Gives the element the largest font size at which its content fits; returns false if none does. */

@@ -1,10 +1,10 @@
+import { CommandError, readSettings } from '@sunbula/runtime';
 import which from 'which';
-import { readSetting } from '../cli/settings';
-import { ContentError } from '../finding';
+import { z } from 'zod';
 
 export function findChromiumPath(): string {
-  const command = readSetting('CHROMIUM_PATH') ?? 'chromium';
+  const command = readSettings(z.object({ CHROMIUM_PATH: z.string().default('chromium') })).CHROMIUM_PATH;
   const executablePath = which.sync(command, { nothrow: true });
   if (executablePath) return executablePath;
-  throw new ContentError(`"${command}" is not an executable. Set CHROMIUM_PATH to Chromium or Chrome.`);
+  throw new CommandError(`"${command}" is not an executable. Set CHROMIUM_PATH to Chromium or Chrome.`);
 }

@@ -1,15 +1,17 @@
 import {
   detectTextDirection,
   getBookDirection,
-  getBookLanguage,
+  groupLongNumbers,
   isolateLatinPhrases,
+  joinDigitGroups,
+  MATH_SIGN_PATHS,
   parseMathText,
+  splitMathWords,
+  toTextbookNotation,
   type MathSegment,
   type SubjectId,
+  type TextDirection,
 } from '@sunbula/core';
-import { drawPicture } from '../pictures/draw-picture';
-import type { Picture } from '../pictures/parse-picture';
-import type { Drawing } from '../pictures/svg';
 
 /** The generators run without a database, so these repeat the initial rows of `subjects`. */
 export const SUBJECT_COLORS: Record<SubjectId, string> = {
@@ -29,7 +31,17 @@ export const TEXT_STYLE_SHEET = `
   .fraction { display: inline-flex; flex-direction: column; vertical-align: middle; text-align: center;
     line-height: 1.15; min-width: 0.9em; margin-inline: 0.1em }
   .fraction > :last-child, .repeating > :last-child { border-top: 0.06em solid }
-  .power { display: inline-flex }
+  .mixed { display: inline-flex; direction: ltr; align-items: center; vertical-align: middle }
+  .power, .radical { display: inline-flex }
+  .radical, .sign { vertical-align: middle }
+  .overline { display: inline-block; border-top: 0.06em solid; line-height: 1.3 }
+  .sign { position: relative; display: inline-block; width: 0.62em }
+  .sign.angleSign { height: 1.3em }
+  .sign svg { position: absolute; inset: 0; width: 100%; height: 100%; fill: none; stroke: currentColor }
+  .sign:dir(rtl) svg { scale: -1 1 }
+  .sign sup { position: absolute; inset-inline-start: 0; font-size: 0.65em; line-height: 1 }
+  .sign sup::before { content: '3' }
+  .sign sup:dir(rtl)::before { content: '٣' }
   .power > :last-child { font-size: 0.65em; line-height: 1.5 }
   .repeating { display: inline-flex; direction: ltr; align-items: baseline }
   .repeating > :last-child { line-height: 1 }
@@ -47,33 +59,56 @@ function renderPlainText(text: string): string {
     .replace(/[☐□]/g, '<span class="blank"></span>');
 }
 
+function renderWord(word: MathSegment[]): string {
+  return word.map(renderSegment).join('');
+}
+
 function renderParts(className: string, ...parts: string[]): string {
-  return `<span class="${className}">${parts.map((part) => `<span>${renderPlainText(part)}</span>`).join('')}</span>`;
+  return `<span class="${className}">${parts.map((part) => `<span>${renderWord(parseMathText(part))}</span>`).join('')}</span>`;
+}
+
+function renderSign(name: keyof typeof MATH_SIGN_PATHS, content = ''): string {
+  return `<span class="sign ${name}"><svg viewBox="0 0 10 20" preserveAspectRatio="none"><path d="${MATH_SIGN_PATHS[name]}"/></svg>${content}</span>`;
 }
 
 function renderSegment(segment: MathSegment): string {
   switch (segment.type) {
     case 'text':
       return renderPlainText(segment.text);
-    case 'fraction':
-      return renderParts('fraction', segment.numerator, segment.denominator);
+    case 'fraction': {
+      const fraction = renderParts('fraction', segment.numerator, segment.denominator);
+      return segment.whole
+        ? `<span class="mixed">${renderPlainText(segment.whole)}${fraction}</span>`
+        : fraction;
+    }
     case 'power':
       return renderParts('power', segment.base, segment.exponent);
+    case 'root':
+      return `<span class="radical">${renderSign('root', segment.isCubeRoot ? '<sup></sup>' : '')}${renderParts('overline', segment.radicand)}</span>`;
     case 'repeatingDecimal':
       return renderParts('repeating', segment.prefix, segment.repetend);
+    case 'overline':
+      return renderParts('overline', segment.text);
+    case 'angleSign':
+      return renderSign('angleSign');
   }
 }
 
-/** Renders lesson text in its own direction, with mathematical notation laid out. */
-export function renderText(text: string, subjectId: SubjectId): string {
-  const direction = detectTextDirection(text, getBookDirection(subjectId));
-  const unbrokenText = text.replace(EQUATION_SPACE_PATTERN, '\u00A0');
-  const words = (direction === 'rtl' ? isolateLatinPhrases(unbrokenText) : unbrokenText)
-    .split(' ')
-    .map((word) => `<span class="word">${parseMathText(word).map(renderSegment).join('')}</span>`);
-  return `<span dir="${direction}">${words.join(' ')}</span>`;
+/** Renders `text` in `direction`, with mathematical notation laid out. */
+export function renderDirectedText(text: string, direction: TextDirection): string {
+  const unbrokenText = joinDigitGroups(text).replace(EQUATION_SPACE_PATTERN, '\u00A0');
+  const groups = splitMathWords(direction === 'rtl' ? isolateLatinPhrases(unbrokenText) : unbrokenText).map(
+    (words) => `<span class="word">${words.map(renderWord).join(' ')}</span>`,
+  );
+  return `<span dir="${direction}">${groups.join(' ')}</span>`;
 }
 
-export function drawWidePicture(picture: Picture, subjectId: SubjectId): Drawing {
-  return drawPicture({ picture, layout: 'wide', language: getBookLanguage(subjectId) });
+/** Renders lesson text in its own direction. */
+export function renderText(text: string, subjectId: SubjectId): string {
+  const direction = detectTextDirection(text, getBookDirection(subjectId));
+  const hasTextbookNotation = subjectId === 'mathematics' && direction === 'rtl';
+  return renderDirectedText(
+    hasTextbookNotation ? groupLongNumbers(toTextbookNotation(text)) : text,
+    direction,
+  );
 }

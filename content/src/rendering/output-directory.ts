@@ -1,13 +1,18 @@
-import { existsSync, mkdirSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 export interface GenerationSummary {
   generatedCount: number;
   unchangedCount: number;
-  removedCount: number;
+  unusedPaths: string[];
 }
 
-const GENERATED_FILE_PATTERN = /^[0-9a-f]{12}\.(webp|mp4)(\.tmp)?$/;
+export interface GenerationOptions {
+  /** The lessons are a selection, so the files that they do not use must stay. */
+  isPartial?: boolean;
+}
+
+const GENERATED_FILE_PATTERN = /^[0-9a-f]{12}\.(json|mp4|svg|webp)(\.tmp)?$/;
 
 /** Writes through a rename, because an existing file counts as complete on the next run. */
 export function writeOutputFile(filePath: string, data: string | Uint8Array): void {
@@ -16,18 +21,12 @@ export function writeOutputFile(filePath: string, data: string | Uint8Array): vo
   renameSync(`${filePath}.tmp`, filePath);
 }
 
-/** Removes generated files that are not in `usedFileNames`, and never a file that an editor named. */
-export function pruneOutputDirectory(outputDirectory: string, usedFileNames: Iterable<string>): number {
-  if (!existsSync(outputDirectory)) return 0;
+/** Lists the generated files that are not in `usedFileNames`, and never a file that an editor named. */
+export function listUnusedPaths(outputDirectory: string, usedFileNames: Iterable<string>): string[] {
+  if (!existsSync(outputDirectory)) return [];
   const usedNames = new Set(usedFileNames);
   const unusedNames = readdirSync(outputDirectory).filter(
     (fileName) => GENERATED_FILE_PATTERN.test(fileName) && !usedNames.has(fileName),
   );
-  for (const fileName of unusedNames) rmSync(path.join(outputDirectory, fileName));
-  return unusedNames.length;
-}
-
-export function formatSummary(label: string, summary: GenerationSummary): string {
-  const { generatedCount, unchangedCount, removedCount } = summary;
-  return `${label}: ${generatedCount} generated, ${unchangedCount} unchanged, ${removedCount} removed.`;
+  return unusedNames.map((fileName) => path.join(outputDirectory, fileName));
 }

@@ -1,14 +1,18 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdir, mkdtemp, readdir, readFile, rm, stat, truncate, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, rename, rm, stat, truncate, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { CommandError, runWithConnection } from '@sunbula/runtime';
 import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTemporaryDatabase } from '../../../test/support/database';
+import { buildLessonDocument, LESSON_PATH, writeLessonDirectory } from '../../../test/support/lesson-files';
 import { readPageBarcode, writeTextbookPdf } from '../../../test/support/textbook-pdf';
-import { ContentError } from '../finding';
+import { loadContent } from '../load/load-content';
+import { formatReport } from './command-line';
 import { importTextbook } from './import-textbook';
+import { obscureNumberedPages } from './page-urls';
 import { MAX_FILE_MEGABYTES, MAX_PAGE_COUNT } from './pdf-file';
 
 const REGION = { x: 0.1, y: 0.2, width: 0.5, height: 0.25 };
@@ -95,11 +99,10 @@ it('links lessons by printed page and reports each one that it cannot link', asy
 
   expect(progress).toEqual(['1/4', '2/4', '3/4', '4/4']);
   expect(report).toMatchObject({
-    pageCount: 4,
     linkedCount: 1,
     unlinkedLessons: [
       { title: 'out of range', reason: 'the PDF has no printed page 40' },
-      { title: 'unnumbered', reason: 'its printed_page is not set' },
+      { title: 'unnumbered', reason: 'it has no printed_page; add it to a --page-list' },
       { title: 'custom', reason: 'it keeps its own textbook_page_image /media/scan.jpg' },
     ],
   });
@@ -180,12 +183,102 @@ it('ties regions to the replaced edition, and keeps only its files that a step n
   expect(imageUrls).toEqual([firstUrl, secondUrl, await readLessonImage(lessonId)].sort());
 });
 
+async function writeEditedBook(options, transformText) {
+  const filePath = await writeBook('edited.pdf', options);
+  await writeFile(filePath, transformText(await readFile(filePath, 'latin1')), 'latin1');
+  return filePath;
+}
+
+it('takes the offset from the page labels', async () => {
+  const lessonId = await insertLesson('lesson', 1);
+  const filePath = await writeEditedBook({ pageCount: 3, frontPageCount: 2 }, (text) =>
+    text.replace('/Type /Catalog', '$& /PageLabels << /Nums [0 << /S /r >> 2 << /S /D >>] >>'),
+  );
+  expect(formatReport(await runImport({ filePath, pageOffset: undefined }))).toContain(
+    'PDF page 3 is printed page 1.',
+  );
+  expect(await readPageBarcode(toFilePath(await readLessonImage(lessonId)))).toBe(1);
+});
+
+it('splits a double-page spread right to left', async () => {
+  const getPageOptions = (index) => (index === 1 ? { size: [1190, 842] } : {});
+  await runImport({
+    filePath: await writeBook('spread.pdf', { pageCount: 2, getPageOptions }),
+    pageOffset: undefined,
+  });
+  const pages = await readPages();
+  expect(pages.map((page) => [page.printed_page, page.width < page.height])).toEqual([
+    [1, true],
+    [2, true],
+    [3, true],
+  ]);
+  // The spread's one bar is in its left half, where it covers two cells.
+  expect(await Promise.all(pages.map((page) => readPageBarcode(toFilePath(page.image_url))))).toEqual([
+    1, 0, 12,
+  ]);
+});
+
+it('reports a blank page, and leaves its lesson the sample', async () => {
+  const lessonId = await insertLesson('lesson', 2, await insertSample('/media/sample.webp'));
+  const getPageOptions = (index) => ({ isBlank: index === 1 });
+  const filePath = await writeBook('blank.pdf', { pageCount: 2, isScanned: true, getPageOptions });
+
+  const report = formatReport(await runImport({ filePath, pageOffset: 0 }));
+
+  expect(report).toMatch(/blank PDF pages: 2\.\nLinked 0 of 1.*printed page 2 is blank/s);
+  expect(await readLessonImage(lessonId)).toBe('/media/sample.webp');
+  expect((await readPages()).map((page) => page.printed_page)).toEqual([1, null]);
+});
+
+it('links a lesson from a page list, which survives content:load and an import without the list', async () => {
+  const loadLesson = (overrides) =>
+    loadContent(database.url, {
+      lessonDirectory: writeLessonDirectory({
+        [LESSON_PATH]: buildLessonDocument({ printedPage: undefined, ...overrides }),
+      }),
+    });
+  await loadLesson({});
+  const [{ id, title }] = await database.query('SELECT id, title FROM lessons');
+  const pageListPath = path.join(directory, 'pages.csv');
+  await writeFile(pageListPath, `${title},2\nمراجعة,9`);
+
+  const report = await runImport({ subjectId: 'mathematics', pageListPath });
+  expect(formatReport(report)).toMatch(/Linked 1 of 1.*Not used: --page-list line 2/s);
+  expect(await loadLesson({ title: 'العدّ حتى ٩' })).toMatchObject({ written: [LESSON_PATH], skipped: [] });
+  expect(await readPageBarcode(toFilePath(await readLessonImage(id)))).toBe(2);
+  await runImport({ subjectId: 'mathematics', pageOffset: 1 });
+  expect(await readPageBarcode(toFilePath(await readLessonImage(id)))).toBe(1);
+});
+
+it('gives pages unrelated names, also those that release 1.1.0 numbered', async () => {
+  const lessonId = await insertLesson('lesson', 1);
+  await runImport();
+  const urls = (await readPages()).map((page) => page.image_url);
+  for (const url of urls) expect(path.basename(url)).toMatch(/^[0-9a-f]{32}\.webp$/);
+  await insertStep(lessonId, { pageImage: urls[3], regionSource: urls[2] });
+  const snapshot = await readSnapshot();
+  for (const [index, url] of urls.entries()) {
+    const values = [url, `${path.dirname(url)}/000${index + 1}.webp`];
+    await rename(...values.map(toFilePath));
+    await database.query('UPDATE textbook_pages SET image_url = $2 WHERE image_url = $1', values);
+    await database.query(
+      'UPDATE lessons SET textbook_page_image = $2 WHERE textbook_page_image = $1',
+      values,
+    );
+    await database.query('UPDATE steps SET payload = replace(payload::text, $1, $2)::jsonb', values);
+  }
+
+  await runWithConnection(database.url, (client) => obscureNumberedPages(client, mediaDirectory));
+
+  expect(await readSnapshot()).toEqual(snapshot);
+});
+
 it('serializes concurrent imports of one book', async () => {
   await Promise.all([runImport(), runImport({ filePath: secondEditionPath, pageOffset: 0 })]);
   const fileUrls = (await listMediaPaths())
     .filter((name) => name.includes('.'))
     .map((name) => `/media/${name}`);
-  expect((await readPages()).map((page) => page.image_url)).toEqual(fileUrls);
+  expect((await readPages()).map((page) => page.image_url).sort()).toEqual(fileUrls);
 });
 
 it('keeps the previous book when the process is killed, and completes on the next run', async () => {
@@ -244,8 +337,9 @@ describe('rejected input', () => {
   it.each([
     ['is encrypted', writeEncryptedFile],
     ['is damaged: it is truncated', () => writeVariant((text) => text.slice(0, text.length * 0.9))],
-    ['is damaged: File not in PDF format', () => writeVariant(() => '%PDF-1.7\nunreadable\n%%EOF')],
+    ['is damaged: its structure', () => writeVariant(() => '%PDF-1.7\nunreadable\n%%EOF')],
     ['is damaged: PDF page 4 cannot be read', () => writeVariant(breakLastPage)],
+    ['is blank or lacks its text', () => writeVariant((text) => text.replace('/FontFile2', '/Stripped2'))],
     ['is not a PDF', () => writeVariant(() => '<html>Sign in to download</html>')],
     ['the file is empty', () => writeVariant(() => '')],
     ['is too large: it has 301 MB', writeOversizedFile],
@@ -262,7 +356,7 @@ describe('rejected input', () => {
     await insertLesson('lesson', 1);
     const snapshot = await readSnapshot();
     const error = await runImport(await createOptions()).catch((reason) => reason);
-    expect(error).toBeInstanceOf(ContentError);
+    expect(error).toBeInstanceOf(CommandError);
     expect(error.message).toContain(message);
     expect(await readSnapshot()).toEqual(snapshot);
   });

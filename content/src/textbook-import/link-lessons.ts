@@ -18,12 +18,12 @@ export interface LinkReport {
   hiddenRegionStepIds: string[];
 }
 
-async function readLessons(
+export async function readLessons(
   client: ClientBase,
   { subjectId, grade, semester }: BookKey,
 ): Promise<LessonRow[]> {
   const { rows } = await client.query<LessonRow>(
-    `SELECT lessons.id, lessons.title, lessons.printed_page AS "printedPage",
+    `SELECT lessons.id, lessons.title, coalesce(listed_page, lessons.printed_page) AS "printedPage",
             coalesce(image.url, numbered_page.image_url) AS "imageUrl",
             CASE WHEN image.url IS NULL OR linked_page.textbook_id = textbooks.id THEN 'book'
                  WHEN linked_page.image_url IS NOT NULL AND linked_page.textbook_id IS NULL THEN 'sample'
@@ -48,8 +48,12 @@ function selectImage(lesson: LessonRow, pages: PageRow[]): { imageUrl: string | 
   if (lesson.imageSource === 'custom' && !isInBook)
     return { imageUrl, reason: `it keeps its own textbook_page_image ${imageUrl}` };
   if (printedPage === null)
-    return isInBook ? { imageUrl } : { imageUrl: null, reason: 'its printed_page is not set' };
+    return isInBook
+      ? { imageUrl }
+      : { imageUrl: null, reason: 'it has no printed_page; add it to a --page-list' };
   const page = pages.find((candidate) => candidate.printedPage === printedPage);
+  if (page?.isUnreadable)
+    return { imageUrl: null, reason: `printed page ${printedPage} is blank or lacks its text` };
   return page ?? { imageUrl: null, reason: `the PDF has no printed page ${printedPage}` };
 }
 
@@ -64,6 +68,18 @@ async function pinRegions(client: ClientBase, { id, imageUrl }: LessonRow): Prom
     [id, imageUrl],
   );
   return rows.map((row) => row.id);
+}
+
+/** They stay out of `printed_page`, a change to which would make content:load skip the lesson. */
+export async function storeListedPages(
+  client: ClientBase,
+  pageByLessonId: Map<string, number>,
+): Promise<void> {
+  await client.query(
+    `UPDATE lessons SET listed_page = page FROM unnest($1::uuid[], $2::integer[]) AS entry (id, page)
+     WHERE lessons.id = entry.id`,
+    [[...pageByLessonId.keys()], [...pageByLessonId.values()]],
+  );
 }
 
 /** Points each lesson of the book at its printed page. Call it before the old page rows are replaced. */

@@ -1,6 +1,6 @@
 import type { TextbookPage } from '@sunbula/core';
+import { CommandError } from '@sunbula/runtime';
 import type { ClientBase } from 'pg';
-import { ContentError } from '../finding';
 
 export interface BookKey {
   subjectId: string;
@@ -8,7 +8,7 @@ export interface BookKey {
   semester: number;
 }
 
-export type PageRow = Omit<TextbookPage, 'isSample'> & { pageIndex: number };
+export type PageRow = Omit<TextbookPage, 'isSample'> & { pageIndex: number; isUnreadable: boolean };
 
 /** Checks that the subject is taught in the grade, and returns its name in the book's language. */
 export async function readDefaultTitle(client: ClientBase, { subjectId, grade }: BookKey): Promise<string> {
@@ -19,12 +19,12 @@ export async function readDefaultTitle(client: ClientBase, { subjectId, grade }:
   );
   const subject = rows.find(({ id }) => id === subjectId);
   if (!subject) {
-    throw new ContentError(
+    throw new CommandError(
       `--subject is "${subjectId}" and must be one of: ${rows.map(({ id }) => id).join(', ')}.`,
     );
   }
   if (grade < subject.minGrade || grade > subject.maxGrade) {
-    throw new ContentError(
+    throw new CommandError(
       `--grade is ${grade} and must be from ${subject.minGrade} to ${subject.maxGrade} for ${subjectId}.`,
     );
   }
@@ -53,20 +53,10 @@ export async function replaceBookRows(client: ClientBase, book: BookRow, pages: 
     `INSERT INTO textbook_pages (textbook_id, image_url, page_index, printed_page, width, height, placeholder)
      SELECT $1, page.* FROM jsonb_to_recordset($2)
        AS page ("imageUrl" text, "pageIndex" int, "printedPage" int, width int, height int, placeholder text)`,
-    [textbookId, JSON.stringify(pages)],
+    // Without its number, an unreadable page is no lesson's page.
+    [
+      textbookId,
+      JSON.stringify(pages.map((page) => (page.isUnreadable ? { ...page, printedPage: null } : page))),
+    ],
   );
-}
-
-/** Lists the URLs starting with `urlPrefix` that a page row, a lesson or any field of a step refers to. */
-export async function listReferencedUrls(client: ClientBase, urlPrefix: string): Promise<Set<string>> {
-  const { rows } = await client.query<{ url: string }>(
-    `SELECT btrim(url) AS url FROM (
-       SELECT image_url FROM textbook_pages
-       UNION ALL SELECT unnest(ARRAY[textbook_page_image, image_url]) FROM lessons
-       UNION ALL SELECT jsonb_path_query(payload, 'strict $.** ? (@.type() == "string")') #>> '{}' FROM steps
-     ) AS reference (url)
-     WHERE starts_with(btrim(url), $1)`,
-    [urlPrefix],
-  );
-  return new Set(rows.map(({ url }) => url));
 }

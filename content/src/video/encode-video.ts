@@ -8,8 +8,9 @@ export interface TimedFile {
   durationMs: number;
 }
 
-const FRAME_RATE = 15;
-const CROSSFADE_FRAME_COUNT = 4;
+const FRAME_RATE = 10;
+/** Three pixels per point of the player on a phone. */
+const OUTPUT_WIDTH = 960;
 
 function buildFilterGraph(clips: TimedFile[]): string {
   const { before, after } = SLIDE_PADDING_MS;
@@ -18,8 +19,7 @@ function buildFilterGraph(clips: TimedFile[]): string {
     return `[${index + 1}:a]adelay=${before}:all=1,apad=whole_dur=${seconds},atrim=duration=${seconds}[clip${index}]`;
   });
   return [
-    // A moving average of still frames is a crossfade.
-    `[0:v]format=yuv420p,fps=${FRAME_RATE},tmix=frames=${CROSSFADE_FRAME_COUNT}[video]`,
+    `[0:v]scale=${OUTPUT_WIDTH}:-2,format=yuv420p,fps=${FRAME_RATE}[video]`,
     ...paddedClips,
     `${clips.map((_, index) => `[clip${index}]`).join('')}concat=n=${clips.length}:v=0:a=1[audio]`,
   ].join(';');
@@ -47,7 +47,7 @@ export async function encodeVideo(
     ...clips.map(({ filePath }) => ['-i', filePath]),
     ['-filter_complex', buildFilterGraph(clips), '-map', '[video]', '-map', '[audio]'],
     ['-c:v', 'libx264', '-profile:v', 'main', '-preset', 'faster', '-crf', '30', '-colorspace', 'smpte170m'],
-    ['-c:a', 'aac', '-b:a', '40k', '-ac', '1'],
+    ['-c:a', 'aac', '-b:a', '32k', '-ac', '1'],
     ['-t', String(durationMs / 1000), '-movflags', '+faststart', outputPath],
   ].flat();
   runProgram('ffmpeg', ffmpegArguments);

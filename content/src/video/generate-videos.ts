@@ -2,12 +2,17 @@ import { existsSync } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { CommandError } from '@sunbula/runtime';
 import type { Page } from 'playwright-core';
-import { findClip, readClipManifest } from '../audio/clip-manifest';
-import { ContentError } from '../finding';
+import { findClip, readClipStore } from '../audio/clip-store';
 import type { LessonFile } from '../lesson-file/lesson-schema';
 import { fitFontSize, runInBrowser, setBodyHtml } from '../rendering/browser';
-import { pruneOutputDirectory, writeOutputFile, type GenerationSummary } from '../rendering/output-directory';
+import {
+  listUnusedPaths,
+  writeOutputFile,
+  type GenerationOptions,
+  type GenerationSummary,
+} from '../rendering/output-directory';
 import { encodeVideo, type TimedFile } from './encode-video';
 import { listFrames, SLIDE_STYLE_SHEET, VIDEO_SIZE } from './slide-frames';
 import { getVideoFileName, type VideoRequest } from './video-file-name';
@@ -19,14 +24,14 @@ export interface VideoSummary extends GenerationSummary {
   skippedPaths: string[];
 }
 
-async function renderVideo(page: Page, request: VideoRequest, audioDirectory: string): Promise<Buffer> {
+async function renderVideo(page: Page, request: VideoRequest, mediaDirectory: string): Promise<Buffer> {
   const workingDirectory = await mkdtemp(path.join(tmpdir(), 'sunbula-video-'));
   try {
     const frames: TimedFile[] = [];
     for (const [index, { html, durationMs }] of listFrames(request).entries()) {
       await setBodyHtml(page, html);
       if (!(await fitFontSize(page, '.caption', CAPTION_FONT_SIZE_RANGE))) {
-        throw new ContentError(
+        throw new CommandError(
           `${request.lesson.path}: video: a caption does not fit on its slide; shorten it`,
         );
       }
@@ -35,7 +40,7 @@ async function renderVideo(page: Page, request: VideoRequest, audioDirectory: st
       frames.push({ filePath, durationMs });
     }
     const clips = request.clips.map(({ url, durationMs }) => ({
-      filePath: path.resolve(audioDirectory, path.basename(url)),
+      filePath: path.resolve(mediaDirectory, path.posix.relative('/media', url)),
       durationMs,
     }));
     return await encodeVideo(frames, clips, workingDirectory);
@@ -44,15 +49,18 @@ async function renderVideo(page: Page, request: VideoRequest, audioDirectory: st
   }
 }
 
-export async function generateVideos(lessons: LessonFile[], mediaDirectory: string): Promise<VideoSummary> {
+export async function generateVideos(
+  lessons: LessonFile[],
+  mediaDirectory: string,
+  { isPartial }: GenerationOptions = {},
+): Promise<VideoSummary> {
   const outputDirectory = path.join(mediaDirectory, 'videos');
-  const audioDirectory = path.join(mediaDirectory, 'audio');
-  const clipManifest = readClipManifest(audioDirectory);
+  const clipStore = readClipStore(mediaDirectory);
   const requests = new Map<string, VideoRequest>();
   const skippedPaths: string[] = [];
   for (const lesson of lessons) {
     for (const { slides } of lesson.steps.filter((step) => step.kind === 'video')) {
-      const clips = slides.flatMap(({ explain }) => findClip(clipManifest, { text: explain.speech }) ?? []);
+      const clips = slides.flatMap(({ explain }) => findClip(clipStore, { text: explain.speech }) ?? []);
       const request = { lesson, slides, clips };
       if (clips.length === slides.length) requests.set(getVideoFileName(request), request);
       else skippedPaths.push(lesson.path);
@@ -67,7 +75,7 @@ export async function generateVideos(lessons: LessonFile[], mediaDirectory: stri
       for (const [fileName, request] of missingRequests) {
         writeOutputFile(
           path.join(outputDirectory, fileName),
-          await renderVideo(page, request, audioDirectory),
+          await renderVideo(page, request, mediaDirectory),
         );
       }
     });
@@ -75,7 +83,7 @@ export async function generateVideos(lessons: LessonFile[], mediaDirectory: stri
   return {
     generatedCount: missingRequests.length,
     unchangedCount: requests.size - missingRequests.length,
-    removedCount: pruneOutputDirectory(outputDirectory, requests.keys()),
+    unusedPaths: isPartial ? [] : listUnusedPaths(outputDirectory, requests.keys()),
     skippedPaths,
   };
 }

@@ -1,10 +1,10 @@
-import { computeHash, type Clip } from '../audio/clip-manifest';
+import type { Clip } from '../audio/clip';
+import { computeHash } from '../hash';
 import type { LessonFile } from '../lesson-file/lesson-schema';
 import type { SourceStepOf } from '../lesson-file/step-schema';
-import { DRAWING_VERSION } from '../pictures/image-request';
 
 /** Increment after a change to the slide layout or the encoding, so that every video gets a new URL. */
-const VIDEO_VERSION = 1;
+const VIDEO_VERSION = 2;
 
 export interface VideoRequest {
   lesson: Pick<LessonFile, 'path' | 'subjectId' | 'title'>;
@@ -14,6 +14,12 @@ export interface VideoRequest {
 }
 
 export function getVideoFileName({ lesson, slides, clips }: VideoRequest): string {
-  const inputs = [VIDEO_VERSION, DRAWING_VERSION, lesson.subjectId, lesson.title, slides, clips];
+  const inputs = [
+    VIDEO_VERSION,
+    lesson.subjectId,
+    lesson.title,
+    slides,
+    clips.map(({ url, durationMs }) => ({ url, durationMs })),
+  ];
   return `${computeHash(JSON.stringify(inputs))}.mp4`;
 }

@@ -1,15 +1,27 @@
 import { type Grapheme, parseGraphemes } from './graphemes';
-import { type Consonant, isVowel, LETTER_CONSONANTS, type Phoneme, shortenVowel } from './phonemes';
+import {
+  type Consonant,
+  isVowel,
+  LETTER_CONSONANTS,
+  type Phoneme,
+  shortenVowel,
+  type ShortVowel,
+} from './phonemes';
 
 const CONSONANTS: Partial<Record<string, Consonant>> = LETTER_CONSONANTS;
-const PREFIX_PATTERN = /^([وف]|[وف]?[كت])$/;
+const GREETING_PATTERN = /^و?(شكرا|عفوا|أهلا|سهلا|مرحبا)$/;
+const DIVINE_NAME_PATTERN = /^[وف]?ت?اللهم?$/;
+/** These start with a kasra although a damma may follow. */
+const KASRA_WASL_PATTERN = /^ا(سم|بن|مرؤ|(مش|قض|رم|ئت|مض|جر|سق|حك|حم)وا$)/;
+const PREFIX_PATTERN = /^([وف]|[وف]?[كتل])$/;
+
+function joinLetters(graphemes: Grapheme[]): string {
+  return graphemes.map(({ letter }) => letter).join('');
+}
 
 /** Whether the alif at `index` is hamzat al-wasl after a prefix (وَالْقَمَر), not a long vowel (وَالِد). */
 function isWaslAfterPrefix(graphemes: Grapheme[], index: number): boolean {
-  const prefix = graphemes
-    .slice(0, index)
-    .map(({ letter }) => letter)
-    .join('');
+  const prefix = joinLetters(graphemes.slice(0, index));
   const [next, afterNext] = graphemes.slice(index + 1);
   if (!next || !afterNext || !PREFIX_PATTERN.test(prefix)) return false;
   if (next.hasShadda) return 'لتدط'.includes(next.letter);
@@ -49,7 +61,7 @@ function convertGraphemes(graphemes: Grapheme[]): Phoneme[] {
 
 /** Waqf drops the last short vowel or tanwin; tanwin al-fath becomes a long vowel, except on ta marbuta. */
 function applyPausalForm(graphemes: Grapheme[]): Grapheme[] {
-  if (graphemes.length < 3) return graphemes;
+  if (graphemes.length < 3 || GREETING_PATTERN.test(joinLetters(graphemes))) return graphemes;
   return graphemes.map((grapheme, index) => {
     if (grapheme.hasTanwin && grapheme.vowel === 'a' && grapheme.letter !== 'ة') {
       return { ...grapheme, hasTanwin: false, hasDaggerAlif: true };
@@ -58,11 +70,30 @@ function applyPausalForm(graphemes: Grapheme[]): Grapheme[] {
   });
 }
 
-/** Before hamzat al-wasl a long vowel shortens and a consonant takes a kasra. */
-function linkToWasl(phonemes: Phoneme[]): void {
+/** Before hamzat al-wasl a long vowel shortens and a consonant takes a helping vowel. */
+function linkToWasl(phonemes: Phoneme[], isBeforeArticle: boolean): void {
   const lastPhoneme = phonemes.at(-1);
+  const transcription = phonemes.join('');
   if (isVowel(lastPhoneme)) phonemes.splice(-1, 1, shortenVowel(lastPhoneme));
-  else phonemes.push('i');
+  else if (transcription === 'min' && isBeforeArticle) phonemes.push('a');
+  else phonemes.push(/([hkt]um|him|..aw)$/.test(transcription) ? 'u' : 'i');
+}
+
+/** The vowel of hamzat al-wasl at the start of a phrase. Only the article has a fatha. */
+function getWaslVowel(graphemes: Grapheme[]): ShortVowel {
+  const [first, second, third] = graphemes;
+  if (first?.vowel) return first.vowel;
+  // The article assimilates to ت, so الْتِقَاء has none.
+  if (second?.letter === 'ل' && (second.hasShadda || third?.letter !== 'ت' || third.hasShadda)) return 'a';
+  return (second?.vowel ?? third?.vowel) === 'u' && !KASRA_WASL_PATTERN.test(joinLetters(graphemes))
+    ? 'u'
+    : 'i';
+}
+
+/** The lam of the name of God is emphatic unless a kasra precedes it. */
+function emphasizeLam(phonemes: Phoneme[], previousWord: Phoneme[] = []): Phoneme[] {
+  const precedingVowel = [...previousWord, ...phonemes.slice(0, phonemes.indexOf('l'))].at(-1);
+  return precedingVowel === 'i' ? phonemes : phonemes.map((phoneme) => (phoneme === 'l' ? 'lˤ' : phoneme));
 }
 
 /** Converts the vowelled `words` of one phrase, spoken without a break, to one phoneme list per word. */
@@ -72,16 +103,15 @@ export function convertArabicPhrase(words: string[], hasPausalEnding: boolean): 
     const graphemes = parseGraphemes(word.normalize('NFC'));
     const isPausal = hasPausalEnding && index === words.length - 1;
     const phonemes = convertGraphemes(isPausal ? applyPausalForm(graphemes) : graphemes);
-    const [first, second, third] = graphemes;
-    // The article assimilates to ت, so الْتِقَاء starts with a kasra.
-    const hasArticle = second?.letter === 'ل' && (third?.letter !== 'ت' || third.hasShadda);
-    if (first?.letter === 'ا') {
-      const previousWord = phrase.at(-1);
+    const previousWord = phrase.at(-1);
+    if (graphemes[0]?.letter === 'ا') {
+      const waslVowel = getWaslVowel(graphemes);
       // A cited article or syllable is too short to be a word and keeps its glottal stop.
-      if (previousWord && graphemes.length > 2) linkToWasl(previousWord);
-      else phonemes.unshift('ʔ', first.vowel ?? (hasArticle ? 'a' : 'i'));
+      if (previousWord && graphemes.length > 2) linkToWasl(previousWord, waslVowel === 'a');
+      else phonemes.unshift('ʔ', waslVowel);
     }
-    phrase.push(phonemes);
+    const isDivineName = DIVINE_NAME_PATTERN.test(joinLetters(graphemes));
+    phrase.push(isDivineName ? emphasizeLam(phonemes, previousWord) : phonemes);
   });
   return phrase;
 }

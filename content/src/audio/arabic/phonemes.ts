@@ -36,7 +36,8 @@ export const LETTER_CONSONANTS = {
   ي: 'j',
 } as const;
 
-export type Consonant = (typeof LETTER_CONSONANTS)[keyof typeof LETTER_CONSONANTS];
+/** The emphatic lam occurs only in the name of God. */
+export type Consonant = (typeof LETTER_CONSONANTS)[keyof typeof LETTER_CONSONANTS] | 'lˤ';
 export type ShortVowel = 'a' | 'i' | 'u';
 export type Vowel = ShortVowel | `${ShortVowel}ː`;
 /** A geminate is the same consonant twice. */
@@ -56,15 +57,4 @@ export function isEmphatic(phoneme: Phoneme | undefined): boolean {
 
 export function shortenVowel(vowel: Vowel): ShortVowel {
   return vowel[0] as ShortVowel;
-}
-
-/** Stress falls on a superheavy last syllable, else a heavy penult, else the antepenult. -1 without vowels. */
-export function findStressIndex(phonemes: Phoneme[]): number {
-  const vowelIndexes = phonemes.flatMap((phoneme, index) => (isVowel(phoneme) ? [index] : []));
-  const [lastIndex = -1, penultIndex, antepenultIndex] = vowelIndexes.reverse();
-  if (penultIndex === undefined) return lastIndex;
-  const codaLength = phonemes.length - lastIndex - 1;
-  if (codaLength >= (isShortVowel(phonemes[lastIndex]) ? 2 : 1)) return lastIndex;
-  const isPenultHeavy = !isShortVowel(phonemes[penultIndex]) || lastIndex - penultIndex > 2;
-  return isPenultHeavy ? penultIndex : (antepenultIndex ?? penultIndex);
 }

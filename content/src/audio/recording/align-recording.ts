@@ -1,7 +1,7 @@
 import DynamicTimeWarping from 'dynamic-time-warping';
 import Meyda from 'meyda';
 import { computeRms, measureSpeechLevel, SAMPLE_RATE, toMilliseconds, toSampleCount } from '../samples';
-import type { Speech } from '../synthesis/synthesize-speech';
+import type { Speech } from '../synthesize-speech';
 import type { TimedWord } from '../timings';
 
 export interface AlignedWord extends TimedWord {

@@ -1,7 +1,9 @@
+import { basename, dirname, parse } from 'node:path';
+import { CommandError } from '@sunbula/runtime';
 import { listSpokenFields } from '../../compile/speech-requests';
-import { ContentError } from '../../finding';
 import type { LessonFile } from '../../lesson-file/lesson-schema';
-import { type ClipManifest, getClipId, type SpeechRequest } from '../clip-manifest';
+import { getClipId, type SpeechRequest } from '../clip';
+import type { ClipStore } from '../clip-store';
 import type { InterfaceArea } from '../interface-clips';
 import { getSpokenText } from '../speech-plan';
 
@@ -36,28 +38,46 @@ export function findRecordingScript(scripts: RecordingScript[], sourcePath: stri
     .replace(/(\.yaml)?$/, '.yaml');
   const matches = scripts.filter(({ path }) => `/${path}`.endsWith(query) || query.endsWith(`/${path}`));
   const [script] = matches;
-  if (!script) throw new ContentError(`No lesson or interface phrase file matches "${sourcePath}"`);
+  if (!script) throw new CommandError(`No lesson or interface phrase file matches "${sourcePath}"`);
   if (matches.length > 1)
-    throw new ContentError(
+    throw new CommandError(
       `"${sourcePath}" matches several files:\n${matches.map(({ path }) => path).join('\n')}`,
     );
   return script;
 }
 
-export function findRequest(scripts: RecordingScript[], clipId: string): SpeechRequest {
-  const line = scripts
-    .flatMap(({ lines }) => lines)
-    .find(({ request }) => getClipId(request) === clipId.trim().toLowerCase());
-  if (!line)
-    throw new ContentError(`No clip has the ID "${clipId}"; npm run content:recording-script lists the IDs`);
-  return line.request;
+/**
+ * Returns a function that finds a request by a name or file path that contains its clip ID or is its
+ * phrase key. A key that several phrase files share needs a directory with the phrase file's name.
+ */
+export function createRequestFinder(scripts: RecordingScript[]): (name: string) => SpeechRequest {
+  const lines = scripts.flatMap(({ path, lines }) =>
+    lines.map((line) => ({ ...line, area: parse(path).name })),
+  );
+  const requestsById = new Map(lines.map(({ request }) => [getClipId(request), request]));
+  return (name) => {
+    const key = parse(name).name.trim().toLowerCase();
+    const requestById = requestsById.get(/[0-9a-f]{12}/.exec(key)?.[0] ?? '');
+    if (requestById) return requestById;
+    const matches = lines.filter(({ label }) => label.toLowerCase() === key);
+    const directoryName = basename(dirname(name)).toLowerCase();
+    const line =
+      matches.length > 1 ? matches.find(({ area }) => area.toLowerCase() === directoryName) : matches[0];
+    if (line) return line.request;
+    throw new CommandError(
+      matches.length > 1
+        ? `"${key}" is ambiguous; use ${matches.map(({ area, label }) => `${area}/${label}`).join(' or ')}`
+        : `No clip has the ID or key "${key}"; npm run content:recording-script lists them`,
+    );
+  };
 }
 
-export function formatRecordingScript({ path, lines }: RecordingScript, manifest: ClipManifest): string {
+export function formatRecordingScript({ path, lines }: RecordingScript, store: ClipStore): string {
   const blocks = new Map<string, string>();
   for (const { label, request } of lines) {
     const clipId = getClipId(request);
-    const status = manifest.get(clipId)?.source ?? 'missing';
+    const status =
+      (['recorded', 'generated'] as const).find((source) => store[source].has(clipId)) ?? 'missing';
     if (!blocks.has(clipId)) blocks.set(clipId, `${clipId}  ${label} (${status})\n${getSpokenText(request)}`);
   }
   return [path, ...blocks.values()].join('\n\n');
