@@ -35,3 +35,12 @@ test("the native root stays left to right, so the phone's language cannot mirror
     'false',
   );
 });
+
+test('phones stay in portrait, and an iPad rotates', () => {
+  const { ios, android } = config._internal.modResults;
+  expect(android.manifest.manifest.application[0].activity[0].$['android:screenOrientation']).toBe(
+    'portrait',
+  );
+  expect(ios.infoPlist.UISupportedInterfaceOrientations.join()).not.toContain('Landscape');
+  expect(ios.infoPlist['UISupportedInterfaceOrientations~ipad'].join()).toContain('Landscape');
+});

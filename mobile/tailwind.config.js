@@ -2,6 +2,7 @@ const {
   COLOR_NAMES,
   FONT_FAMILIES,
   FONT_SIZES,
+  LOW_WINDOW,
   MIN_TABLET_SIDE,
   RADII,
   CONTENT_MAX_WIDTH,
@@ -38,6 +39,7 @@ module.exports = {
     },
     screens: {
       small: { max: '359px' },
+      low: { raw: `(min-width: ${LOW_WINDOW.minWidth}px) and (max-height: ${LOW_WINDOW.maxHeight}px)` },
       tablet: { raw: `(min-width: ${MIN_TABLET_SIDE}px) and (min-height: ${MIN_TABLET_SIDE}px)` },
     },
     spacing: { ...spacing, touch: `${TOUCH_TARGET_SIZE}px` },
@@ -50,6 +52,10 @@ module.exports = {
       pulse: { '50%': { opacity: '0.5' } },
     },
     animation: { pop: 'pop 250ms', shake: 'shake 130ms 2', pulse: 'pulse 1.6s infinite' },
-    extend: { maxWidth: { content: `${CONTENT_MAX_WIDTH}px` } },
+    extend: {
+      maxWidth: { content: `${CONTENT_MAX_WIDTH}px` },
+      // The player's two columns in a low window.
+      width: { step: '56%', side: '44%' },
+    },
   },
 };

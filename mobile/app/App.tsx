@@ -42,8 +42,7 @@ function AppShell() {
       <StatusBar style="auto" />
       <View role="main" className="flex-1 bg-background">
         <SafeAreaView edges={['top', 'left', 'right']} style={{ flex: 1 }}>
-          {/* With `style`, react-native-web renders the view and passes its direction to the navigators. */}
-          <DirectionView direction={direction} style={{ flex: 1 }}>
+          <DirectionView direction={direction} className="flex-1">
             <TranslatorContext value={TRANSLATORS[language]}>
               <ErrorBoundary>
                 <RootNavigator />
@@ -61,11 +60,13 @@ export function createRootComponent(services: Services, platform: PlatformAdapte
   return function App() {
     return (
       <PlatformContext value={platform}>
-        <SafeAreaProvider>
-          <ServicesProvider services={services} fallback={null}>
-            <AppShell />
-          </ServicesProvider>
-        </SafeAreaProvider>
+        <platform.Root>
+          <SafeAreaProvider>
+            <ServicesProvider services={services} fallback={null}>
+              <AppShell />
+            </ServicesProvider>
+          </SafeAreaProvider>
+        </platform.Root>
       </PlatformContext>
     );
   };

@@ -1,4 +1,4 @@
-import type { ApiErrorCode, ApiFailure, ApiSuccess } from '@sunbula/core';
+import type { ApiErrorCode, ApiFailure, ApiSuccess, SessionEndReason } from '@sunbula/core';
 import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
 
 const REQUEST_TIMEOUT_MS = 8000;
@@ -8,18 +8,33 @@ export class ApiError extends Error {
   readonly code: ApiErrorCode | 'unreachable';
   /** The HTTP status of the API's own response; 0 when `code` is `unreachable`. */
   readonly status: number;
+  readonly reason?: SessionEndReason;
+  /** When the `Retry-After` delay ends, by the device's clock. */
+  readonly retryAtMs?: number;
 
-  constructor(code: ApiError['code'], status: number, message: string) {
+  constructor(
+    code: ApiError['code'],
+    status: number,
+    message: string,
+    details?: Pick<ApiError, 'reason' | 'retryAtMs'>,
+  ) {
     super(message);
     this.name = 'ApiError';
     this.code = code;
     this.status = status;
+    this.reason = details?.reason;
+    this.retryAtMs = details?.retryAtMs;
   }
 }
 
-/** Reports a 4xx that concerns the request itself, which a repeat cannot fix. A 401 concerns the session. */
+/** Reports a 4xx that concerns the request itself, which a repeat cannot fix. 401 and 429 concern the client. */
 export function isRefusal(error: unknown): error is ApiError {
-  return error instanceof ApiError && error.status >= 400 && error.status < 500 && error.status !== 401;
+  return (
+    error instanceof ApiError &&
+    error.status >= 400 &&
+    error.status < 500 &&
+    ![401, 429].includes(error.status)
+  );
 }
 
 export function isNotFound(error: unknown): boolean {
@@ -31,8 +46,9 @@ interface ApiClientOptions {
   httpAdapter?: AxiosAdapter;
   getToken(): string | null;
   onReachabilityChange(isReachable: boolean): void;
-  /** Called when the API answers 401 to the current token. */
-  onUnauthenticated(): void;
+  /** Called when the API rejects `token`. Resolves with whether a newer token should repeat the request. */
+  onUnauthenticated(token: string, reason?: SessionEndReason): Promise<boolean>;
+  onNotFound(): void;
 }
 
 type QueryParameters = Record<string, string | number | undefined>;
@@ -45,15 +61,18 @@ export function createApiClient(options: ApiClientOptions) {
     validateStatus: () => true,
   });
 
-  async function sendRequest<Data>(config: AxiosRequestConfig): Promise<Data> {
+  async function sendWithToken<Data>(config: AxiosRequestConfig, token: string | null): Promise<Data> {
     function throwUnreachable(reason: unknown): never {
       options.onReachabilityChange(false);
       throw new ApiError('unreachable', 0, `${config.method} ${config.url} failed: ${String(reason)}`);
     }
 
-    const token = options.getToken();
     const headers = token ? { Authorization: `Bearer ${token}` } : {};
-    const { status, data: body } = await http
+    const {
+      status,
+      data: body,
+      headers: responseHeaders,
+    } = await http
       .request<Partial<ApiSuccess<Data> & ApiFailure> | null>({ ...config, headers })
       .catch(throwUnreachable);
 
@@ -65,8 +84,24 @@ export function createApiClient(options: ApiClientOptions) {
       throwUnreachable(`the response with status ${status} is not the API's JSON`);
     }
     options.onReachabilityChange(true);
-    if (status === 401 && token && token === options.getToken()) options.onUnauthenticated();
-    throw new ApiError(body.error.code, status, body.error.message);
+    const { code, message, reason } = body.error;
+    if (code === 'notFound') options.onNotFound();
+    const retryDelayMs = Number(responseHeaders['retry-after']) * 1000;
+    throw new ApiError(code, status, message, {
+      reason,
+      retryAtMs: retryDelayMs > 0 ? Date.now() + retryDelayMs : undefined,
+    });
+  }
+
+  async function sendRequest<Data>(config: AxiosRequestConfig): Promise<Data> {
+    const token = options.getToken();
+    try {
+      return await sendWithToken<Data>(config, token);
+    } catch (error) {
+      const isTokenRejected = token && error instanceof ApiError && error.code === 'unauthenticated';
+      if (!isTokenRejected || !(await options.onUnauthenticated(token, error.reason))) throw error;
+      return sendRequest(config);
+    }
   }
 
   return {
@@ -75,6 +110,7 @@ export function createApiClient(options: ApiClientOptions) {
     put: <Data>(url: string, data: object) => sendRequest<Data>({ method: 'PUT', url, data }),
     patch: <Data>(url: string, data: object) => sendRequest<Data>({ method: 'PATCH', url, data }),
     delete: <Data>(url: string, data?: object) => sendRequest<Data>({ method: 'DELETE', url, data }),
+    revokeToken: (token: string) => sendWithToken({ method: 'POST', url: '/auth/signout' }, token),
   };
 }
 

@@ -85,6 +85,15 @@ export const COLOR_NAMES = Object.keys(LIGHT_COLORS);
 export const BRAND_GRADIENT = ['#2E7D32', '#154716'] as const;
 export const GOLD_GRADIENT = ['#FFE7A8', SHARED_COLORS.highlight] as const;
 
+export const FIELD_COLORS = {
+  ear: '#F7CB5B',
+  earBorder: '#A9761A',
+  sprout: '#9BD67F',
+  olive: '#5E7F4A',
+  soil: '#94663D',
+  furrow: '#7A5130',
+};
+
 const SERIES_COLORS = ['#F2766B', '#4DA8F0', '#F5B82E', '#5CBF73', '#B08AE8'] as const;
 
 /** Distinguishes adjacent bars or balloons. `ink` is legible on each colour. */
@@ -99,6 +108,8 @@ export const FONT_FAMILIES = {
 };
 
 export const MIN_TABLET_SIDE = 600;
+/** A phone's browser in landscape, or a split screen. */
+export const LOW_WINDOW = { minWidth: 560, maxHeight: 480 };
 export const ROOT_FONT_SIZE = 16;
 
 /** Size and line height. Naskh lines are tall enough for two stacked vowel marks. */

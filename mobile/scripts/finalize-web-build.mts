@@ -1,13 +1,22 @@
 /** Adds the service worker and precompressed copies to the output of `expo export --platform web`. */
+import { createHash } from 'node:crypto';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { build } from 'esbuild';
-import { injectManifest } from 'workbox-build';
+import { injectManifest, type ManifestEntry } from 'workbox-build';
 
 const COMPRESSIBLE_FILE_PATTERN = /\.(css|html|ico|js|json|svg|ttf)$/;
 const MAX_PRECACHED_FILE_BYTES = 10_000_000;
+
+async function addIntegrity<Entry extends ManifestEntry>(
+  outputDirectory: string,
+  entry: Entry,
+): Promise<Entry> {
+  const contents = await readFile(path.join(outputDirectory, entry.url));
+  return { ...entry, integrity: `sha256-${createHash('sha256').update(contents).digest('base64')}` };
+}
 
 async function buildServiceWorker(outputDirectory: string): Promise<void> {
   const outputPath = path.join(outputDirectory, 'service-worker.js');
@@ -28,6 +37,11 @@ async function buildServiceWorker(outputDirectory: string): Promise<void> {
     // A name with a content hash needs no revision, so the file is taken from the HTTP cache.
     dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
     maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
+    manifestTransforms: [
+      async (entries) => ({
+        manifest: await Promise.all(entries.map((entry) => addIntegrity(outputDirectory, entry))),
+      }),
+    ],
   });
   if (warnings.length > 0) throw new Error(`The precache manifest is incomplete: ${warnings.join('; ')}`);
   console.log(`The service worker precaches ${count} files (${Math.round(size / 1000)} kB).`);

@@ -10,7 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useSignIn } from '@/lib/queries/account';
-import type { ResetRoutes } from '../navigation/routes';
+import type { ResetRoutes } from '../../lib/navigation/routes';
 
 /** Also opens from the PIN form, for a signed-in parent who has forgotten both the PIN and the password. */
 export function ResetPasswordScreen({

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useSignUp } from '@/lib/queries/account';
 import { useLanguage } from '@/lib/store/preferences';
-import type { AuthScreenProps } from '../navigation/routes';
+import type { AuthScreenProps } from '../../lib/navigation/routes';
 
 export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>) {
   const { t } = useTranslation();
@@ -63,7 +63,7 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>) {
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      <FormError error={signUp.error} />
+      <FormError error={signUp.error} limitMessage={t('auth.signUpLimit')} />
       <Button
         testID="sign-up-submit"
         label={t('auth.signUpSubmit')}
@@ -74,6 +74,12 @@ export function SignUpScreen({ navigation }: AuthScreenProps<'SignUp'>) {
       <Text variant="caption" color="muted" isCentered>
         {t('auth.privacy')}
       </Text>
+      <Button
+        testID="privacy-link"
+        variant="link"
+        label={t('privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
     </Screen>
   );
 }

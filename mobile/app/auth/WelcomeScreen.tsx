@@ -3,6 +3,7 @@ import { signInRequestSchema } from '@sunbula/core';
 import IconLanguage from '@tabler/icons-react-native/IconLanguage';
 import clsx from 'clsx';
 import { useForm } from 'react-hook-form';
+import { SessionNotice } from '@/components/domain/auth/SessionNotice';
 import { FormError } from '@/components/forms/FormError';
 import { TextField } from '@/components/forms/TextField';
 import { Column } from '@/components/layout/Column';
@@ -18,7 +19,7 @@ import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { useSignIn } from '@/lib/queries/account';
 import { setLanguage, useLanguage } from '@/lib/store/preferences';
 import { BRAND_GRADIENT } from '@/lib/theme';
-import type { AuthScreenProps } from '../navigation/routes';
+import type { AuthScreenProps } from '../../lib/navigation/routes';
 
 function WelcomeHeader() {
   const { t } = useTranslation();
@@ -65,6 +66,7 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
 
   return (
     <Screen header={<WelcomeHeader />}>
+      <SessionNotice />
       <TextField
         testID="sign-in-email"
         control={control}
@@ -104,6 +106,12 @@ export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>) {
         variant="link"
         label={t('reset.link')}
         onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
+      />
+      <Button
+        testID="privacy-link"
+        variant="link"
+        label={t('privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
       />
     </Screen>
   );

@@ -1,12 +1,15 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ParentAccessProvider } from '@/components/domain/parent/pin/ParentAccessProvider';
 import { PinGate } from '@/components/domain/parent/pin/PinGate';
+import { pauseAudio } from '@/lib/audio/audio-focus';
+import { PrivacyScreen } from '../auth/PrivacyScreen';
 import { AccountSettingsScreen } from '../parent/AccountSettingsScreen';
 import { NewChildScreen } from '../parent/AddChildScreen';
+import { AttemptScreen } from '../parent/AttemptScreen';
 import { ChangePinScreen } from '../parent/ChangePinScreen';
 import { ChildSettingsScreen } from '../parent/ChildSettingsScreen';
 import { DashboardScreen } from '../parent/DashboardScreen';
-import type { ParentRoutes } from './routes';
+import type { ParentRoutes } from '../../lib/navigation/routes';
 
 const Stack = createNativeStackNavigator<ParentRoutes>();
 
@@ -19,10 +22,12 @@ export function ParentNavigator() {
         screenLayout={({ children }) => <PinGate>{children}</PinGate>}
       >
         <Stack.Screen name="Dashboard" component={DashboardScreen} />
+        <Stack.Screen name="Attempt" component={AttemptScreen} listeners={{ beforeRemove: pauseAudio }} />
         <Stack.Screen name="ChildSettings" component={ChildSettingsScreen} />
         <Stack.Screen name="NewChild" component={NewChildScreen} />
         <Stack.Screen name="AccountSettings" component={AccountSettingsScreen} />
         <Stack.Screen name="ChangePin" component={ChangePinScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
     </ParentAccessProvider>
   );

@@ -13,7 +13,7 @@ import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { ChallengesScreen } from '../pupil/ChallengesScreen';
 import { HomeScreen } from '../pupil/HomeScreen';
 import { HomeTasksScreen } from '../pupil/HomeTasksScreen';
-import type { PupilTabRoutes } from './routes';
+import type { PupilTabRoutes } from '../../lib/navigation/routes';
 
 const Tabs = createBottomTabNavigator<PupilTabRoutes>();
 

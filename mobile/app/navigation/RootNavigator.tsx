@@ -7,19 +7,24 @@ import { useBackHandler } from '@/lib/hooks/use-back-handler';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useThemeColors } from '@/lib/hooks/use-theme-colors';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import { usePlatform, type PlatformAdapters } from '@/lib/platform/adapters';
+import { logFailure } from '@/lib/storage/key-value-storage';
 import { useSession } from '@/lib/store/session';
+import { PrivacyScreen } from '../auth/PrivacyScreen';
 import { ResetPasswordScreen } from '../auth/ResetPasswordScreen';
 import { SignUpScreen } from '../auth/SignUpScreen';
 import { WelcomeScreen } from '../auth/WelcomeScreen';
-import type { AuthRoutes } from './routes';
+import type { AuthRoutes } from '../../lib/navigation/routes';
 
 const AuthStack = createNativeStackNavigator<AuthRoutes>();
 
 /** A separate chunk in the browser: Welcome does not wait for the player's libraries. */
-function loadFamilyNavigator() {
-  return import('./FamilyNavigator').catch((error: unknown) => {
-    const isDownloadError = error instanceof Error && error.name === 'AsyncRequireError';
-    throw isDownloadError ? new ApiError('unreachable', 0, error.message) : error;
+function loadFamilyNavigator(updateApp: PlatformAdapters['updateApp']) {
+  return import('./FamilyNavigator').catch(async (error: unknown) => {
+    if (!(error instanceof Error && error.name === 'AsyncRequireError')) throw error;
+    // A deployment removes the chunks of the release that this page loaded.
+    await updateApp?.().catch(logFailure('update the app'));
+    throw new ApiError('unreachable', 0, error.message);
   });
 }
 
@@ -27,9 +32,10 @@ export function RootNavigator() {
   const { t } = useTranslation();
   const direction = useDirection();
   const colors = useThemeColors();
+  const { updateApp } = usePlatform();
   const familyId = useSession((session) => session.family?.id);
   // `lazy` caches a rejection, so the remount by the error boundary's retry needs a new instance.
-  const [FamilyNavigator] = useState(() => lazy(loadFamilyNavigator));
+  const [FamilyNavigator] = useState(() => lazy(() => loadFamilyNavigator(updateApp)));
   const navigationRef = useNavigationContainerRef();
   const [lastAuthRoute, setLastAuthRoute] = useState<string>();
   const theme = useMemo(() => {
@@ -63,6 +69,7 @@ export function RootNavigator() {
           <AuthStack.Screen name="Welcome" component={WelcomeScreen} />
           <AuthStack.Screen name="SignUp" component={SignUpScreen} />
           <AuthStack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+          <AuthStack.Screen name="Privacy" component={PrivacyScreen} />
         </AuthStack.Navigator>
       )}
     </NavigationContainer>

@@ -1,5 +1,6 @@
 import IconLock from '@tabler/icons-react-native/IconLock';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
+import IconShieldLock from '@tabler/icons-react-native/IconShieldLock';
 import { RemoveDownloadsButton } from '@/components/domain/downloads/RemoveDownloadsButton';
 import { DeleteAccountButton } from '@/components/domain/parent/account/DeleteAccountButton';
 import { LanguagePicker } from '@/components/domain/parent/account/LanguagePicker';
@@ -16,7 +17,7 @@ import { TitleText } from '@/components/ui/TitleText';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useChildren } from '@/lib/queries/children';
 import { useSession } from '@/lib/store/session';
-import type { ParentScreenProps } from '../navigation/routes';
+import type { ParentScreenProps } from '../../lib/navigation/routes';
 
 export function AccountSettingsScreen({ navigation, route }: ParentScreenProps<'AccountSettings'>) {
   const { t } = useTranslation();
@@ -69,6 +70,12 @@ export function AccountSettingsScreen({ navigation, route }: ParentScreenProps<'
       {route.params?.isPinChanged && (
         <Notice testID="pin-changed" tone="success" message={t('account.pinChanged')} />
       )}
+      <SettingsRow
+        testID="privacy-link"
+        leading={<Icon icon={IconShieldLock} />}
+        title={t('privacy.title')}
+        onPress={() => navigation.navigate('Privacy')}
+      />
       <RemoveDownloadsButton />
       <SignOutButton />
       <DeleteAccountButton />

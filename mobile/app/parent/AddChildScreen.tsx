@@ -1,5 +1,6 @@
-import { AVATAR_IDS } from '@sunbula/core';
+import { STARTER_AVATAR_IDS } from '@sunbula/core';
 import { ChildForm } from '@/components/domain/children/ChildForm';
+import { ClassPositionsStep } from '@/components/domain/class-position/ClassPositionsStep';
 import { ParentAccessProvider } from '@/components/domain/parent/pin/ParentAccessProvider';
 import { PinGate } from '@/components/domain/parent/pin/PinGate';
 import { Screen } from '@/components/layout/Screen';
@@ -7,7 +8,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useChildren, useCreateChild } from '@/lib/queries/children';
 import { useSession } from '@/lib/store/session';
-import type { FamilyScreenProps, ParentScreenProps } from '../navigation/routes';
+import type { FamilyScreenProps, ParentScreenProps } from '../../lib/navigation/routes';
 
 function AddChildPage({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
@@ -15,14 +16,13 @@ function AddChildPage({ onClose }: { onClose(): void }) {
   const siblings = useChildren().data ?? [];
   // Pupils who cannot read find their profile by its avatar, so siblings start with different ones.
   const avatarId =
-    AVATAR_IDS.find((id) => !siblings.some((sibling) => sibling.avatarId === id)) ?? AVATAR_IDS[0];
+    STARTER_AVATAR_IDS.find((id) => !siblings.some((sibling) => sibling.avatarId === id)) ??
+    STARTER_AVATAR_IDS[0];
 
+  if (createChild.data) return <ClassPositionsStep child={createChild.data} onClose={onClose} />;
   return (
     <Screen header={<ScreenHeader title={t('children.add')} onBack={onClose} />}>
-      <ChildForm
-        defaultValues={{ avatarId }}
-        onSubmit={(child) => createChild.mutateAsync(child).then(onClose)}
-      />
+      <ChildForm defaultValues={{ avatarId }} onSubmit={createChild.mutateAsync} />
     </Screen>
   );
 }

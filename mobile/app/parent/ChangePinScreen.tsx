@@ -2,7 +2,7 @@ import { PinForm } from '@/components/domain/parent/pin/PinForm';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useTranslation } from '@/lib/hooks/use-translation';
-import type { ParentScreenProps } from '../navigation/routes';
+import type { ParentScreenProps } from '../../lib/navigation/routes';
 
 export function ChangePinScreen({ navigation }: ParentScreenProps<'ChangePin'>) {
   const { t } = useTranslation();

@@ -1,16 +1,36 @@
+import type { Child } from '@sunbula/core';
 import { useEffect } from 'react';
 import { ChildForm } from '@/components/domain/children/ChildForm';
 import { DeleteChildButton } from '@/components/domain/parent/account/DeleteChildButton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useChildren, useUpdateChild } from '@/lib/queries/children';
-import type { ParentScreenProps } from '../navigation/routes';
+import { useProgress } from '@/lib/sync/hooks';
+import type { ParentScreenProps } from '../../lib/navigation/routes';
+
+function EditChildForm({ child, onSaved }: { child: Child; onSaved(): void }) {
+  const { t } = useTranslation();
+  const updateChild = useUpdateChild(child);
+  const { firstName, grade, nickname, nicknameAlias, avatarId } = child;
+  return (
+    <>
+      {nicknameAlias ? (
+        <Notice tone="gold" message={t('children.aliasNotice', { alias: nicknameAlias })} />
+      ) : null}
+      <ChildForm
+        defaultValues={{ firstName, grade, nickname, avatarId }}
+        masteredSkillCount={useProgress(child.id, ({ masteredSkillIds }) => masteredSkillIds.length)}
+        onSubmit={(profile) => updateChild.mutateAsync(profile).then(onSaved)}
+      />
+    </>
+  );
+}
 
 export function ChildSettingsScreen({ navigation, route }: ParentScreenProps<'ChildSettings'>) {
   const { t } = useTranslation();
-  const updateChild = useUpdateChild();
   const child = useChildren().data?.find(({ id }) => id === route.params.childId);
   // The child was deleted, here or on another device.
   useEffect(() => {
@@ -18,20 +38,17 @@ export function ChildSettingsScreen({ navigation, route }: ParentScreenProps<'Ch
   }, [child, navigation]);
 
   if (!child) return null;
-  const { id, firstName, grade, nickname, avatarId } = child;
   return (
     <Screen
       header={
-        <ScreenHeader title={t('account.childSettings')} subtitle={firstName} onBack={navigation.goBack} />
+        <ScreenHeader
+          title={t('account.childSettings')}
+          subtitle={child.firstName}
+          onBack={navigation.goBack}
+        />
       }
     >
-      <ChildForm
-        defaultValues={{ firstName, grade, nickname, avatarId }}
-        onSubmit={async (changes) => {
-          await updateChild.mutateAsync({ id, ...changes });
-          if (navigation.isFocused()) navigation.goBack();
-        }}
-      />
+      <EditChildForm child={child} onSaved={() => navigation.isFocused() && navigation.goBack()} />
       <Text variant="caption" color="muted" isCentered className="mb-4">
         {t('account.gradeChangeHint')}
       </Text>

@@ -14,7 +14,7 @@ import { useTranslation } from '@/lib/hooks/use-translation';
 import { useChildren } from '@/lib/queries/children';
 import { useFamilyLanguageSync } from '@/lib/queries/family';
 import { useSession } from '@/lib/store/session';
-import type { ParentScreenProps } from '../navigation/routes';
+import type { ParentScreenProps } from '../../lib/navigation/routes';
 
 export function DashboardScreen({ navigation }: ParentScreenProps<'Dashboard'>) {
   const { t } = useTranslation();

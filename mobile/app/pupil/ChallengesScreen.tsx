@@ -7,11 +7,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useSyncStatus } from '@/lib/sync/hooks';
-import type { PupilTabScreenProps } from '../navigation/routes';
+import type { PupilTabScreenProps } from '../../lib/navigation/routes';
 
 export function ChallengesScreen({ navigation }: PupilTabScreenProps<'Challenges'>) {
   const { t } = useTranslation();
-  const { nickname, avatarId } = useActiveChild();
+  const { nickname, nicknameAlias, avatarId } = useActiveChild();
   const { isOnline } = useSyncStatus();
   // The list holds a socket and timers, so it is mounted only while the tab shows.
   const isFocused = useIsFocused();
@@ -22,7 +22,7 @@ export function ChallengesScreen({ navigation }: PupilTabScreenProps<'Challenges
       header={
         <ScreenHeader
           title={t('challenges.title')}
-          subtitle={nickname}
+          subtitle={nicknameAlias ?? nickname}
           trailing={<Avatar avatarId={avatarId} size={68} />}
         />
       }

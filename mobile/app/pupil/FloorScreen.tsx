@@ -18,7 +18,7 @@ import { createId } from '@/lib/create-id';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useRecorder } from '@/lib/sync/hooks';
-import type { FamilyScreenProps } from '../navigation/routes';
+import type { FamilyScreenProps } from '../../lib/navigation/routes';
 
 export function FloorScreen({ navigation, route }: FamilyScreenProps<'Floor'>) {
   const { t } = useTranslation();
@@ -29,6 +29,7 @@ export function FloorScreen({ navigation, route }: FamilyScreenProps<'Floor'>) {
   const [tasks] = useState(() => GAME_FLOORS[gameId][floor - 1]?.generateTasks(Math.random) ?? []);
   const [result, setResult] = useState<GameResult>();
   const [isFinished, setIsFinished] = useState(false);
+  const isTopFloor = floor === GAME_FLOORS[gameId].length;
 
   function recordResult(missedCount: number) {
     const gameResult = {
@@ -45,7 +46,7 @@ export function FloorScreen({ navigation, route }: FamilyScreenProps<'Floor'>) {
 
   function finishFloor() {
     setIsFinished(true);
-    void playClips(effectsClips.complete, gamesClips.floorComplete);
+    void playClips(effectsClips.complete, isTopFloor ? gamesClips.towerComplete : gamesClips.floorComplete);
   }
 
   return (
@@ -54,8 +55,8 @@ export function FloorScreen({ navigation, route }: FamilyScreenProps<'Floor'>) {
         {result && isFinished ? (
           <>
             <FloorHeader floor={floor} progress={1} />
-            <FloorResult starCount={result.stars} avatarId={avatarId} />
-            {floor < GAME_FLOORS[gameId].length && (
+            <FloorResult starCount={result.stars} avatarId={avatarId} isTopFloor={isTopFloor} />
+            {!isTopFloor && (
               <Button
                 testID="next-floor"
                 icon={IconArrowUp}

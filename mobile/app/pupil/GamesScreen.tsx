@@ -6,7 +6,7 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useGameResults } from '@/lib/sync/hooks';
-import type { FamilyScreenProps } from '../navigation/routes';
+import type { FamilyScreenProps } from '../../lib/navigation/routes';
 
 export function GamesScreen({ navigation }: FamilyScreenProps<'Games'>) {
   const { t } = useTranslation();

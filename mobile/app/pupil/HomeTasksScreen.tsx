@@ -12,7 +12,7 @@ import { pauseAudio } from '@/lib/audio/audio-focus';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useHomeTasks } from '@/lib/sync/hooks';
-import type { PupilTabScreenProps } from '../navigation/routes';
+import type { PupilTabScreenProps } from '../../lib/navigation/routes';
 
 /** Confirmed tasks go last. A task keeps its position when the pupil marks it done. */
 function sortEntries(entries: HomeTaskEntry[]): HomeTaskEntry[] {

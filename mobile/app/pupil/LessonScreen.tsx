@@ -1,5 +1,8 @@
-import { memo, useEffect } from 'react';
+import type { Activity, UnfinishedAttempt } from '@sunbula/core';
+import { memo, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { OmittedLessons } from '@/components/domain/activity/OmittedLessons';
+import { UpdateRequired } from '@/components/domain/activity/UpdateRequired';
 import { TextbookNotationContext } from '@/components/domain/lesson/content/content-context';
 import { LessonPlayer } from '@/components/domain/lesson/LessonPlayer';
 import { ResultSummary } from '@/components/domain/result/ResultSummary';
@@ -8,73 +11,105 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { AccentScope } from '@/components/layout/ThemeScope';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState, isUnreachableError, Skeleton } from '@/components/ui/QueryState';
+import { pauseAudio } from '@/lib/audio/audio-focus';
 import { usePlayClips } from '@/lib/audio/hooks';
 import { getPhraseClip } from '@/lib/audio/phrases';
 import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import { getActivityTitle } from '@/lib/lesson/activity-labels';
 import { LessonSessionContext } from '@/lib/lesson/hooks';
+import { UpdateRequiredError } from '@/lib/lesson/known-steps';
 import { useAttemptSession } from '@/lib/lesson/use-attempt-session';
-import { useLesson, useLessonBundle, type LessonBundle } from '@/lib/queries/lessons';
-import { useSubjects } from '@/lib/queries/subjects';
-import { useProgress, useProgressRefresh } from '@/lib/sync/hooks';
-import type { FamilyScreenProps } from '../navigation/routes';
+import type { FamilyScreenProps } from '@/lib/navigation/routes';
+import type { LessonBundle } from '@/lib/offline/bundle';
+import { useLesson, useLoadedActivity } from '@/lib/queries/lessons';
+import { useSubject } from '@/lib/queries/subjects';
+import { useProgressRefresh, useRecorder } from '@/lib/sync/hooks';
 
-const LessonAttempt = memo(function LessonAttempt({
+interface AttemptViewProps {
+  childId: string;
+  activity: Activity;
+  attempt: UnfinishedAttempt;
+  bundles: LessonBundle[];
+  onClose(): void;
+}
+
+const AttemptView = memo(function AttemptView({
   childId,
-  lesson,
-  steps,
+  activity,
+  attempt,
+  bundles,
   onClose,
-}: LessonBundle & { childId: string; onClose(): void }) {
-  const session = useAttemptSession(childId, lesson, steps);
-  const summary = useStore(session.store, (state) => state.summary);
+}: AttemptViewProps) {
+  const session = useAttemptSession(childId, attempt, bundles);
+  const recorder = useRecorder();
+  const [previousEarCount] = useState(() => recorder.getProgress(childId).masteredSkillIds.length);
+  const result = useStore(session.store, (state) => state.result);
   return (
     <LessonSessionContext value={session}>
-      <TextbookNotationContext value={lesson.subjectId === 'mathematics'}>
-        {summary ? <ResultSummary summary={summary} /> : <LessonPlayer onClose={onClose} />}
+      <TextbookNotationContext value={session.lesson.subjectId === 'mathematics'}>
+        {result ? (
+          <ResultSummary activity={activity} result={result} previousEarCount={previousEarCount} />
+        ) : (
+          <LessonPlayer onClose={onClose} />
+        )}
       </TextbookNotationContext>
     </LessonSessionContext>
   );
 });
 
-export function LessonScreen({ navigation, route }: FamilyScreenProps<'Lesson'>) {
+/** Plays a lesson, practice, a review or a test. */
+export function LessonScreen({ navigation, route: { params: activity } }: FamilyScreenProps<'Lesson'>) {
   const { t } = useTranslation();
   const child = useActiveChild();
-  const bundleQuery = useLessonBundle(route.params.lessonId);
-  const progressQuery = useProgressRefresh(child.id);
-  const hasProgress = useProgress(child.id, () => true);
-  const listedLesson = useLesson(route.params.lessonId).data;
-  const bundle = bundleQuery.data;
-  const lesson = bundle?.lesson ?? listedLesson;
-  const color = useSubjects(child.grade).data?.find(({ id }) => id === lesson?.subjectId)?.colour;
+  useProgressRefresh(child.id);
+  const { data: loaded, error, isFetching, refetch } = useLoadedActivity(child, activity);
+  const lesson = useLesson('lessonId' in activity ? activity.lessonId : undefined).data;
+  const color = useSubject(
+    child.grade,
+    'subjectId' in activity ? activity.subjectId : lesson?.subjectId,
+  )?.colour;
+  const [isOmissionAccepted, setIsOmissionAccepted] = useState(false);
+  const hasOmission = Boolean(loaded?.omittedLessons.length) && !isOmissionAccepted;
 
+  // The previous screen stays mounted, and may still be speaking.
+  useEffect(() => pauseAudio(), []);
   const playClips = usePlayClips();
-  const needsInternet = isUnreachableError(bundleQuery.error);
+  const needsInternet = isUnreachableError(error) || (hasOmission && !loaded?.attempt);
   useEffect(() => {
     if (needsInternet) void playClips(getPhraseClip('needsInternet'));
   }, [needsInternet, playClips]);
 
-  if (bundle && bundle.steps.length > 0 && hasProgress) {
+  if (loaded?.attempt && !hasOmission) {
     return (
       <AccentScope color={color}>
-        <LessonAttempt {...bundle} childId={child.id} onClose={navigation.goBack} />
+        <AttemptView
+          childId={child.id}
+          activity={activity}
+          attempt={loaded.attempt}
+          bundles={loaded.bundles}
+          onClose={navigation.goBack}
+        />
       </AccentScope>
     );
   }
 
-  const pendingQuery = bundle ? progressQuery : bundleQuery;
+  function renderStatus() {
+    if (error instanceof UpdateRequiredError) return <UpdateRequired />;
+    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    if (!loaded || isFetching) return <Skeleton />;
+    if (!hasOmission) {
+      const message = t('lessonId' in activity ? 'player.noSteps' : 'activity.noQuestions');
+      return <EmptyState illustration="seedling" message={message} />;
+    }
+    const onStart = loaded.attempt && (() => setIsOmissionAccepted(true));
+    return <OmittedLessons lessons={loaded.omittedLessons} onStart={onStart} onRetry={refetch} />;
+  }
+
+  const title = getActivityTitle(activity, lesson, t);
   return (
-    <Screen
-      header={
-        <ScreenHeader title={lesson?.title ?? t('common.appName')} color={color} onBack={navigation.goBack} />
-      }
-    >
-      {bundle?.steps.length === 0 ? (
-        <EmptyState illustration="seedling" message={t('player.noSteps')} />
-      ) : pendingQuery.error ? (
-        <ErrorState error={pendingQuery.error} onRetry={pendingQuery.refetch} />
-      ) : (
-        <Skeleton />
-      )}
+    <Screen header={<ScreenHeader title={title} color={color} onBack={navigation.goBack} />}>
+      {renderStatus()}
     </Screen>
   );
 }

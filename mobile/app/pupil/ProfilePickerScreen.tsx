@@ -1,4 +1,5 @@
 import IconPlus from '@tabler/icons-react-native/IconPlus';
+import { SessionNotice } from '@/components/domain/auth/SessionNotice';
 import { ProfileTile } from '@/components/domain/children/ProfileTile';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
@@ -12,7 +13,7 @@ import { useChildren } from '@/lib/queries/children';
 import { useSession } from '@/lib/store/session';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { getSeriesColor } from '@/lib/theme';
-import type { FamilyScreenProps } from '../navigation/routes';
+import type { FamilyScreenProps } from '../../lib/navigation/routes';
 
 export function ProfilePickerScreen({ navigation }: FamilyScreenProps<'ProfilePicker'>) {
   const { t } = useTranslation();
@@ -35,6 +36,7 @@ export function ProfilePickerScreen({ navigation }: FamilyScreenProps<'ProfilePi
         />
       }
     >
+      <SessionNotice />
       <QueryState query={childrenQuery}>
         {(children) => (
           <Grid columnCount={isNarrow ? 1 : 2}>

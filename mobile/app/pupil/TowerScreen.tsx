@@ -10,7 +10,7 @@ import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useGameResults } from '@/lib/sync/hooks';
 import { computeFloorStates } from '@sunbula/core';
-import type { FamilyScreenProps } from '../navigation/routes';
+import type { FamilyScreenProps } from '../../lib/navigation/routes';
 
 export function TowerScreen({ navigation, route }: FamilyScreenProps<'Tower'>) {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import clsx from 'clsx';
-import type { ViewProps } from 'react-native';
-import { View } from '@/components/ui/View';
+import { View, type ViewProps } from '@/components/ui/View';
 
 /** The page gutter on a phone, and a centred column on a tablet or desktop. */
 export function Column({ className, ...props }: ViewProps) {

@@ -1,6 +1,6 @@
 import type { TextDirection } from '@sunbula/core';
-import { Platform, type ViewProps } from 'react-native';
-import { View } from '@/components/ui/View';
+import { Platform } from 'react-native';
+import { View, type ViewProps } from '@/components/ui/View';
 import { DirectionContext } from '@/lib/hooks/use-direction';
 
 /**

@@ -1,4 +1,4 @@
-import type { ViewProps } from 'react-native';
+import type { ViewProps } from '@/components/ui/View';
 import { DirectionView } from './DirectionView';
 import { useInterfaceDirection } from '@/lib/store/preferences';
 

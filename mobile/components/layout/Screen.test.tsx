@@ -12,7 +12,7 @@ test('on Android the content ends at the top of the keyboard, whatever is above 
       <Screen testID="screen" header={null} />
     </SafeAreaInsetsContext>,
   );
-  View.prototype.measure.mockImplementation((callback) => callback(...Object.values(layout), 0, pageY));
+  jest.spyOn(View.prototype, 'getBoundingClientRect').mockReturnValue({ top: pageY });
   const paddedView = screen.UNSAFE_getByType(KeyboardAvoidingView).findByType('View');
   for (const view of [screen.getByTestId('screen'), paddedView])
     fireEvent(view, 'layout', { persist() {}, nativeEvent: { layout } });

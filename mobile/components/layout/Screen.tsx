@@ -1,7 +1,7 @@
 import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, type ViewProps } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { View } from '@/components/ui/View';
+import { View, type ViewProps } from '@/components/ui/View';
 import { Column } from './Column';
 
 interface ScreenProps extends PropsWithChildren {
@@ -24,9 +24,7 @@ function AndroidKeyboardView({ children, ...props }: ViewProps) {
     <View
       {...props}
       ref={viewRef}
-      onLayout={() =>
-        viewRef.current?.measure((_x, _y, _width, _height, _pageX, pageY) => setTopOffset(pageY))
-      }
+      onLayout={() => setTopOffset(viewRef.current?.getBoundingClientRect().top ?? 0)}
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={topOffset} className="flex-1">
         {children}

@@ -1,5 +1,6 @@
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import IconDeviceMobileCheck from '@tabler/icons-react-native/IconDeviceMobileCheck';
+import IconWifiOff from '@tabler/icons-react-native/IconWifiOff';
 import clsx from 'clsx';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -8,12 +9,23 @@ import { useTranslation } from '@/lib/hooks/use-translation';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { useSyncStatus } from '@/lib/sync/hooks';
 
-/** Says where results are while the server is unreachable, and never claims a write that failed. */
-export function SyncBanner() {
+const STATES = {
+  saved: { icon: IconDeviceMobileCheck, messageKey: 'common.savedOnDevice' },
+  unsaved: { icon: IconAlertTriangle, messageKey: 'common.notSaved' },
+  disconnected: { icon: IconWifiOff, messageKey: 'common.noConnection' },
+} as const;
+
+/**
+ * Says where results are while the server is unreachable. It claims no write that failed, and none
+ * above forms that only the server can save.
+ */
+export function SyncBanner({ hasOnlineForms }: { hasOnlineForms: boolean }) {
   const { t } = useTranslation();
   const isNarrow = useWidthClass() === 'narrow';
   const { isOnline, hasUnsentItems, hasUnsavedItems } = useSyncStatus();
-  if (isOnline && !hasUnsentItems) return null;
+  if (isOnline && (!hasUnsentItems || (hasOnlineForms && !hasUnsavedItems))) return null;
+  const { icon, messageKey } =
+    STATES[hasUnsavedItems ? 'unsaved' : hasOnlineForms ? 'disconnected' : 'saved'];
   const color = hasUnsavedItems ? 'danger-text' : 'gold-text';
   return (
     <View
@@ -24,9 +36,9 @@ export function SyncBanner() {
         hasUnsavedItems ? 'bg-danger-background' : 'bg-gold-background',
       )}
     >
-      <Icon icon={hasUnsavedItems ? IconAlertTriangle : IconDeviceMobileCheck} color={color} size={22} />
+      <Icon icon={icon} color={color} size={22} />
       <Text variant={isNarrow ? 'figure' : 'body'} color={color} className="shrink">
-        {t(hasUnsavedItems ? 'common.notSaved' : 'common.savedOnDevice')}
+        {t(messageKey)}
       </Text>
     </View>
   );

@@ -1,6 +1,5 @@
 import clsx from 'clsx';
-import type { ViewProps } from 'react-native';
-import { View } from './View';
+import { View, type ViewProps } from './View';
 
 /** Phones, and browsers without `content-visibility` such as Safari 17, use `display: none`. */
 const HIDDEN_CLASSES =

@@ -1,11 +1,12 @@
 import IconX from '@tabler/icons-react-native/IconX';
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, ScrollView, type GestureResponderEvent } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 import { View } from './View';
 
 interface SheetProps extends PropsWithChildren {
@@ -19,20 +20,9 @@ export function Sheet({ title, onClose, testID, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
-  function handleScrimRelease(event: GestureResponderEvent) {
-    // A browser would then click the control that the scrim covered.
-    event.preventDefault();
-    onClose();
-  }
-
   return (
     <Overlay label={title} onClose={onClose} isAnimated>
-      <KeyboardAvoidingView behavior="padding" className="flex-1 bg-scrim">
-        <View
-          className="min-h-16 grow"
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={handleScrimRelease}
-        />
+      <KeyboardAvoidingView behavior="padding" className="flex-1 flex-col-reverse bg-scrim">
         <View
           testID={testID}
           className="w-full max-w-content shrink self-center rounded-t-2xl bg-card"
@@ -48,6 +38,7 @@ export function Sheet({ title, onClose, testID, children }: SheetProps) {
             {children}
           </ScrollView>
         </View>
+        <Touchable aria-label={t('common.back')} onPress={onClose} className="min-h-16 grow" />
       </KeyboardAvoidingView>
     </Overlay>
   );

@@ -7,6 +7,7 @@ export const BUTTON_VARIANTS = {
   gold: { className: 'border-gold-border bg-gold-background', color: 'gold-text' },
   outline: { className: 'border-border bg-card', color: 'foreground' },
   link: { className: 'border-transparent bg-transparent', color: 'primary-text' },
+  quiet: { className: 'border-transparent bg-transparent', color: 'muted' },
   header: { className: 'border-transparent bg-header-control', color: 'white' },
   headerSelected: { className: 'border-white bg-white', color: 'ink' },
   viewer: { className: 'border-transparent bg-viewer-control', color: 'white' },

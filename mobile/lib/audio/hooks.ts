@@ -1,10 +1,12 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '@/lib/services';
 import { pauseAudio } from './audio-focus';
+import { findPhraseKey } from './phrase-keys';
 import { Playback, type ClipSource, type PlaybackFactory, type PlaybackStatus } from './playback';
+import { createPlayerPool, PHONE_PLAYER_COUNT } from './player-pool';
 
 /** Lets lessons sound in silent mode, and pauses them when the app leaves the foreground. */
 export function useAudioSession(): void {
@@ -22,10 +24,20 @@ function createPlayer(source: ClipSource) {
   return createAudioPlayer(source, { keepAudioSessionActive: true });
 }
 
+// In a browser, expo-audio creates a new element for each source even in a reused player.
+const playerPool = createPlayerPool(createPlayer, Platform.OS === 'web' ? 0 : PHONE_PLAYER_COUNT);
+
 /** Returns a function that creates clips, which the caller must release. */
 export function usePlaybackFactory(): PlaybackFactory {
-  const { media } = useServices();
-  return useCallback((source) => new Playback(source, (url) => media.resolveUri(url), createPlayer), [media]);
+  const { media, lessonCache } = useServices();
+  return useCallback(
+    (source) => {
+      const phraseKey = source == null ? undefined : findPhraseKey(source);
+      const recordingUrl = phraseKey && lessonCache.phraseRecordings.findUrl(phraseKey);
+      return new Playback(recordingUrl ?? source, (url) => media.resolveUri(url), playerPool);
+    },
+    [media, lessonCache],
+  );
 }
 
 /** A clip that the component controls. It stops on unmount; without a `source`, playing it fails. */

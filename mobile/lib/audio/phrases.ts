@@ -1,7 +1,7 @@
 import { playerClips } from '@/assets/audio/player';
 import { i18n } from '@/lib/i18n';
 
-type Phrase = keyof {
+export type Phrase = keyof {
   [Key in keyof typeof playerClips as Key extends `${infer Name}Ar` ? Name : never]: true;
 };
 

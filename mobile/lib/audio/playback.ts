@@ -1,6 +1,7 @@
 import type { AudioPlayer, AudioStatus } from 'expo-audio';
 import { createStore } from 'zustand/vanilla';
 import { acquireAudioFocus, releaseAudioFocus } from './audio-focus';
+import type { ClipSource, PlayerPool } from './player-pool';
 
 /** Media that does not advance for this long has failed, whether or not it reports an error. */
 export const STALL_TIMEOUT_MS = 8000;
@@ -8,8 +9,7 @@ const MIN_POLL_INTERVAL_MS = 8;
 const MAX_POLL_INTERVAL_MS = 250;
 const END_TOLERANCE_MS = 50;
 
-/** A media URL, or the asset id of a bundled clip. */
-export type ClipSource = string | number;
+export type { ClipSource };
 export type PlaybackStatus = 'idle' | 'loading' | 'playing' | 'paused' | 'ended' | 'failed';
 export type PlaybackOutcome = Extract<PlaybackStatus, 'paused' | 'ended' | 'failed'>;
 export type PlaybackFactory = (source: ClipSource | null | undefined) => Playback;
@@ -29,8 +29,8 @@ export function isRunning(status: PlaybackStatus): boolean {
 }
 
 /**
- * One clip. Starting a clip pauses the previous one and releases its player, so one sound plays at
- * a time, at most one native player exists, and no status event outlives its clip.
+ * One clip. Starting a clip pauses the previous one and returns its player to the pool, so one sound
+ * plays at a time and no status event outlives its clip.
  */
 export class Playback {
   readonly store = createStore(() => ({ status: 'idle' as PlaybackStatus, durationMs: 0 }));
@@ -46,7 +46,7 @@ export class Playback {
   constructor(
     private readonly source: ClipSource | null | undefined,
     private readonly resolveUri: (url: string) => Promise<string>,
-    private readonly createPlayer: (source: ClipSource) => AudioPlayer,
+    private readonly pool: PlayerPool,
   ) {}
 
   /** Plays from `fromMs` (default: the current position). Reaching `toMs` resolves with `paused`. */
@@ -88,10 +88,12 @@ export class Playback {
     return this.pendingPositionMs ?? Math.round((this.player?.currentTime ?? 0) * 1000);
   }
 
-  /** Pauses and frees the native player. A later `play` continues from the same position. */
+  /** Pauses and gives up the player. A later `play` continues from the same position. */
   release(): void {
+    // Phones resume an interrupted player by themselves unless it is destroyed.
+    const isInterrupted = this.run !== undefined && this.isPausedBySystem();
     this.pause();
-    this.removePlayer();
+    this.removePlayer(!isInterrupted);
     releaseAudioFocus(this);
   }
 
@@ -100,7 +102,7 @@ export class Playback {
     if (!this.player) {
       const source = typeof this.source === 'string' ? await this.resolveUri(this.source) : this.source;
       if (this.run !== run) return;
-      const player = this.createPlayer(source);
+      const player = this.pool.acquirePlayer(source);
       this.player = player;
       this.subscription = player.addListener('playbackStatusUpdate', (status) => {
         if (this.player === player) this.handleStatus(player, status);
@@ -118,20 +120,22 @@ export class Playback {
   /** Applies the pending position, one seek at a time because iOS cancels overlapping seeks, then plays. */
   private async startPlayer(player: AudioPlayer): Promise<void> {
     if (this.isSeeking) return;
+    // The pool can lend the same player again before a seek ends; each loan has its own subscription.
+    const { subscription } = this;
     try {
       while (this.pendingPositionMs !== undefined) {
         const positionMs = this.pendingPositionMs;
         this.isSeeking = true;
         // The default tolerance on iOS is unbounded.
         await player.seekTo(positionMs / 1000, 0, 0);
-        if (this.player !== player) return;
+        if (this.subscription !== subscription) return;
         this.isSeeking = false;
         if (this.pendingPositionMs === positionMs) this.pendingPositionMs = undefined;
       }
       // Throws on iOS if the audio session cannot be activated.
       if (this.run) player.play();
     } catch {
-      if (this.player === player) this.stop('failed');
+      if (this.subscription === subscription) this.stop('failed');
     }
   }
 
@@ -189,8 +193,7 @@ export class Playback {
   private handleStall(run: Run): void {
     if (this.isAtEnd()) this.stop('ended');
     else if (this.isPausedBySystem()) {
-      // Phones resume an interrupted player by themselves unless it is released. A player that the
-      // browser refused to start is kept, so that the next tap reaches it within the user gesture.
+      // A player that the browser refused to start is kept, so that the next tap reaches it within the user gesture.
       if (run.hasStarted) this.release();
       else this.pause();
     } else if (run.stalledMs >= STALL_TIMEOUT_MS) this.stop('failed');
@@ -207,7 +210,7 @@ export class Playback {
   }
 
   private stop(outcome: 'ended' | 'failed'): void {
-    this.removePlayer();
+    this.removePlayer(outcome === 'ended');
     if (outcome === 'ended') this.pendingPositionMs = 0;
     if (this.run) this.finishRun(outcome);
   }
@@ -219,13 +222,10 @@ export class Playback {
     this.setStatus(outcome);
   }
 
-  private removePlayer(): void {
+  private removePlayer(isReusable: boolean): void {
     this.pendingPositionMs = this.getPositionMs();
     this.subscription?.remove();
-    this.player?.pause();
-    // `remove` only unregisters a native player; `release` frees its decoder.
-    this.player?.remove();
-    this.player?.release();
+    if (this.player) this.pool.returnPlayer(this.player, isReusable);
     this.player = undefined;
     this.subscription = undefined;
     this.isSeeking = false;

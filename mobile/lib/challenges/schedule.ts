@@ -1,7 +1,8 @@
 import type { Challenge } from '@sunbula/core';
 
 export const POLL_INTERVAL_MS = 30_000;
-const MAX_REFRESH_DELAY_MS = 10 * 60_000;
+/** Bounds how late a device with a slow clock sees a challenge end. */
+const MAX_REFRESH_DELAY_MS = 2 * 60_000;
 const CLOCK_TOLERANCE_MS = 1000;
 
 /** Returns the delay until a status is due to change. The server's clock decides, so an overdue change is polled. */

@@ -14,6 +14,18 @@ const AVATAR_NAMES = [
   'bee',
   'turtle',
   'chick',
+  'hedgehog',
+  'dove',
+  'penguin',
+  'camel',
+  'deer',
+  'elephant',
+  'giraffe',
+  'whale',
+  'tiger',
+  'peacock',
+  'eagle',
+  'unicorn',
 ] as const;
 
 export function getAvatarName(avatarId: string): (typeof AVATAR_NAMES)[number] {

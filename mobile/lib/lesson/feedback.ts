@@ -1,8 +1,9 @@
 import {
-  gradeAnswer,
+  computeAttemptResult,
+  gradeParsedAnswer,
   parseAnswer,
-  summarizeAttempt,
   type Answer,
+  type GradeResult,
   type IncorrectGrade,
   type InvalidReason,
   type Question,
@@ -52,17 +53,24 @@ export function getFeedbackTitleKey({ correction, phraseVariant }: Feedback) {
   return `player.${correction ? 'encouragement' : 'praise'}.variant${phraseVariant}` as const;
 }
 
-/** Returns undefined if `tries` is empty. */
+interface GradedInput {
+  answer: Answer | undefined;
+  grade: GradeResult;
+}
+
+export function gradeInput(question: Question, input: unknown): GradedInput {
+  const answer = parseAnswer(question, input);
+  return { answer, grade: gradeParsedAnswer(question, answer) };
+}
+
+/** `answer` and `grade` are those of the last of `tries`. */
 export function createFeedback(
   step: StepOf<'question'>,
   stepIndex: number,
   tries: readonly StepAnswer[],
-): Feedback | undefined {
-  const lastTry = tries.at(-1);
-  if (!lastTry) return undefined;
-  const question = step.payload;
-  const grade = gradeAnswer(question, lastTry.answer);
-  const isGradeUnchanged = grade.status === (lastTry.isCorrect ? 'correct' : 'incorrect');
+  { answer, grade }: GradedInput,
+): Feedback {
+  const isGradeUnchanged = grade.status === (tries.at(-1)?.isCorrect ? 'correct' : 'incorrect');
   // A resumed try can grade differently after an edit of the question; it then marks nothing.
   const mistakes = grade.status === 'incorrect' ? grade : { incorrectItemIds: [] };
   const isCorrect = tries.some((stepAnswer) => stepAnswer.isCorrect);
@@ -70,8 +78,14 @@ export function createFeedback(
     step,
     verdict: isCorrect ? 'correct' : 'incorrect',
     phraseVariant: PHRASE_VARIANTS[(stepIndex + tries.length) % PHRASE_VARIANTS.length] ?? 0,
-    points: isCorrect ? summarizeAttempt([step], tries).points : 0,
-    answer: isGradeUnchanged ? parseAnswer(question, lastTry.answer) : undefined,
-    correction: isCorrect ? undefined : { ...mistakes, ...selectGuidance(question, tries.length) },
+    points: computeAttemptResult([step.id], tries).points,
+    answer: isGradeUnchanged ? answer : undefined,
+    correction: isCorrect ? undefined : { ...mistakes, ...selectGuidance(step.payload, tries.length) },
   };
+}
+
+/** Grades the last of the stored `tries` against the question as it is now. Returns undefined without one. */
+export function restoreFeedback(step: StepOf<'question'>, stepIndex: number, tries: readonly StepAnswer[]) {
+  const lastTry = tries.at(-1);
+  return lastTry && createFeedback(step, stepIndex, tries, gradeInput(step.payload, lastTry.answer));
 }

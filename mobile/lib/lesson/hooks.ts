@@ -1,14 +1,10 @@
-import type { Step } from '@sunbula/core';
+import { isLongCalculation, type Step } from '@sunbula/core';
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 import { useDebouncedCallback } from '@/lib/hooks/use-debounced-callback';
 import type { Verdict } from './feedback';
-import {
-  DOUBLE_TAP_INTERVAL_MS,
-  type LessonSession,
-  type SessionState,
-  type StepState,
-} from './lesson-session';
+import { DOUBLE_TAP_INTERVAL_MS, type LessonSession } from './lesson-session';
+import { selectDisplayedStep, selectStepState, type SessionState, type StepState } from './session-state';
 
 export const LessonSessionContext = createContext<LessonSession | null>(null);
 
@@ -23,28 +19,40 @@ export function useSessionState<Selection>(selector: (state: SessionState) => Se
 }
 
 export function useStepState(stepIndex: number): StepState {
-  const stepState = useSessionState(({ stepStates }) => stepStates[stepIndex]);
-  if (!stepState) throw new RangeError(`stepIndex ${stepIndex} is outside the lesson`);
-  return stepState;
+  return useSessionState((state) => selectStepState(state, stepIndex));
+}
+
+/** The attempt's list, which a follow-up question lengthens. */
+export function useSessionSteps(): Step[] {
+  return useSessionState(({ steps }) => steps);
 }
 
 export function useDisplayedStep<Selection>(
   selector: (step: Step, state: StepState) => Selection,
 ): Selection {
-  const { steps, store } = useLessonSession();
-  return useStore(store, ({ stepIndex, stepStates }) => {
-    const step = steps[stepIndex];
-    const stepState = stepStates[stepIndex];
-    if (!step || !stepState) throw new RangeError(`stepIndex ${stepIndex} is outside the lesson`);
-    return selector(step, stepState);
-  });
+  return useSessionState((state) =>
+    selector(selectDisplayedStep(state), selectStepState(state, state.stepIndex)),
+  );
 }
 
-/** The prompt about an invalid input replaces the feedback. */
+/**
+ * The prompt about an invalid input replaces the feedback. A long product or quotient needs the whole
+ * height, so its feedback closes when the pupil starts to correct it.
+ */
+export function selectVisibleVerdict(
+  step: Step,
+  { feedback, invalidReason, isDraftEdited }: StepState,
+): Verdict | undefined {
+  const isClosed =
+    isDraftEdited &&
+    step.kind === 'question' &&
+    step.payload.type === 'columnArithmetic' &&
+    isLongCalculation(step.payload);
+  return invalidReason || isClosed ? undefined : feedback?.verdict;
+}
+
 export function useIsVerdictVisible(verdict: Verdict): boolean {
-  return useDisplayedStep(
-    (_step, { feedback, invalidReason }) => !invalidReason && feedback?.verdict === verdict,
-  );
+  return useDisplayedStep((step, state) => selectVisibleVerdict(step, state) === verdict);
 }
 
 /** For a step that completes without the pupil's input: the second tap of a double tap on Next would skip it. */

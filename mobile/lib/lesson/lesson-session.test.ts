@@ -1,9 +1,10 @@
-import { EMPTY_PROGRESS, reduceProgress } from '@sunbula/core';
+import { EMPTY_PROGRESS, gradeAnswer, reduceProgress } from '@sunbula/core';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { isAnswerUnfinished } from './feedback';
 import { createForegroundTimer } from './foreground-timer';
 import { createLessonSession } from './lesson-session';
+import { createAttempt } from './load-activity';
 
 const question = {
   type: 'numericInput',
@@ -12,9 +13,10 @@ const question = {
   solution: '2 + 3 = 5',
   correctValue: '5',
 };
+const lesson = { id: 'lesson', skills: [{ id: 'skill', prerequisiteLessonId: null }] };
 const steps = [
-  { id: 'narration', kind: 'narration' },
-  { id: 'question', kind: 'question', skillId: 'skill', payload: question },
+  { id: 'narration', lessonId: 'lesson', kind: 'narration' },
+  { id: 'question', lessonId: 'lesson', kind: 'question', skillId: 'skill', payload: question },
 ];
 
 function createFixture() {
@@ -27,10 +29,11 @@ function createFixture() {
     const timer = createForegroundTimer(() => device.timeMs);
     const session = createLessonSession({
       childId: 'child',
-      lesson: { id: 'lesson', skills: [{ id: 'skill', prerequisiteLessonId: null }] },
-      steps: [steps[0], { ...steps[1], payload }],
-      unfinishedAttempt: device.progress.unfinishedAttempts[0],
-      recorder: { recordAttempt: recordEvent, recordAnswer: recordEvent },
+      bundles: [{ lesson, steps: [steps[0], { ...steps[1], payload }], questions: [] }],
+      attempt:
+        device.progress.unfinishedAttempts[0] ??
+        createAttempt('attempt', { kind: 'lesson', lessonId: lesson.id, steps }),
+      recorder: { getProgress: () => device.progress, recordAttempt: recordEvent, recordAnswer: recordEvent },
       createId: () => crypto.randomUUID(),
       getForegroundMs: timer.getElapsedMs,
     });
@@ -101,6 +104,20 @@ test('preparing answers changes neither what is recorded nor the feedback', () =
     }),
     { seed: 1, numRuns: 300 },
   );
+});
+
+test('a try that is prepared and then submitted is graded once', () => {
+  function countGradeReads(action) {
+    const readCorrectValue = vi.fn(() => '5');
+    action(Object.defineProperty({ ...question }, 'correctValue', { get: readCorrectValue }));
+    return readCorrectValue.mock.calls.length;
+  }
+  const readCount = countGradeReads((payload) => {
+    const { session } = createFixture().openQuestion(payload);
+    session.prepareAnswer(1, { value: '4' });
+    session.submitAnswer(1, { value: '4' });
+  });
+  expect(readCount).toBe(countGradeReads((payload) => gradeAnswer(payload, { value: '4' })));
 });
 
 test('a resumed attempt has its furthest step, tries and shuffle seed', () => {
@@ -175,5 +192,5 @@ test('completion is the last event and counts foreground minutes only', () => {
   session.openAttempt();
   expect(device.events).toHaveLength(eventCount);
   expect(device.events.at(-1).attempt).toMatchObject({ status: 'completed', minutes: 3 });
-  expect(session.store.getState().summary).toMatchObject({ score: 1, points: 10 });
+  expect(session.store.getState().result).toMatchObject({ score: 1, points: 10 });
 });

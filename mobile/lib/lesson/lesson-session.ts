@@ -1,141 +1,67 @@
 import {
-  findResumeIndex,
-  gradeAnswer,
-  MAX_ATTEMPT_MINUTES,
-  summarizeAttempt,
+  computeAttemptResult,
+  createSeededRandom,
+  findFollowUp,
+  isQuestionCompleted,
+  resumeAttempt,
   type Answer,
-  type AnswerEvent,
-  type AttemptEvent,
-  type AttemptSummary,
+  type AttemptResult,
   type InvalidReason,
   type LessonDetail,
   type Step,
-  type StepAnswer,
   type UnfinishedAttempt,
 } from '@sunbula/core';
 import { createStore } from 'zustand/vanilla';
-import { createFeedback, type Feedback, type Verdict } from './feedback';
+import type { LessonBundle } from '../offline/bundle';
+import { createAttemptRecorder, type AttemptRecorderOptions } from './attempt-recorder';
+import { createFeedback, gradeInput } from './feedback';
+import {
+  getShuffleSeed,
+  insertStep,
+  restoreSessionState,
+  selectLastReachableIndex,
+  selectPreparedTry,
+  type PreparedTry,
+  type SessionState,
+  type StepState,
+} from './session-state';
 
 /** The same answer again within this interval is a double tap. */
 export const DOUBLE_TAP_INTERVAL_MS = 600;
 
-export interface StepState {
-  isCompleted: boolean;
-  tries: StepAnswer[];
-  feedback?: Feedback;
-  /** The answer as currently entered. */
-  draft?: Answer;
-  /** True once `draft` has been edited since the last try, even back to the same value. */
-  isDraftEdited?: boolean;
-  invalidReason?: InvalidReason;
-}
-
-/** A graded try that has not been recorded. */
-interface PreparedTry {
-  /** Identifies the step and the answer. */
-  key: string;
-  previousTries: StepAnswer[];
-  stepAnswer: StepAnswer;
-  feedback: Feedback | undefined;
-}
-
-export interface SessionState {
-  stepIndex: number;
-  furthestIndex: number;
-  stepStates: StepState[];
-  preparedTry?: PreparedTry;
-  /** Set once the attempt is completed. */
-  summary?: AttemptSummary;
-}
-
-export interface SessionOptions {
-  childId: string;
-  lesson: LessonDetail;
-  steps: Step[];
-  unfinishedAttempt: UnfinishedAttempt | undefined;
-  recorder: {
-    recordAttempt(childId: string, event: AttemptEvent): unknown;
-    recordAnswer(childId: string, event: AnswerEvent): unknown;
-  };
+interface SessionOptions extends AttemptRecorderOptions {
+  /** Must hold the lesson of `attempt` and at least one of its steps. */
+  bundles: LessonBundle[];
   createId(): string;
-  /** Monotonic time for which the lesson has been in the foreground. */
-  getForegroundMs(): number;
 }
 
-function restoreState(steps: Step[], attempt: UnfinishedAttempt): SessionState {
-  const stepIndex = findResumeIndex(steps, attempt);
-  const stepStates = steps.map((step, index) => {
-    const tries = attempt.answers.filter(({ stepId }) => stepId === step.id);
-    const feedback = step.kind === 'question' ? createFeedback(step, index, tries) : undefined;
-    return {
-      tries,
-      feedback,
-      isCompleted: index < stepIndex || tries.some(({ isCorrect }) => isCorrect),
-      draft: feedback?.answer,
-    };
-  });
-  return { stepIndex, furthestIndex: stepIndex, stepStates };
-}
-
-/** The gate that Next and a forward swipe share. */
-export function selectLastReachableIndex({ furthestIndex, stepStates }: SessionState): number {
-  return Math.min(stepStates.length - 1, furthestIndex + (stepStates[furthestIndex]?.isCompleted ? 1 : 0));
-}
-
-/** A prepared try is outdated once its step has another try or is no longer displayed. */
-function selectPreparedTry({ preparedTry, stepStates, stepIndex }: SessionState): PreparedTry | undefined {
-  return preparedTry?.previousTries === stepStates[stepIndex]?.tries ? preparedTry : undefined;
-}
-
-/** The displayed step's feedback if it has `verdict`, else the prepared feedback if that has. */
-export function selectFeedback(state: SessionState, verdict: Verdict): Feedback | undefined {
-  const candidates = [state.stepStates[state.stepIndex]?.feedback, selectPreparedTry(state)?.feedback];
-  return candidates.find((feedback) => feedback?.verdict === verdict);
-}
-
-/** The state of one attempt at a lesson. Every result goes to `recorder` before the state changes. */
-export function createLessonSession({
-  childId,
-  lesson,
-  steps,
-  unfinishedAttempt,
-  recorder,
-  createId,
-  getForegroundMs,
-}: SessionOptions) {
-  const attempt = unfinishedAttempt ?? {
-    id: createId(),
-    lessonId: lesson.id,
-    currentStep: 1,
-    minutes: 0,
-    startedAt: new Date().toISOString(),
-    answers: [],
-  };
-  const store = createStore(() => restoreState(steps, attempt));
+/** Plays the step list of one attempt of any kind. Every result is recorded before the state changes. */
+export function createLessonSession(options: SessionOptions) {
+  const { childId, attempt, bundles, recorder, createId, getForegroundMs } = options;
+  const { recordPosition, recordAnswer, hasUnrecordedMinutes, adoptMinutes } = createAttemptRecorder(
+    options,
+    getLesson,
+  );
+  const store = createStore(() => restoreState(attempt));
+  /** Includes the answers to steps that an editor has since archived. */
+  let answers = attempt.answers;
   let lastSubmission = { key: '', timeMs: 0 };
-  let recordedMinutes = attempt.minutes;
 
-  const getMinutes = () =>
-    Math.min(MAX_ATTEMPT_MINUTES, attempt.minutes + Math.round(getForegroundMs() / 60_000));
+  function getLesson({ lessonId }: { lessonId: string }): LessonDetail {
+    const bundle = bundles.find(({ lesson }) => lesson.id === lessonId);
+    if (!bundle) throw new RangeError(`bundles has no lesson ${lessonId}`);
+    return bundle.lesson;
+  }
 
-  function recordAttempt(stepIndex: number, status: 'inProgress' | 'completed' = 'inProgress'): void {
-    const isCompleted = status === 'completed';
-    recordedMinutes = Math.max(getMinutes(), isCompleted ? 1 : 0);
-    recorder.recordAttempt(childId, {
-      type: 'attempt',
-      attemptId: attempt.id,
-      skillIds: lesson.skills.map(({ id }) => id),
-      attempt: {
-        childId,
-        lessonId: lesson.id,
-        status,
-        currentStep: stepIndex + 1,
-        currentStepId: steps[stepIndex]?.id,
-        minutes: recordedMinutes,
-        startedAt: attempt.startedAt,
-        finishedAt: isCompleted ? new Date().toISOString() : undefined,
-      },
-    });
+  function restoreState(storedAttempt: UnfinishedAttempt): SessionState {
+    const position = resumeAttempt(storedAttempt, bundles);
+    if (!position) throw new RangeError(`bundles has no step of attempt ${storedAttempt.id}`);
+    return restoreSessionState(position, storedAttempt.answers);
+  }
+
+  function saveAttempt(): void {
+    const { result, steps, furthestIndex } = store.getState();
+    if (!result) recordPosition(steps, furthestIndex);
   }
 
   function updateStep(stepIndex: number, changes: Partial<StepState>): void {
@@ -148,62 +74,99 @@ export function createLessonSession({
   function getEditableState(stepIndex: number): StepState | undefined {
     const state = store.getState();
     const stepState = state.stepStates[stepIndex];
-    return stepIndex === state.stepIndex && !stepState?.isCompleted ? stepState : undefined;
+    return stepIndex === state.stepIndex && !state.result && !stepState?.isCompleted ? stepState : undefined;
   }
 
   function prepareTry(
     stepIndex: number,
     answer: Answer,
   ): { preparedTry?: PreparedTry; invalidReason?: InvalidReason } {
-    const step = steps[stepIndex];
+    const step = store.getState().steps[stepIndex];
     const previousTries = getEditableState(stepIndex)?.tries;
     if (step?.kind !== 'question' || !previousTries) return {};
     const key = JSON.stringify([step.id, answer]);
     const preparedTry = selectPreparedTry(store.getState());
     if (preparedTry?.key === key) return { preparedTry };
 
-    const grade = gradeAnswer(step.payload, answer);
-    if (grade.status === 'invalid') return { invalidReason: grade.reason };
+    const gradedInput = gradeInput(step.payload, answer);
+    if (gradedInput.grade.status === 'invalid') return { invalidReason: gradedInput.grade.reason };
     const stepAnswer = {
       id: createId(),
       stepId: step.id,
       answer,
-      isCorrect: grade.status === 'correct',
+      isCorrect: gradedInput.grade.status === 'correct',
       answeredAt: new Date().toISOString(),
     };
-    const feedback = createFeedback(step, stepIndex, [...previousTries, stepAnswer]);
+    const feedback = createFeedback(step, stepIndex, [...previousTries, stepAnswer], gradedInput);
     return { preparedTry: { key, previousTries, stepAnswer, feedback } };
+  }
+
+  function insertFollowUp(): void {
+    const { steps, stepIndex } = store.getState();
+    const followUp = findFollowUp(
+      { kind: attempt.kind, steps, stepIndex, tries: answers },
+      bundles,
+      recorder.getProgress(childId),
+      createSeededRandom(attempt.id),
+    );
+    if (!followUp) return;
+    store.setState((state) => insertStep(state, stepIndex + 1, followUp));
+    saveAttempt();
   }
 
   function goToStep(stepIndex: number): void {
     const state = store.getState();
-    if (state.summary || stepIndex < 0 || stepIndex > selectLastReachableIndex(state)) return;
-    if (stepIndex > state.furthestIndex) recordAttempt(stepIndex);
+    if (state.result || stepIndex < 0 || stepIndex > selectLastReachableIndex(state)) return;
+    if (stepIndex > state.furthestIndex) recordPosition(state.steps, stepIndex);
     store.setState({ stepIndex, furthestIndex: Math.max(stepIndex, state.furthestIndex) });
+  }
+
+  function adoptResult(storedResult: AttemptResult): void {
+    const { result } = store.getState();
+    if (storedResult.score !== result?.score || storedResult.points !== result.points)
+      store.setState({ result: storedResult, isResultReplaced: true });
+  }
+
+  function adoptAttempt(storedAttempt: UnfinishedAttempt): void {
+    const { result, steps, furthestIndex } = store.getState();
+    const position = resumeAttempt(storedAttempt, bundles);
+    if (result || !position) return;
+    adoptMinutes(storedAttempt.minutes);
+    const isAhead = position.stepIndex > furthestIndex || position.steps.length > steps.length;
+    if (!isAhead && storedAttempt.answers.length <= answers.length) return;
+    answers = storedAttempt.answers;
+    store.setState(restoreSessionState(position, answers));
   }
 
   return {
     attemptId: attempt.id,
     childId,
-    lesson,
-    steps,
+    /** In practice and tests, the last lesson covered. A step's own lesson comes from `getLesson`. */
+    lesson: getLesson(attempt),
+    getLesson,
     store,
     goToStep,
-    getShuffleSeed: (step: Step) => `${attempt.id}:${step.id}`,
-
-    /** Records the attempt, which makes it the one that Continue resumes. */
-    openAttempt(): void {
-      if (!store.getState().summary) recordAttempt(store.getState().furthestIndex);
-    },
+    getShuffleSeed: (step: Step) => getShuffleSeed(attempt.id, step),
+    openAttempt: saveAttempt,
 
     saveMinutes(): void {
-      const { summary, furthestIndex } = store.getState();
-      if (!summary && getMinutes() !== recordedMinutes) recordAttempt(furthestIndex);
+      if (hasUnrecordedMinutes()) saveAttempt();
+    },
+
+    /** Takes over what another device has added to the attempt. Call it after the progress is fetched. */
+    adoptProgress(): void {
+      const { completedAttempts, unfinishedAttempts } = recorder.getProgress(childId);
+      const storedResult = completedAttempts.find(({ id }) => id === attempt.id);
+      const storedAttempt = unfinishedAttempts.find(({ id }) => id === attempt.id);
+      if (storedResult) adoptResult(storedResult);
+      else if (storedAttempt) adoptAttempt(storedAttempt);
     },
 
     /** Completes a step that is not a question. */
     completeStep(stepIndex: number): void {
-      if (stepIndex === store.getState().furthestIndex) updateStep(stepIndex, { isCompleted: true });
+      const { steps, furthestIndex } = store.getState();
+      if (stepIndex === furthestIndex && steps[stepIndex]?.kind !== 'question')
+        updateStep(stepIndex, { isCompleted: true });
     },
 
     setDraft(stepIndex: number, draft: Answer): void {
@@ -218,9 +181,10 @@ export function createLessonSession({
     },
 
     submitAnswer(stepIndex: number, answer: Answer): void {
+      const step = store.getState().steps[stepIndex];
       const { preparedTry, invalidReason } = prepareTry(stepIndex, answer);
       if (invalidReason) updateStep(stepIndex, { invalidReason });
-      if (!preparedTry) return;
+      if (!preparedTry || step?.kind !== 'question') return;
 
       const { key, previousTries, feedback } = preparedTry;
       const timeMs = getForegroundMs();
@@ -228,35 +192,28 @@ export function createLessonSession({
       lastSubmission = { key, timeMs };
 
       const stepAnswer = { ...preparedTry.stepAnswer, answeredAt: new Date().toISOString() };
-      const skill = lesson.skills.find(({ id }) => id === steps[stepIndex]?.skillId);
-      recorder.recordAnswer(childId, {
-        type: 'answer',
-        attemptId: attempt.id,
-        answer: stepAnswer,
-        skill: skill ? { id: skill.id, prerequisiteLessonId: skill.prerequisiteLessonId } : null,
-      });
+      recordAnswer(step, stepAnswer);
+      answers = [...answers, stepAnswer];
+      const tries = [...previousTries, stepAnswer];
       updateStep(stepIndex, {
-        isCompleted: stepAnswer.isCorrect,
-        tries: [...previousTries, stepAnswer],
+        isCompleted: isQuestionCompleted(step.payload, tries),
+        tries,
         feedback,
         draft: answer,
         isDraftEdited: false,
         invalidReason: undefined,
       });
+      if (stepAnswer.isCorrect) insertFollowUp();
     },
 
     /** Moves past a completed step; past the last one it completes the attempt. */
     goToNextStep(): void {
-      const { stepIndex, stepStates, summary } = store.getState();
-      if (summary || !stepStates[stepIndex]?.isCompleted) return;
+      const { steps, stepIndex, stepStates, result } = store.getState();
+      if (result || !stepStates[stepIndex]?.isCompleted) return;
       if (stepIndex < steps.length - 1) return goToStep(stepIndex + 1);
-      recordAttempt(stepIndex, 'completed');
-      store.setState({
-        summary: summarizeAttempt(
-          steps,
-          stepStates.flatMap(({ tries }) => tries),
-        ),
-      });
+      recordPosition(steps, stepIndex, 'completed');
+      const questionIds = steps.filter(({ kind }) => kind === 'question').map(({ id }) => id);
+      store.setState({ result: computeAttemptResult(questionIds, answers) });
     },
   };
 }

@@ -1,34 +1,34 @@
-import type { LessonDetail, Step } from '@sunbula/core';
+import type { UnfinishedAttempt } from '@sunbula/core';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { pauseAudio } from '@/lib/audio/audio-focus';
 import { createId } from '@/lib/create-id';
-import { useRecorder } from '@/lib/sync/hooks';
+import type { LessonBundle } from '@/lib/offline/bundle';
+import { useServices } from '@/lib/services';
 import { createForegroundTimer } from './foreground-timer';
 import { createLessonSession, type LessonSession } from './lesson-session';
 
-/**
- * Resumes the child's unfinished attempt at `lesson` or starts one. The session keeps the steps that
- * it opened with, so an edit never changes a lesson under the pupil.
- */
-export function useAttemptSession(childId: string, lesson: LessonDetail, steps: Step[]): LessonSession {
-  const recorder = useRecorder();
+/** The session keeps the `bundles` that it opened with, so an edit never changes a lesson under the pupil. */
+export function useAttemptSession(
+  childId: string,
+  attempt: UnfinishedAttempt,
+  bundles: LessonBundle[],
+): LessonSession {
+  const { recorder, progress } = useServices().sync;
   const [timer] = useState(() => createForegroundTimer());
   const [session] = useState(() =>
     createLessonSession({
       childId,
-      lesson,
-      steps,
+      attempt,
+      bundles,
       recorder,
-      unfinishedAttempt: recorder
-        .getProgress(childId)
-        ?.unfinishedAttempts.find(({ lessonId }) => lessonId === lesson.id),
       createId,
       getForegroundMs: timer.getElapsedMs,
     }),
   );
 
   useEffect(() => {
+    session.adoptProgress();
     session.openAttempt();
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       timer.setIsRunning(appState === 'active');
@@ -37,12 +37,14 @@ export function useAttemptSession(childId: string, lesson: LessonDetail, steps: 
     const unsubscribe = session.store.subscribe(
       (state, previous) => state.stepIndex !== previous.stepIndex && pauseAudio(),
     );
+    const unsubscribeFromProgress = progress.subscribeToRefresh(session.adoptProgress);
     return () => {
+      unsubscribeFromProgress();
       appStateSubscription.remove();
       unsubscribe();
       session.saveMinutes();
     };
-  }, [session, timer]);
+  }, [session, timer, progress]);
 
   return session;
 }

@@ -1,7 +1,8 @@
 import { stripTashkeel } from '@sunbula/core';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { usePlaybackFactory } from '@/lib/audio/hooks';
+import { usePlaybackFactory, usePlayClips } from '@/lib/audio/hooks';
+import { getPhraseClip } from '@/lib/audio/phrases';
 import { createReader, type Reader, type ReaderOptions, type ReaderState } from './reader';
 
 export const ReaderContext = createContext<Reader | null>(null);
@@ -12,6 +13,19 @@ export function useCreateReader(options: ReaderOptions): Reader {
   const [reader] = useState(() => createReader(options, createPlayback));
   useEffect(() => reader.release, [reader]);
   return reader;
+}
+
+/** Plays a spoken instruction and then the text, each time `isEnabled` turns true. */
+export function useAutoplay(reader: Reader, isEnabled: boolean): void {
+  const playClips = usePlayClips();
+  useEffect(() => {
+    if (!isEnabled || !reader.step.mediaUrl) return;
+    let isCurrent = true;
+    void playClips(reader.step.narrationAudio ?? getPhraseClip('listenToText')).then((hasEnded) => {
+      if (hasEnded && isCurrent) reader.playFromSentence(0);
+    });
+    return () => void (isCurrent = false);
+  }, [reader, isEnabled, playClips]);
 }
 
 export function useReader(): Reader {

@@ -134,3 +134,20 @@ test('a failure shows the text and finishes', async () => {
   expect(getState()).toMatchObject({ hasFailed: true, isTextVisible: true, sentenceIndex: -1 });
   expect(onFinish).toHaveBeenCalledOnce();
 });
+
+test.each([
+  ['I', 1000, 1280],
+  ['a', 1380, 1660],
+])('the word "%s", timed at 40 ms or less, is audible', async (word, startMs, endMs) => {
+  const words = [
+    [1000, 1000],
+    [1000, 1500],
+    [1500, 1540],
+    [1540, 2000],
+  ].map((range) => ({ startMs: range[0], endMs: range[1] }));
+  const { players, reader, pressWord } = openText({ sentences: [{ text: 'I have a cat', words }] });
+  reader.toggleWordMode();
+  pressWord(word);
+  await advanceTime(1000);
+  expectHeardRange(players[0], startMs, endMs);
+});

@@ -1,6 +1,7 @@
 import {
   createCues,
   findCueIndex,
+  getAudibleRange,
   getSentenceRange,
   type GlossaryEntry,
   type LayoutWord,
@@ -134,7 +135,8 @@ export function createReader(
     syncHighlight();
 
     if (word.entry?.audio && (await playWordClip(word.entry.audio)) !== 'failed') return;
-    const range = word.range ?? getSentenceRange(sentences, word.sentenceIndex);
+    const sentenceRange = getSentenceRange(sentences, word.sentenceIndex);
+    const range = word.range && sentenceRange ? getAudibleRange(word.range, sentenceRange) : sentenceRange;
     if (step.mediaUrl && range && (await playWordClip(step.mediaUrl, range)) === 'failed')
       finishText('failed');
   }

@@ -1,6 +1,8 @@
 import { useCallback, useRef } from 'react';
-import { Platform, type ScrollView, type ScrollViewProps, type View } from 'react-native';
+import { Platform, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import type { View } from '@/components/ui/View';
+import { runAfterPaint } from '../run-after-paint';
 
 /** Auto-scroll is suspended for this long after the pupil scrolls. */
 const MANUAL_SCROLL_TIMEOUT_MS = 2000;
@@ -17,8 +19,10 @@ export function useAutoScroll() {
 
   // Measures on demand: in the browser `onLayout` misses a view that moves without resizing.
   const scrollToTarget = useCallback(() => {
-    if (!contentRef.current) return;
-    targetRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
+    runAfterPaint(() => {
+      if (!contentRef.current || !targetRef.current) return;
+      const { top: targetTop, height } = targetRef.current.getBoundingClientRect();
+      const top = targetTop - contentRef.current.getBoundingClientRect().top;
       const viewport = viewportRef.current;
       const visibleHeight =
         Math.min(top + height, viewport.offset + viewport.height) - Math.max(top, viewport.offset);

@@ -15,6 +15,14 @@ export const auth = {
     signUpSubtitle: 'حساب واحد لكل أطفالك',
     signUpSubmit: 'إنشاء الحساب',
     privacy: 'بلا إعلانات، ولا نبيع بياناتكم.',
+    signUpLimit: 'أُنشئت حسابات كثيرة من هذه الشبكة.',
+    notices: {
+      signedOut: 'سُجّل خروج هذا الجهاز. سجّل الدخول من جديد.',
+      passwordReset: 'تغيّرت كلمة مرور الحساب. سجّل الدخول بالكلمة الجديدة.',
+      expired: 'لم يُستخدم الحساب على هذا الجهاز منذ سنة. سجّل الدخول من جديد.',
+      accountDeleted: 'حُذف الحساب، ومُسحت بياناته من هذا الجهاز.',
+      childDeleted: 'حُذف ملف طفل من جهاز آخر، وحُذفت معه نتائجه ونقاطه.',
+    },
   },
   en: {
     tagline: 'Interactive lessons that go with your school book, grades 1 to 6',
@@ -32,5 +40,13 @@ export const auth = {
     signUpSubtitle: 'One account for all your children',
     signUpSubmit: 'Sign up',
     privacy: 'No advertising, and your data is never sold.',
+    signUpLimit: 'Too many accounts were created from this network.',
+    notices: {
+      signedOut: 'This device was signed out. Sign in again.',
+      passwordReset: 'The account’s password was changed. Sign in with the new one.',
+      expired: 'The account was not used on this device for a year. Sign in again.',
+      accountDeleted: 'The account was deleted, and its data was removed from this device.',
+      childDeleted: 'A child’s profile was deleted on another device, with its results and points.',
+    },
   },
 };

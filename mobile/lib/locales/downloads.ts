@@ -22,6 +22,7 @@ export const downloads = {
     complete: 'اكتمل التنزيل. يعمل الآن دون إنترنت.',
     interrupted: 'توقّف التنزيل، وسيكتمل عندما يعود الإنترنت.',
     failed: 'توقّف التنزيل. تأكّد من الاتصال ومن وجود مساحة فارغة على الجهاز.',
+    mediaMissing: 'لم يكتمل التنزيل: الأصوات والصور غير متاحة الآن. سنكمله لاحقاً.',
     cancel: 'إلغاء التنزيل',
     remove: 'حذف من الجهاز',
     removeAll: 'حذف الدروس المنزّلة',
@@ -50,6 +51,8 @@ export const downloads = {
     complete: 'Downloaded. It now works without internet.',
     interrupted: 'The download stopped. It continues when the internet is back.',
     failed: 'The download stopped. Check the connection and the free space on this device.',
+    mediaMissing:
+      'The download is incomplete: the sounds and pictures are not available now. We will finish it later.',
     cancel: 'Cancel download',
     remove: 'Remove from this device',
     removeAll: 'Remove downloaded lessons',

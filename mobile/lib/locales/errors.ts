@@ -10,9 +10,10 @@ export const errors = {
     nicknameTaken: 'هذا اللقب مستخدم. اختر لقباً آخر',
     nicknameBlocked: 'اختر لقباً آخر',
     nicknameContainsFirstName: 'اختر لقباً آخر لا يحتوي اسم الطفل',
+    nicknameContainsPhoneNumber: 'اختر لقباً آخر لا يحتوي رقم هاتف',
     childLimitReached: 'بلغ هذا الحساب أكبر عدد من الأطفال.',
     notFound: 'لم يعد هذا المحتوى متاحاً.',
-    rateLimited: 'محاولات كثيرة. انتظر بضع دقائق ثم حاول مرة أخرى.',
+    rateLimited: 'محاولات كثيرة.',
   },
   en: {
     unexpected: 'Something went wrong. Try again.',
@@ -24,8 +25,9 @@ export const errors = {
     nicknameTaken: 'This nickname is taken. Choose another nickname',
     nicknameBlocked: 'Choose another nickname',
     nicknameContainsFirstName: 'Choose another nickname, without the child’s name',
+    nicknameContainsPhoneNumber: 'Choose another nickname, without a phone number',
     childLimitReached: 'This account cannot hold more children.',
     notFound: 'This is no longer available.',
-    rateLimited: 'Too many tries. Wait a few minutes and try again.',
+    rateLimited: 'Too many tries.',
   },
 };

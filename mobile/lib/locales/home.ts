@@ -12,7 +12,7 @@ export const home = {
     unit: 'الوحدة {{value, digits}}',
     lessonStatus: {
       recommended: 'ننصحك بهذا الدرس',
-      locked: 'يُفتح بعد الدرس السابق',
+      locked: 'مقفل',
       mastered: 'أتقنته',
       passed: 'أنجزته',
       started: 'واصل التدريب',
@@ -33,7 +33,7 @@ export const home = {
     unit: 'Unit {{value, digits}}',
     lessonStatus: {
       recommended: 'Recommended',
-      locked: 'Opens after the previous lesson',
+      locked: 'Locked',
       mastered: 'Mastered',
       passed: 'Passed',
       started: 'Keep practising',

@@ -1,9 +1,12 @@
 export const result = {
   ar: {
     passed: 'رائع! أنهيت الدرس',
+    wellDone: 'أحسنت! عمل رائع',
     practise: 'محاولة جيدة! لنتدرّب أكثر',
     subjectComplete: 'مبارك! أنهيت كل دروس المادة',
     firstTryCount: '{{correct, digits}} من {{total, digits}} من أول محاولة',
+    reviseLesson: 'راجع الدرس',
+    replaced: 'هذه هي النتيجة المحفوظة، وقد تشمل إجابات من جهاز آخر.',
     pointsEarned: 'النقاط التي كسبتها',
     skills: 'مهاراتك',
     skillStatus: { mastered: 'أتقنتها', passed: 'تقترب من إتقانها', practise: 'تحتاج إلى تدريب' },
@@ -14,9 +17,12 @@ export const result = {
   },
   en: {
     passed: 'Wonderful! Lesson finished',
+    wellDone: 'Well done! Great work',
     practise: 'Good try! Let’s practise more',
     subjectComplete: 'Well done! You finished this subject',
     firstTryCount: '{{correct, digits}} of {{total, digits}} on the first try',
+    reviseLesson: 'Revise the lesson',
+    replaced: 'This is the saved result. It can include answers from another device.',
     pointsEarned: 'Points earned',
     skills: 'Your skills',
     skillStatus: { mastered: 'Mastered', passed: 'Almost there', practise: 'Needs practice' },

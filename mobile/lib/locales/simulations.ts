@@ -1,7 +1,10 @@
 export const simulations = {
   ar: {
-    goalReached: 'رائع! وصلنا إلى الهدف.',
-    goalReachedShort: 'رائع!',
+    goalReached: 'رائع! {{guidance}}',
+    check: 'نتحقّق',
+    nextTask: 'التجربة التالية',
+    raiseBars: 'نرفع كلّ عمود إلى عدده',
+    chartComplete: 'اكتمل التمثيل.',
     increase: 'زيادة {{label}}',
     decrease: 'إنقاص {{label}}',
     slide: 'الشريحة',
@@ -25,8 +28,11 @@ export const simulations = {
     jumpBack: 'قفزة إلى الخلف بمقدار {{size, digits}}',
   },
   en: {
-    goalReached: 'Great! Goal reached.',
-    goalReachedShort: 'Great!',
+    goalReached: 'Great! {{guidance}}',
+    check: 'Check',
+    nextTask: 'Next experiment',
+    raiseBars: 'Raise each bar to its number',
+    chartComplete: 'The chart is complete.',
     increase: 'Increase {{label}}',
     decrease: 'Decrease {{label}}',
     slide: 'Slide',

@@ -23,6 +23,8 @@ export function useDownloadSize(lessonIds: readonly string[]) {
     queryKey: ['download-size', ...lessonIds],
     queryFn: async () =>
       sumByteSizes((await Promise.all(lessonIds.map((id) => fetchMediaFiles(api, id)))).flat()),
+    // Each week has another key.
+    meta: { isPersisted: false },
   });
 }
 

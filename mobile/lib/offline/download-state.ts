@@ -8,6 +8,8 @@ export interface DownloadState {
   percent: number;
   /** True if any of the lessons is downloaded or requested. */
   isRemovable: boolean;
+  /** True if a lesson is incomplete because the server lacks its files. */
+  isMediaMissing: boolean;
 }
 
 /** Summarizes the download of one lesson or a unit. Lessons cached only by opening do not count. */
@@ -31,5 +33,6 @@ export function computeDownloadState(
     status: getStatus(),
     percent: Math.floor((100 * storedShare) / lessonIds.length),
     isRemovable: pinnedEntries.length > 0,
+    isMediaMissing: pinnedEntries.some(({ isComplete, isMediaMissing }) => !isComplete && isMediaMissing),
   };
 }

@@ -1,18 +1,21 @@
 import { createStore } from 'zustand/vanilla';
 import { ApiError, checkHealth, isNotFound } from '../api';
-import { createSerialExecutor } from '../services/scheduling';
-import { logFailure } from '../services/storage';
-import { fetchBundle, type LessonBundle } from './bundle';
-import { evictEntries, type LessonEntry } from './lesson-index';
+import { createSerialExecutor } from '../scheduling';
+import { logFailure } from '../storage/key-value-storage';
+import { fetchBundle, fetchFingerprints, type LessonBundle } from './bundle';
+import { evictEntries, releaseExpiredPin, type LessonEntry } from './lesson-index';
 import { storeLesson, type LessonStorage } from './store-lesson';
 
 /** Starts, resumes and cancels the transfers of lessons, and deletes the files that no lesson needs. */
-export function createDownloads(lessonStorage: LessonStorage) {
+export function createDownloads(lessonStorage: LessonStorage, onUnpublished: (lessonId: string) => void) {
   const { api, fileCache, index } = lessonStorage;
   /** The stored share, from 0 to 1, of each lesson whose transfer is waiting or running. */
   const progress = createStore<Record<string, number | undefined>>(() => ({}));
   const controllers = new Map<string, AbortController>();
-  const runSerially = createSerialExecutor();
+  const runDownload = createSerialExecutor();
+  /** A queue of its own, so that a download never waits for background work. */
+  const runRefresh = createSerialExecutor();
+  let resumeCount = 0;
   let cleanup: Promise<void> = Promise.resolve();
 
   /** Files are deleted only between transfers, because a file is stored before the index lists it. */
@@ -38,16 +41,17 @@ export function createDownloads(lessonStorage: LessonStorage) {
     const controller = new AbortController();
     const { signal } = controller;
     controllers.set(lessonId, controller);
-    // The revalidation of a complete lesson is not shown as a download.
-    const isReported = !index.findEntry(lessonId)?.isComplete;
+    // The refresh of a complete lesson is not shown as a download.
+    const isRefresh = index.findEntry(lessonId)?.isComplete;
     function reportProgress(fraction: number): void {
-      if (isReported && !signal.aborted) progress.setState({ [lessonId]: fraction });
+      if (!isRefresh && !signal.aborted) progress.setState({ [lessonId]: fraction });
     }
     reportProgress(0);
 
     async function runTransfer(): Promise<void> {
       await cleanup;
       if (signal.aborted) return;
+      const initialResumeCount = resumeCount;
       try {
         await storeLesson(lessonStorage, bundle ?? (await fetchBundle(api, lessonId)), {
           signal,
@@ -55,14 +59,19 @@ export function createDownloads(lessonStorage: LessonStorage) {
         });
       } catch (error) {
         logFailure(`store lesson ${lessonId}`)(error);
-        if (isNotFound(error)) return removeLessons((entry) => entry.lessonId === lessonId);
-        // If a file failed for lack of a connection, this detects it, and the reconnect resumes the transfer.
-        if (!(error instanceof ApiError)) void checkHealth(api);
+        if (isNotFound(error)) return removeUnpublishedLesson(lessonId);
+        if (!(error instanceof ApiError)) {
+          // A suspended or disconnected file transfer may fail only after the event that would resume it.
+          if (resumeCount !== initialResumeCount) return runTransfer();
+          // If a file failed for lack of a connection, this detects it, and the reconnect resumes the transfer.
+          void checkHealth(api);
+        }
       }
       if (!signal.aborted) endTransfer(lessonId);
       await cleanUpFiles();
     }
-    return bundle ? runTransfer() : runSerially(runTransfer);
+    if (bundle) return runTransfer();
+    return isRefresh ? runRefresh(runTransfer) : runDownload(runTransfer);
   }
 
   async function removeLessons(isMatch: (entry: LessonEntry) => boolean): Promise<void> {
@@ -73,20 +82,58 @@ export function createDownloads(lessonStorage: LessonStorage) {
     await cleanUpFiles();
   }
 
+  function removeUnpublishedLesson(lessonId: string): Promise<void> {
+    onUnpublished(lessonId);
+    return removeLessons((entry) => entry.lessonId === lessonId);
+  }
+
+  /** Finds the outdated lessons with one request, and transfers them, the most recently used first. */
+  async function refreshCompleteLessons(): Promise<void> {
+    const lessonIds = index.store
+      .getState()
+      .entries.flatMap((entry) => (entry.isComplete ? entry.lessonId : []));
+    if (lessonIds.length === 0) return;
+    const fingerprints = await fetchFingerprints(api, lessonIds);
+    for (const lessonId of lessonIds) {
+      const entry = index.findEntry(lessonId);
+      const isCurrent = lessonId in fingerprints && entry?.fingerprint === fingerprints[lessonId];
+      if (entry && !isCurrent && !controllers.has(lessonId)) void startTransfer(lessonId);
+    }
+  }
+
+  function pinLesson(lessonId: string, weekPinnedAtMs: number | undefined): void {
+    index.touchEntry(lessonId);
+    index.updateEntry(lessonId, { isPinned: true, weekPinnedAtMs });
+  }
+
+  /** A failure leaves a lesson pinned and incomplete. */
+  async function transferMissingLessons(lessonIds: readonly string[]): Promise<void> {
+    fileCache.requestPersistence?.();
+    const missingIds = lessonIds.filter((id) => !index.findEntry(id)?.isComplete && !controllers.has(id));
+    await Promise.all([cleanUpFiles(), ...missingIds.map((lessonId) => startTransfer(lessonId))]);
+  }
+
   return {
     isAvailable: fileCache.isAvailable,
     progress,
     removeLessons,
+    removeUnpublishedLesson,
 
-    /** Stores the lessons until they are removed. A failure leaves a lesson pinned and incomplete. */
-    async downloadLessons(lessonIds: readonly string[]): Promise<void> {
-      fileCache.requestPersistence?.();
+    /** Stores the lessons until they are removed. */
+    downloadLessons(lessonIds: readonly string[]): Promise<void> {
+      for (const lessonId of lessonIds) pinLesson(lessonId, undefined);
+      return transferMissingLessons(lessonIds);
+    },
+
+    /** Stores the lessons with expiring pins. Only this releases such pins, so none ends during an outage. */
+    downloadWeek(lessonIds: readonly string[]): Promise<void> {
       for (const lessonId of lessonIds) {
-        index.touchEntry(lessonId);
-        index.updateEntry(lessonId, { isPinned: true });
+        const entry = index.findEntry(lessonId);
+        const hasPermanentPin = entry?.isPinned && entry.weekPinnedAtMs === undefined;
+        pinLesson(lessonId, hasPermanentPin ? undefined : Date.now());
       }
-      const missingIds = lessonIds.filter((id) => !index.findEntry(id)?.isComplete && !controllers.has(id));
-      await Promise.all([cleanUpFiles(), ...missingIds.map((lessonId) => startTransfer(lessonId))]);
+      index.updateEntries((entries) => entries.map(releaseExpiredPin));
+      return transferMissingLessons(lessonIds);
     },
 
     async cacheOpenedLesson(bundle: LessonBundle): Promise<void> {
@@ -95,8 +142,10 @@ export function createDownloads(lessonStorage: LessonStorage) {
       await startTransfer(bundle.lesson.id, bundle);
     },
 
-    /** Restarts the incomplete downloads and the caching of the most recently opened lesson. */
+    /** Restarts the incomplete downloads and the caching of the last opened lesson, and refreshes the rest. */
     resumeTransfers(): void {
+      resumeCount++;
+      refreshCompleteLessons().catch(logFailure('refresh the stored lessons'));
       const { entries } = index.store.getState();
       const incompleteEntries = entries.filter(
         (entry) => !entry.isComplete && (entry.isPinned || entry === entries[0]),

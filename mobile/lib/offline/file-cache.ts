@@ -17,7 +17,7 @@ export interface FileCache {
   /** Returns a local URI that image, audio and video components can load and seek in. */
   getFileUri(key: string): Promise<string | undefined>;
   deleteFilesExcept(keys: readonly string[]): Promise<void>;
-  /** Asks a platform that evicts storage under pressure to keep these files. */
+  /** Asks a platform that evicts storage under pressure to keep the app's files and its queue. */
   requestPersistence?(): void;
 }
 

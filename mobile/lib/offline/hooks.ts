@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../services/context';
 
@@ -27,6 +27,17 @@ export function useMediaUri(url: string | null | undefined): string | undefined 
 }
 
 export function useIsLessonAvailableOffline(lessonId: string): boolean {
-  const { index } = useServices().lessonCache;
-  return useStore(index.store, () => index.findEntry(lessonId)?.isComplete ?? false);
+  const { index, isStored } = useServices().lessonCache;
+  return useStore(index.store, () => isStored(lessonId));
+}
+
+/** Returns a predicate for the lessons that can be opened now. It changes with the connection and the cache. */
+export function useIsPlayable(): (lessonId: string) => boolean {
+  const { reachability, lessonCache } = useServices();
+  const isOnline = useStore(reachability, (state) => state.isOnline);
+  const entries = useStore(lessonCache.index.store, (state) => (isOnline ? undefined : state.entries));
+  return useCallback(
+    (lessonId) => entries?.some((entry) => entry.lessonId === lessonId && entry.isComplete) ?? true,
+    [entries],
+  );
 }

@@ -1,5 +1,5 @@
-import type { MediaFile } from '@sunbula/core';
-import { logFailure } from '../services/storage';
+import { isServerMedia, type MediaFile } from '@sunbula/core';
+import { logFailure } from '../storage/key-value-storage';
 import type { FileCache, TransferOptions } from './file-cache';
 import type { LessonIndex } from './lesson-index';
 
@@ -8,7 +8,7 @@ const STALL_TIMEOUT_MS = 20_000;
 export function createMedia(apiUrl: string, fileCache: FileCache, index: LessonIndex) {
   /** Other paths stay on the app's origin: in a browser, a bundled clip is such a path. */
   function toAbsoluteUrl(url: string): string {
-    return url.startsWith('/media/') ? apiUrl.replace(/\/+$/, '') + url : url;
+    return isServerMedia(url) ? apiUrl.replace(/\/+$/, '') + url : url;
   }
 
   function isCached(url: string): boolean {
@@ -37,6 +37,8 @@ export function createMedia(apiUrl: string, fileCache: FileCache, index: LessonI
       ) {
         return storedSize;
       }
+      if (byteSize === null && isServerMedia(url))
+        throw new Error(`${url} is not in the server's media directory`);
 
       const source = { url: toAbsoluteUrl(url), byteSize };
       const controller = new AbortController();

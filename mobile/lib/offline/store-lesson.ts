@@ -1,4 +1,4 @@
-import type { MediaFile } from '@sunbula/core';
+import { computeLessonFingerprint, hashLessonContent, isServerMedia, type MediaFile } from '@sunbula/core';
 import type { ApiClient } from '../api';
 import { fetchMediaFiles, sumByteSizes, type LessonBundle } from './bundle';
 import type { FileCache } from './file-cache';
@@ -21,6 +21,12 @@ interface StoreOptions {
   onProgress(fraction: number): void;
 }
 
+/** Tells an empty or partly restored media directory from a broken link. */
+function lacksMostFiles(files: readonly MediaFile[], fileSizes: Record<string, number>): boolean {
+  const serverFiles = files.filter(({ url }) => isServerMedia(url));
+  return serverFiles.filter(({ url }) => !(url in fileSizes)).length > serverFiles.length / 2;
+}
+
 /** Stores a lesson that has an index entry. A repeat after a failure transfers only the missing files. */
 export async function storeLesson(
   { api, fileCache, index, media }: LessonStorage,
@@ -31,6 +37,7 @@ export async function storeLesson(
   const writeBundle = () => fileCache.writeText(getBundleKey(lessonId), JSON.stringify(bundle));
   // A complete lesson keeps its stored version until the media of the new version are stored too.
   const wasComplete = index.findEntry(lessonId)?.isComplete;
+  index.updateEntry(lessonId, { isMediaMissing: false });
   if (!wasComplete) await Promise.all([writeBundle(), index.saveEntries()]);
 
   const files = await fetchMediaFiles(api, lessonId);
@@ -63,8 +70,10 @@ export async function storeLesson(
   await Promise.all(Array.from({ length: PARALLEL_TRANSFER_COUNT }, storePendingFiles));
   if (signal.aborted) return;
   if (errors.length > 0) throw errors[0];
+  if (lacksMostFiles(files, fileSizes)) return index.updateEntry(lessonId, { isMediaMissing: true });
 
   if (wasComplete) await writeBundle();
-  index.updateEntry(lessonId, { fileSizes, isComplete: true });
+  const fingerprint = computeLessonFingerprint(hashLessonContent(bundle), files);
+  index.updateEntry(lessonId, { fileSizes, isComplete: true, fingerprint });
   await index.saveEntries();
 }

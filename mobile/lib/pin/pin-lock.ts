@@ -1,5 +1,5 @@
-import { createSerialExecutor } from '../services/scheduling';
-import { readJson, writeJson, type KeyValueStorage } from '../services/storage';
+import { createSerialExecutor } from '../scheduling';
+import { readJson, writeJson, type KeyValueStorage } from '../storage/key-value-storage';
 import {
   applyClock,
   countAttempt,

@@ -9,18 +9,15 @@ import {
   type PropsWithChildren,
 } from 'react';
 import { runAfterPaint } from '../run-after-paint';
+import type { Point } from '../touch/geometry';
 import type { PagerProps } from './adapters';
 
 const SWIPE_DISTANCE = 60;
 const PRERENDER_DELAY_MS = 100;
 
-/** A draggable card or a slider declares `touch-action: none`; a text field needs drags for selection. */
+/** A text field needs drags for selection. */
 function handlesOwnDrags(target: EventTarget): boolean {
-  return (
-    target instanceof HTMLInputElement ||
-    target instanceof HTMLVideoElement ||
-    (target instanceof Element && getComputedStyle(target).touchAction === 'none')
-  );
+  return target instanceof Element && target.matches('input, video, [data-drag-area]');
 }
 
 /**
@@ -66,19 +63,19 @@ export const BrowserPager = memo(function BrowserPager({
     return () => clearTimeout(timer);
   }, [index]);
 
-  const swipeOriginRef = useRef<{ x: number; y: number }>(undefined);
+  const swipeOriginsRef = useRef(new Map<number, Point>());
 
-  function startSwipe({ clientX, clientY, nativeEvent, currentTarget }: PointerEvent) {
+  function startSwipe({ pointerId, clientX, clientY, nativeEvent, currentTarget }: PointerEvent) {
     // React also bubbles events from a step's modal, which is outside the pager in the DOM.
     const path = nativeEvent.composedPath();
     const innerPath = path.slice(0, path.indexOf(currentTarget) + 1);
-    swipeOriginRef.current =
-      innerPath.length === 0 || innerPath.some(handlesOwnDrags) ? undefined : { x: clientX, y: clientY };
+    if (innerPath.length === 0 || innerPath.some(handlesOwnDrags)) swipeOriginsRef.current.delete(pointerId);
+    else swipeOriginsRef.current.set(pointerId, { x: clientX, y: clientY });
   }
 
-  function endSwipe({ clientX, clientY }: PointerEvent) {
-    const origin = swipeOriginRef.current;
-    swipeOriginRef.current = undefined;
+  function endSwipe({ pointerId, clientX, clientY }: PointerEvent) {
+    const origin = swipeOriginsRef.current.get(pointerId);
+    swipeOriginsRef.current.delete(pointerId);
     if (!origin) return;
     const distanceX = clientX - origin.x;
     if (Math.abs(distanceX) < Math.max(SWIPE_DISTANCE, Math.abs(clientY - origin.y))) return;
@@ -98,9 +95,10 @@ export const BrowserPager = memo(function BrowserPager({
     .sort((left, right) => left - right);
   return (
     <div
-      className="relative flex-1 touch-pan-y touch-pinch-zoom select-none overflow-clip"
+      className="relative flex-1 touch-pan-y touch-pinch-zoom select-none overflow-hidden supports-[overflow:clip]:overflow-clip"
       onPointerDown={startSwipe}
       onPointerUp={endSwipe}
+      onPointerCancel={({ pointerId }) => swipeOriginsRef.current.delete(pointerId)}
     >
       {mountedIndexes.map((pageIndex) => (
         <Page key={pageIndex} state={getPageState(pageIndex)}>

@@ -1,5 +1,6 @@
 import type { TextDirection } from '@sunbula/core';
-import { createContext, useContext, type ComponentType, type ReactNode } from 'react';
+import { createContext, useContext, type ComponentType, type PropsWithChildren, type ReactNode } from 'react';
+import type { TouchableProps } from '@/components/ui/Touchable';
 
 export interface PagerProps {
   index: number;
@@ -11,24 +12,19 @@ export interface PagerProps {
   renderPage(index: number): ReactNode;
 }
 
-export interface ModalProps {
-  label: string;
-  /** While false, the modal is hidden and may prepare its content. */
-  isOpen: boolean;
-  isAnimated?: boolean;
-  onClose(): void;
-  children: ReactNode;
-}
-
 /** What differs between a phone and a browser. Each entry point passes its own. */
 export interface PlatformAdapters {
-  Modal: ComponentType<ModalProps>;
+  /** Wraps the whole app. */
+  Root: ComponentType<PropsWithChildren>;
+  Button: ComponentType<TouchableProps>;
   Pager: ComponentType<PagerProps>;
   /** Registers a handler of the system Back button; the newest runs first and returns true to consume it. */
   addBackHandler(handleBack: () => boolean): () => void;
   applyLocale?(language: string, direction: TextDirection): void;
   /** Replaces React Native's `fontScale`, which is always 1 in a browser. */
   getFontScale?(): number;
+  /** Restarts the app as the server's release. Resolves only if that release is already running. */
+  updateApp?(): Promise<void>;
 }
 
 export const PlatformContext = createContext<PlatformAdapters | null>(null);

@@ -6,6 +6,8 @@ const PLAY_REJECTION_NAMES = ['AbortError', 'NotAllowedError', 'NotSupportedErro
 export function applyDocumentLocale(language: string, direction: TextDirection): void {
   document.documentElement.lang = language;
   document.documentElement.dir = direction;
+  // The browser's translation would give away an English lesson's answers and rewrite Quranic text.
+  document.documentElement.translate = false;
 }
 
 export function getDocumentFontScale(): number {

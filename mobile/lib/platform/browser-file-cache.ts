@@ -6,6 +6,16 @@ function toRequestUrl(key: string): string {
   return new URL(`/file-cache/${encodeURIComponent(key)}`, window.location.origin).href;
 }
 
+function requestPersistence(): void {
+  void navigator.storage?.persist?.();
+}
+
+/** Chrome and Safari grant an installed app the persistence that they refuse a tab. */
+export function persistInstalledAppStorage(): void {
+  if (window.matchMedia('(display-mode: standalone)').matches) requestPersistence();
+  window.addEventListener('appinstalled', requestPersistence);
+}
+
 /** Stores files in Cache Storage, which browsers offer only on https and localhost. */
 export function createBrowserFileCache(): FileCache {
   const isAvailable = 'caches' in window;
@@ -29,7 +39,7 @@ export function createBrowserFileCache(): FileCache {
 
   return {
     isAvailable,
-    requestPersistence: () => void navigator.storage?.persist?.(),
+    requestPersistence,
     readText: async (key) => (await findResponse(key))?.text(),
     writeText: (key, text) => storeResponse(key, new Response(text)),
 

@@ -1,47 +1,90 @@
-/** A longer movement is a swipe or a drag. */
-const MAX_TAP_DISTANCE = 10;
+import { getDistance, MAX_TAP_DISTANCE, type Point } from '../touch/geometry';
+import { createPressTracker } from '../touch/press-tracker';
+
 /** A touch this soon after a swipe's last scroll event may be stopping its fling. */
 const SCROLL_IDLE_MS = 150;
+const PASSIVE_CAPTURE = { capture: true, passive: true };
+
+const toPoint = ({ clientX, clientY }: Touch | MouseEvent): Point => ({ x: clientX, y: clientY });
+
+export function findButton(target: EventTarget | null): HTMLElement | null {
+  return target instanceof Element ? target.closest('button') : null;
+}
 
 /**
- * Clicks a button as soon as the finger leaves it, however long it was held, as on a phone. The browser
- * would first replay the tap as mouse events, with a hit test and a layout around each, and would ignore
- * a long press. Any doubtful touch is left to the browser.
+ * Clicks a button as soon as the finger leaves it, as on a phone. The browser would first replay the tap
+ * as mouse events, with a hit test and a layout around each, and would ignore a long press, a slip and a
+ * tap beside a resting thumb.
  */
 export function clickButtonsOnRelease(): void {
-  let press: { x: number; y: number } | undefined;
+  const tracker = createPressTracker<number>();
   let lastScrollTime = -Infinity;
   let hasTouchMoved = false;
 
-  function startPress({ target, touches, timeStamp }: TouchEvent) {
-    const isOnButton = target instanceof Element && target.closest('button') !== null;
-    const touch = touches.length === 1 && touches[0];
+  function startPresses({ changedTouches, touches, timeStamp }: TouchEvent) {
     // The browser's own tap moves the focus, which closes the on-screen keyboard.
     const isTyping = document.activeElement?.matches('input:not([inputmode=none]), textarea');
     const isFlinging = hasTouchMoved && timeStamp - lastScrollTime < SCROLL_IDLE_MS;
     hasTouchMoved = false;
-    const isTap = isOnButton && touch && !isTyping && !isFlinging;
-    press = isTap ? { x: touch.clientX, y: touch.clientY } : undefined;
-    // A removed text field leaves its caret, for which Chromium searches a position in every frame.
-    if (press && document.activeElement === document.body) getSelection()?.removeAllRanges();
+    if (touches.length === 1 && (isTyping || isFlinging)) return;
+    for (const touch of changedTouches) {
+      const button = findButton(touch.target);
+      tracker.startPress(touch.identifier, toPoint(touch), button?.hasAttribute('data-key'));
+      // A removed text field leaves its caret, for which Chromium searches a position in every frame.
+      if (button && document.activeElement === document.body) getSelection()?.removeAllRanges();
+    }
   }
 
-  function trackPress({ touches: [touch] }: TouchEvent) {
+  function movePresses({ changedTouches }: TouchEvent) {
     hasTouchMoved = true;
-    if (press && touch && Math.hypot(touch.clientX - press.x, touch.clientY - press.y) > MAX_TAP_DISTANCE)
-      press = undefined;
+    for (const touch of changedTouches) tracker.movePress(touch.identifier, toPoint(touch));
   }
 
-  function endPress(event: TouchEvent) {
-    if (!press || !event.cancelable) return;
-    press = undefined;
-    event.preventDefault();
-    event.target?.dispatchEvent(new MouseEvent('click', { bubbles: true, cancelable: true }));
+  function cancelPresses({ changedTouches }: TouchEvent) {
+    for (const { identifier } of changedTouches) tracker.cancelPress(identifier);
   }
 
-  const options = { capture: true, passive: true };
-  window.addEventListener('scroll', ({ timeStamp }) => (lastScrollTime = timeStamp), options);
-  window.addEventListener('touchstart', startPress, options);
-  window.addEventListener('touchmove', trackPress, options);
-  window.addEventListener('touchend', endPress, { passive: false });
+  function releasePresses(event: TouchEvent) {
+    // The browser clicks by itself after a stationary touch whose end cannot be cancelled.
+    if (event.cancelable || hasTouchMoved)
+      for (const touch of event.changedTouches) {
+        if (!findButton(touch.target) || !tracker.releasePress(touch.identifier)) continue;
+        if (event.cancelable) event.preventDefault();
+        const { clientX, clientY } = touch;
+        touch.target.dispatchEvent(
+          new MouseEvent('click', { bubbles: true, cancelable: true, detail: 1, clientX, clientY }),
+        );
+      }
+    cancelPresses(event);
+  }
+
+  window.addEventListener('scroll', ({ timeStamp }) => (lastScrollTime = timeStamp), PASSIVE_CAPTURE);
+  window.addEventListener('touchstart', startPresses, PASSIVE_CAPTURE);
+  window.addEventListener('touchmove', movePresses, PASSIVE_CAPTURE);
+  window.addEventListener('touchcancel', cancelPresses, PASSIVE_CAPTURE);
+  window.addEventListener('touchend', releasePresses, { passive: false });
+}
+
+/** A `DragArea` captures the mouse, so the browser would click the button on which a drag began. */
+export function suppressClicksAfterDrags(): void {
+  let origin: Point | undefined;
+  let hasDragged = false;
+
+  function startDrag(event: PointerEvent) {
+    origin = findButton(event.target)?.closest('[data-drag-area]') ? toPoint(event) : undefined;
+    hasDragged = false;
+  }
+
+  function trackDrag(event: MouseEvent) {
+    if (origin && event.buttons) hasDragged ||= getDistance(origin, toPoint(event)) > MAX_TAP_DISTANCE;
+  }
+
+  window.addEventListener('pointerdown', startDrag, PASSIVE_CAPTURE);
+  window.addEventListener('mousemove', trackDrag, PASSIVE_CAPTURE);
+  // The `detail` of a keyboard's click is 0.
+  window.addEventListener(
+    'click',
+    (event) => hasDragged && event.detail > 0 && event.stopPropagation(),
+    true,
+  );
 }

@@ -1,7 +1,8 @@
 import type { Session, SignInRequest, SignUpRequest } from '@sunbula/core';
 import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { isRefusal, type ApiError } from '../api';
 import { useServices } from '../services/context';
-import { logFailure } from '../services/storage';
 
 export function useSignIn() {
   const { api, startSession } = useServices();
@@ -12,20 +13,29 @@ export function useSignIn() {
 
 export function useSignUp() {
   const { api, startSession } = useServices();
+  const hasUnansweredRequest = useRef(false);
+
+  /** An earlier request whose response was lost may have created the account. */
+  function recoverSession(request: SignUpRequest, error: ApiError): Promise<Session> {
+    hasUnansweredRequest.current ||= !isRefusal(error);
+    if (error.code !== 'emailTaken' || !hasUnansweredRequest.current) throw error;
+    return api.post<Session>('/auth/signin', request).catch((signInError: ApiError) => {
+      throw signInError.code === 'invalidCredentials' ? error : signInError;
+    });
+  }
+
   return useMutation({
-    mutationFn: (request: SignUpRequest) => api.post<Session>('/auth/signup', request).then(startSession),
+    mutationFn: (request: SignUpRequest) =>
+      api
+        .post<Session>('/auth/signup', request)
+        .catch((error: ApiError) => recoverSession(request, error))
+        .then(startSession),
   });
 }
 
-/** Signs out on the device without waiting for the server, so it works offline. */
 export function useSignOut() {
-  const { api, endSession } = useServices();
-  return useMutation({
-    mutationFn() {
-      api.post('/auth/signout').catch(logFailure('revoke the session token'));
-      return endSession();
-    },
-  });
+  const { endSession } = useServices();
+  return useMutation({ mutationFn: () => endSession() });
 }
 
 export function useDeleteAccount() {

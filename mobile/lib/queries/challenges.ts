@@ -1,5 +1,5 @@
 import { LEADERBOARD_SIZE, type Challenge, type Child, type Leaderboard } from '@sunbula/core';
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { ApiClient } from '../api';
 import { subscribeToLeaderboard } from '../challenges/leaderboard-socket';
@@ -9,9 +9,16 @@ import { useSession } from '../store/session';
 
 const REFETCH_THROTTLE_MS = 5000;
 
-function getLeaderboardOptions(api: ApiClient, challengeId: string, childId: string) {
+function getLeaderboardOptions(
+  api: ApiClient,
+  challengeId: string,
+  status: Challenge['status'],
+  childId: string,
+) {
   return queryOptions({
-    queryKey: ['leaderboard', challengeId, childId],
+    // With the status, the final result is fetched when the challenge closes.
+    queryKey: ['leaderboard', challengeId, status, childId],
+    placeholderData: keepPreviousData,
     queryFn: () => api.get<Leaderboard>(`/challenges/${challengeId}/leaderboard`, { childId }),
     meta: { isPersisted: false },
   });
@@ -28,14 +35,16 @@ export function useChallenges({ id: childId, grade }: Child) {
 }
 
 /** A leaderboard that follows socket events, and is polled while the socket is down. */
-export function useLiveLeaderboard(challengeId: string, { id: childId, nickname }: Child) {
+export function useLiveLeaderboard({ id: challengeId, status }: Challenge, child: Child) {
+  const childId = child.id;
+  const nickname = child.nicknameAlias ?? child.nickname;
   const { api, apiUrl, queryClient } = useServices();
   const token = useSession((session) => session.token);
   const [isSubscribed, setIsSubscribed] = useState(false);
 
   useEffect(() => {
-    if (!token) return;
-    const { queryKey } = getLeaderboardOptions(api, challengeId, childId);
+    if (!token || status === 'closed') return;
+    const { queryKey } = getLeaderboardOptions(api, challengeId, status, childId);
     let refetchTimer: ReturnType<typeof setTimeout> | undefined;
     function refetchLeaderboard() {
       clearTimeout(refetchTimer);
@@ -67,10 +76,10 @@ export function useLiveLeaderboard(challengeId: string, { id: childId, nickname 
       closeSocket();
       clearTimeout(refetchTimer);
     };
-  }, [api, apiUrl, queryClient, token, challengeId, childId, nickname]);
+  }, [api, apiUrl, queryClient, token, challengeId, status, childId, nickname]);
 
   return useQuery({
-    ...getLeaderboardOptions(api, challengeId, childId),
-    refetchInterval: isSubscribed ? false : POLL_INTERVAL_MS,
+    ...getLeaderboardOptions(api, challengeId, status, childId),
+    refetchInterval: isSubscribed || status === 'closed' ? false : POLL_INTERVAL_MS,
   });
 }

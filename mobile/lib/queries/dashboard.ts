@@ -1,16 +1,35 @@
-import { ATTEMPT_PAGE_SIZE, type Attempt, type Dashboard, type Recommendation } from '@sunbula/core';
+import {
+  ATTEMPT_PAGE_SIZE,
+  type Attempt,
+  type AttemptDetail,
+  type Dashboard,
+  type Recommendation,
+} from '@sunbula/core';
 import {
   infiniteQueryOptions,
   queryOptions,
   useInfiniteQuery,
   useMutation,
   useQuery,
+  type QueryClient,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { ApiClient } from '../api';
 import { useServices } from '../services/context';
 
-export const DASHBOARD_KEY = ['dashboard'] as const;
+const DASHBOARD_KEY = ['dashboard'] as const;
+/** The fields that a summary cached by version 1 lacks. */
+const SUMMARY_DEFAULTS = {
+  stuckLessons: [],
+  tests: [],
+  weekCompletions: { lesson: 0, practice: 0, test: 0 },
+};
+
+/** Invalidation alone would keep the outdated response of a first fetch that is in flight. */
+export async function refetchDashboards(queryClient: QueryClient): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: DASHBOARD_KEY });
+  await queryClient.invalidateQueries({ queryKey: DASHBOARD_KEY });
+}
 
 function getSummaryOptions(api: ApiClient, childId: string) {
   return queryOptions({
@@ -41,11 +60,23 @@ export function useDashboardSummary(childId: string) {
   useEffect(
     () =>
       sync.status.subscribe(({ hasUnsentItems }) => {
-        if (!hasUnsentItems) void queryClient.invalidateQueries({ queryKey: DASHBOARD_KEY });
+        if (!hasUnsentItems) void refetchDashboards(queryClient);
       }),
     [queryClient, sync],
   );
-  return useQuery(getSummaryOptions(api, childId));
+  return useQuery({
+    ...getSummaryOptions(api, childId),
+    select: (summary) => ({ ...SUMMARY_DEFAULTS, ...summary }),
+  });
+}
+
+export function useAttemptDetail({ id, childId }: Attempt) {
+  const { api } = useServices();
+  return useQuery({
+    queryKey: [...DASHBOARD_KEY, childId, 'attempt', id],
+    queryFn: () => api.get<AttemptDetail>(`/attempts/${id}`),
+    meta: { isPersisted: false },
+  });
 }
 
 /** Keeps only the first page after unmounting, because a refetch requests every cached page. */

@@ -6,7 +6,7 @@ import { useServices } from '../services/context';
 import { useLanguage } from '../store/preferences';
 import { useSession } from '../store/session';
 import { useSyncStatus } from '../sync/hooks';
-import { DASHBOARD_KEY } from './dashboard';
+import { refetchDashboards } from './dashboard';
 
 /** Updates the session's family, whose PIN another device may have changed. */
 export function useFamilyRefresh(): void {
@@ -42,7 +42,7 @@ export function useFamilyLanguageSync(): void {
     mutationFn: (newLanguage: Language) => api.patch<Family>('/family', { language: newLanguage }),
     onSuccess(family) {
       session.getState().setFamily(family);
-      void queryClient.invalidateQueries({ queryKey: DASHBOARD_KEY });
+      void refetchDashboards(queryClient);
     },
   });
   useEffect(() => {

@@ -1,7 +1,9 @@
 import type { Child, Lesson, Subject } from '@sunbula/core';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '../api';
+import { applyAvatars, type AvatarIds } from '../sync/unsent-avatars';
 
+export const LESSON_KEY = ['lesson'] as const;
 export const LESSON_LISTS_KEY = ['lessons'] as const;
 
 export function getChildrenOptions(api: ApiClient) {
@@ -18,6 +20,14 @@ export async function updateChildList(
   queryClient.setQueryData(queryKey, (children = []) => update(children));
 }
 
+/** Keeps showing the avatars that have left the queue, until the server's list confirms or corrects them. */
+export function storeSentAvatars(api: ApiClient, queryClient: QueryClient, avatarIds: AvatarIds): void {
+  const { queryKey } = getChildrenOptions(api);
+  void queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, (children) => children && applyAvatars(children, avatarIds));
+  void queryClient.invalidateQueries({ queryKey });
+}
+
 export function getSubjectsOptions(api: ApiClient, grade: number) {
   return queryOptions({
     queryKey: ['subjects', grade],
@@ -30,4 +40,10 @@ export function getLessonsOptions(api: ApiClient, subjectId: string, grade: numb
     queryKey: [...LESSON_LISTS_KEY, subjectId, grade],
     queryFn: () => api.get<Lesson[]>('/lessons', { subject: subjectId, grade }),
   });
+}
+
+export function removeListedLesson(queryClient: QueryClient, lessonId: string): void {
+  queryClient.setQueriesData<Lesson[]>({ queryKey: LESSON_LISTS_KEY }, (lessons) =>
+    lessons?.filter(({ id }) => id !== lessonId),
+  );
 }

@@ -5,3 +5,7 @@ import { getSubjectsOptions } from './options';
 export function useSubjects(grade: number) {
   return useQuery(getSubjectsOptions(useServices().api, grade));
 }
+
+export function useSubject(grade: number, subjectId: string | undefined) {
+  return useSubjects(grade).data?.find(({ id }) => id === subjectId);
+}

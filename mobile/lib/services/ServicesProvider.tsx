@@ -27,7 +27,7 @@ export function ServicesProvider({ services, fallback, children }: ServicesProvi
     });
     const appStateSubscription = AppState.addEventListener('change', (appState) => {
       focusManager.setFocused(appState === 'active');
-      if (appState === 'active') services.sync.resumeSending();
+      if (appState === 'active') services.handleForeground();
     });
     return () => {
       unsubscribeFromConnection();

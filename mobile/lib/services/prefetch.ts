@@ -1,7 +1,7 @@
-import type { Child, Family } from '@sunbula/core';
+import type { Child, Family, Lesson } from '@sunbula/core';
 import type { QueryClient } from '@tanstack/react-query';
 import { isNotFound, type ApiClient } from '../api';
-import { getChildrenOptions, getLessonsOptions, getSubjectsOptions } from '../queries/options';
+import { getChildrenOptions, getLessonsOptions, getSubjectsOptions, LESSON_KEY } from '../queries/options';
 import type { SessionStore } from '../store/session-store';
 import type { Sync } from '../sync/create-sync';
 
@@ -16,6 +16,7 @@ interface PrefetcherOptions {
 /** Fetches what every child of the family needs offline, each part once per session and app start. */
 export function createPrefetcher({ api, queryClient, session, sync, removeChildData }: PrefetcherOptions) {
   const startedTaskIds = new Set<string>();
+  let isDetecting = false;
 
   /** A failed task runs again at the next prefetch. */
   async function runOnce(taskId: string, task: () => Promise<unknown>): Promise<void> {
@@ -41,13 +42,21 @@ export function createPrefetcher({ api, queryClient, session, sync, removeChildD
   /** A cancelled query resolves with an older list, so unsent results are removed only after a 404. */
   async function confirmDeletion(childId: string): Promise<void> {
     await sync.progress.refreshState(childId).catch(async (error: unknown) => {
-      if (isNotFound(error)) await removeChildData(childId);
+      if (!isNotFound(error)) return;
+      await removeChildData(childId);
+      session.setState({ notice: 'childDeleted' });
     });
   }
 
   async function prefetchGrade(grade: number): Promise<void> {
     const subjects = await queryClient.query(getSubjectsOptions(api, grade));
     await Promise.all(subjects.map(({ id }) => queryClient.query(getLessonsOptions(api, id, grade))));
+    // Each played lesson leaves a stored copy of its list entry.
+    queryClient.removeQueries({
+      queryKey: LESSON_KEY,
+      type: 'inactive',
+      predicate: ({ state }) => (state.data as Lesson | undefined)?.grade === grade,
+    });
   }
 
   return {
@@ -59,6 +68,14 @@ export function createPrefetcher({ api, queryClient, session, sync, removeChildD
         ...children.map(({ id }) => runOnce(`child/${id}`, () => sync.refreshChild(id))),
         ...children.map(({ grade }) => runOnce(`grade/${grade}`, () => prefetchGrade(grade))),
       ]);
+    },
+    /** Finds out whether a 404 means that another device deleted a child. */
+    async detectDeletedChildren(): Promise<void> {
+      // The confirmation is a 404 too.
+      if (isDetecting) return;
+      isDetecting = true;
+      await refreshChildren().catch(() => []);
+      isDetecting = false;
     },
     refreshFamily,
     resetTasks: () => startedTaskIds.clear(),

@@ -12,7 +12,7 @@ import {
   removeKeys,
   writeJson,
   type KeyValueStorage,
-} from './storage';
+} from '../storage/key-value-storage';
 
 const QUERIES_KEY = `${CACHE_KEY_PREFIX}queries`;
 const PERSIST_THROTTLE_MS = 100;

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { computeRetryDelay } from './scheduling';
+import { computeRetryDelay } from '../scheduling';
 
 /** Starts the back-off at 2 to 4 seconds, after the queue worker's first retries. */
 const INITIAL_FAILURE_COUNT = 3;

@@ -1,3 +1,4 @@
+import { toDateKey } from '@sunbula/core';
 import type { QueueItem } from './queue';
 
 /** The items of one request: several answers of one attempt, or a single other item. */
@@ -9,6 +10,12 @@ export function getGroupId({ childId, event }: QueueItem): string {
     case 'attempt':
     case 'answer':
       return event.attemptId;
+    case 'classPosition':
+      return `${childId}/${event.subjectId}`;
+    case 'report':
+      return `${childId}/${event.report.stepId}/report`;
+    case 'avatar':
+      return `${childId}/avatar`;
     case 'gameResult':
       return event.result.id;
     case 'homeTask':
@@ -18,21 +25,24 @@ export function getGroupId({ childId, event }: QueueItem): string {
 
 /**
  * Returns the attempt updates that a later update makes redundant. An attempt's first update
- * creates it on the server, so it stays unless the attempt is in `createdAttemptIds`.
+ * creates it on the server, so it stays unless the attempt is in `createdAttemptIds`. Its last update of
+ * each day stays too, because it carries that day's minutes.
  */
 export function findSupersededUpdates(
   items: readonly QueueItem[],
   createdAttemptIds: ReadonlySet<string>,
 ): QueueItem[] {
   const supersededItems: QueueItem[] = [];
-  const replaceableUpdates = new Map<string, QueueItem | null>();
+  const replaceableUpdates = new Map<string, { item: QueueItem; time: string } | null>();
   for (const item of items) {
     if (item.event.type !== 'attempt') continue;
     const { attemptId, attempt } = item.event;
     const previousUpdate = replaceableUpdates.get(attemptId);
-    if (previousUpdate) supersededItems.push(previousUpdate);
+    const time = attempt.updatedAt ?? attempt.startedAt;
+    if (previousUpdate && toDateKey(previousUpdate.time) === toDateKey(time))
+      supersededItems.push(previousUpdate.item);
     const isCreated = replaceableUpdates.has(attemptId) || createdAttemptIds.has(attemptId);
-    replaceableUpdates.set(attemptId, isCreated && attempt.status === 'inProgress' ? item : null);
+    replaceableUpdates.set(attemptId, isCreated && attempt.status === 'inProgress' ? { item, time } : null);
   }
   return supersededItems;
 }

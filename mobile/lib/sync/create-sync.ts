@@ -1,19 +1,22 @@
 import {
   EMPTY_PROGRESS,
+  upgradeProgress,
   type AnswerEvent,
   type AttemptEvent,
   type GameResult,
   type HomeTaskEntry,
   type ProgressSnapshot,
+  type StepReportRequest,
 } from '@sunbula/core';
 import { createStore } from 'zustand/vanilla';
 import type { ApiClient } from '../api';
-import { waitForPaint } from '../services/scheduling';
-import type { KeyValueStorage } from '../services/storage';
+import { waitForPaint } from '../scheduling';
+import type { KeyValueStorage } from '../storage/key-value-storage';
 import { createDropLog } from './drop-log';
 import { createProjection } from './projection';
 import { createQueue, type QueueEvent } from './queue';
 import { reduceGameResults, reduceHomeTasks, reduceSnapshot } from './reducers';
+import { createUnsentAvatars } from './unsent-avatars';
 import { createWorker } from './worker';
 
 export interface QueueStatus {
@@ -28,7 +31,11 @@ export interface Recorder {
   getProgress(childId: string): ProgressSnapshot;
   recordAttempt(childId: string, event: AttemptEvent): void;
   recordAnswer(childId: string, event: AnswerEvent): void;
+  /** A null `lessonId` clears the position. */
+  recordClassPosition(childId: string, subjectId: string, lessonId: string | null): void;
+  recordAvatar(childId: string, avatarId: string): void;
   recordGameResult(result: GameResult): void;
+  recordReport(report: StepReportRequest): void;
   /** The server identifies an entry by `childId` and `stepId`. A null `note` keeps the stored one. */
   recordHomeTask(entry: HomeTaskEntry): void;
 }
@@ -42,15 +49,17 @@ interface SyncOptions {
 export function createSync({ api, storage, getFamilyId }: SyncOptions) {
   const status = createStore<QueueStatus>(() => ({ hasUnsentItems: false, hasUnsavedItems: false }));
   const queue = createQueue(storage, (hasUnsavedItems) => setStatus('hasUnsavedItems', hasUnsavedItems));
+  const unsentAvatars = createUnsentAvatars(queue);
   const dropLog = createDropLog(storage);
   let lastFamilyId: string | undefined;
   let isSendScheduled = false;
 
-  const progress = createProjection({
+  const progress = createProjection<ProgressSnapshot>({
     name: 'progress',
     storage,
     queue,
     emptyState: EMPTY_PROGRESS,
+    upgradeState: upgradeProgress,
     fetchState: (childId) => api.get<ProgressSnapshot>(`/children/${childId}/progress`),
     reduceState: reduceSnapshot,
   });
@@ -102,6 +111,7 @@ export function createSync({ api, storage, getFamilyId }: SyncOptions) {
 
   function handleRemoval(): void {
     if (status.getState().hasUnsentItems) updateUnsentStatus();
+    unsentAvatars.readQueue();
     projections.forEach(({ refreshStaleStates }) => refreshStaleStates());
   }
 
@@ -126,7 +136,19 @@ export function createSync({ api, storage, getFamilyId }: SyncOptions) {
     getProgress: (childId) => progress.store.getState()[childId]?.state ?? EMPTY_PROGRESS,
     recordAttempt: recordEvent,
     recordAnswer: recordEvent,
+    recordClassPosition: (childId, subjectId, lessonId) =>
+      recordEvent(childId, {
+        type: 'classPosition',
+        subjectId,
+        lessonId,
+        changedAt: new Date().toISOString(),
+      }),
+    recordAvatar(childId, avatarId) {
+      recordEvent(childId, { type: 'avatar', avatarId });
+      unsentAvatars.readQueue();
+    },
     recordGameResult: (result) => recordEvent(result.childId, { type: 'gameResult', result }),
+    recordReport: (report) => recordEvent(report.childId, { type: 'report', report }),
     recordHomeTask: (entry) => recordEvent(entry.childId, { type: 'homeTask', entry }),
   };
 
@@ -136,12 +158,15 @@ export function createSync({ api, storage, getFamilyId }: SyncOptions) {
     progress,
     gameResults,
     homeTasks,
+    unsentAvatars: unsentAvatars.store,
     resetBackoff: worker.resetBackoff,
     flushWrites: queue.flushWrites,
+    hasFamilyItems: queue.hasFamilyItems,
 
     async restoreState(): Promise<void> {
       const sequences = await Promise.all(projections.map(({ restoreCheckpoints }) => restoreCheckpoints()));
       await queue.restoreItems(Math.max(...sequences));
+      unsentAvatars.readQueue();
       for (const item of queue.listFamilyItems(getFamilyId()))
         projections.forEach(({ applyItem }) => applyItem(item));
     },
@@ -175,7 +200,7 @@ export function createSync({ api, storage, getFamilyId }: SyncOptions) {
     },
 
     removeFamily(familyId: string): Promise<void> {
-      lastFamilyId = undefined;
+      if (lastFamilyId === familyId) lastFamilyId = undefined;
       return queue.removeItems(queue.listFamilyItems(familyId));
     },
 

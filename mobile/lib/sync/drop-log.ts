@@ -1,5 +1,5 @@
-import { createSerialExecutor } from '../services/scheduling';
-import { CACHE_KEY_PREFIX, readJson, writeJson, type KeyValueStorage } from '../services/storage';
+import { createSerialExecutor } from '../scheduling';
+import { CACHE_KEY_PREFIX, readJson, writeJson, type KeyValueStorage } from '../storage/key-value-storage';
 import type { QueueItem } from './queue';
 
 export const DROP_LOG_KEY = `${CACHE_KEY_PREFIX}dropped-items`;

@@ -1,12 +1,13 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
+import { isNotFound } from '../api';
 import {
   CACHE_KEY_PREFIX,
   readJsonEntries,
   removeKeys,
   writeJson,
   type KeyValueStorage,
-} from '../services/storage';
+} from '../storage/key-value-storage';
 import type { Queue, QueueEvent, QueueItem } from './queue';
 
 /** `state` includes the effect of every queue item numbered up to `sequence`. */
@@ -21,8 +22,10 @@ interface ProjectionOptions<State> {
   queue: Queue;
   /** The state of a child without results. */
   emptyState: State;
-  /** If true, a failed first fetch falls back to `emptyState`. */
+  /** If true, a failed first fetch falls back to `emptyState`, unless the child was deleted. */
   hasEmptyFallback?: boolean;
+  /** Converts a state that an earlier version stored. */
+  upgradeState?(storedState: State): State;
   fetchState(childId: string): Promise<State>;
   /** Returns `state` itself for an event that does not concern it. */
   reduceState(state: State, event: QueueEvent): State;
@@ -35,6 +38,7 @@ export function createProjection<State>({
   queue,
   emptyState,
   hasEmptyFallback,
+  upgradeState = (storedState) => storedState,
   fetchState,
   reduceState,
 }: ProjectionOptions<State>) {
@@ -44,6 +48,7 @@ export function createProjection<State>({
   const openRequests = new Set<{ childId: string; overlapsQueue: boolean }>();
   /** The children whose state is fetched again as soon as their queue is empty. */
   const staleChildIds = new Set<string>();
+  const refreshListeners = new Set<() => void>();
 
   function applyItem({ childId, event, sequence }: QueueItem): void {
     for (const request of openRequests) if (request.childId === childId) request.overlapsQueue = true;
@@ -67,6 +72,7 @@ export function createProjection<State>({
       events.reduce<State>(reduceState, baseState),
     );
     store.setState({ [childId]: { state, sequence: queue.getLastSequence() } });
+    for (const listener of refreshListeners) listener();
     await saveCheckpoint(childId);
   }
 
@@ -94,7 +100,7 @@ export function createProjection<State>({
       // Without a local state, the response with the queue applied is the best estimate until then.
       if (!request.overlapsQueue || !store.getState()[childId]) await replaceState(childId, fetchedState);
     } catch (error) {
-      if (hasEmptyFallback && openRequests.has(request)) await initializeState(childId);
+      if (hasEmptyFallback && openRequests.has(request) && !isNotFound(error)) await initializeState(childId);
       throw error;
     } finally {
       if (openRequests.delete(request) && request.overlapsQueue) {
@@ -122,10 +128,17 @@ export function createProjection<State>({
     markStale: (childId: string) => void staleChildIds.add(childId),
     refreshStaleStates: () => [...staleChildIds].forEach(refreshIfStale),
 
+    /** `listener` runs when a fetched state has replaced a local one. Returns the function that unsubscribes. */
+    subscribeToRefresh(listener: () => void): () => void {
+      refreshListeners.add(listener);
+      return () => void refreshListeners.delete(listener);
+    },
+
     /** Resolves with the highest sequence number that a stored checkpoint includes. */
     async restoreCheckpoints(): Promise<number> {
       const entries = await readJsonEntries<Checkpoint<State>>(storage, keyPrefix);
-      for (const [key, checkpoint] of entries) store.setState({ [key.slice(keyPrefix.length)]: checkpoint });
+      for (const [key, { state, sequence }] of entries)
+        store.setState({ [key.slice(keyPrefix.length)]: { state: upgradeState(state), sequence } });
       return Math.max(0, ...entries.map(([, { sequence }]) => sequence));
     },
 

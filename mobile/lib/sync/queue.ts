@@ -1,10 +1,14 @@
-import type { GameResult, HomeTaskEntry, ProgressEvent } from '@sunbula/core';
-import { readJsonEntries, removeKeys, writeJson, type KeyValueStorage } from '../services/storage';
+import type { GameResult, HomeTaskEntry, ProgressEvent, StepReportRequest } from '@sunbula/core';
+import { readJsonEntries, removeKeys, writeJson, type KeyValueStorage } from '../storage/key-value-storage';
 
 const QUEUE_KEY_PREFIX = 'queue/';
 
 export type QueueEvent =
-  ProgressEvent | { type: 'gameResult'; result: GameResult } | { type: 'homeTask'; entry: HomeTaskEntry };
+  | ProgressEvent
+  | { type: 'avatar'; avatarId: string }
+  | { type: 'gameResult'; result: GameResult }
+  | { type: 'homeTask'; entry: HomeTaskEntry }
+  | { type: 'report'; report: StepReportRequest };
 
 interface StoredItem {
   childId: string;

@@ -1,5 +1,5 @@
 import {
-  HOME_TASK_STATES,
+  mergeHomeTask,
   reduceProgress,
   type GameResult,
   type HomeTaskEntry,
@@ -8,7 +8,9 @@ import {
 import type { QueueEvent } from './queue';
 
 export function reduceSnapshot(progress: ProgressSnapshot, event: QueueEvent): ProgressSnapshot {
-  return event.type === 'attempt' || event.type === 'answer' ? reduceProgress(progress, event) : progress;
+  const isProgressEvent =
+    event.type === 'attempt' || event.type === 'answer' || event.type === 'classPosition';
+  return isProgressEvent ? reduceProgress(progress, event) : progress;
 }
 
 export function reduceGameResults(results: GameResult[], event: QueueEvent): GameResult[] {
@@ -16,15 +18,10 @@ export function reduceGameResults(results: GameResult[], event: QueueEvent): Gam
   return [...results, event.result];
 }
 
-/** A new entry goes first. An existing entry never moves back, and a null note keeps its note. */
+/** A new entry goes first. */
 export function reduceHomeTasks(entries: HomeTaskEntry[], event: QueueEvent): HomeTaskEntry[] {
   if (event.type !== 'homeTask') return entries;
-  const { stepId, state: newState, note } = event.entry;
-  const currentEntry = entries.find((entry) => entry.stepId === stepId);
+  const currentEntry = entries.find(({ stepId }) => stepId === event.entry.stepId);
   if (!currentEntry) return [event.entry, ...entries];
-  const isAdvance = HOME_TASK_STATES.indexOf(newState) > HOME_TASK_STATES.indexOf(currentEntry.state);
-  const state = isAdvance ? newState : currentEntry.state;
-  return entries.map((entry) =>
-    entry === currentEntry ? { ...entry, state, note: note ?? entry.note } : entry,
-  );
+  return entries.map((entry) => (entry === currentEntry ? mergeHomeTask(entry, event.entry) : entry));
 }

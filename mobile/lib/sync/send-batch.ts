@@ -12,7 +12,13 @@ async function sendAnswers(
   const entries = batch.flatMap((item) =>
     item.event.type === 'answer' ? [{ item, ...item.event.answer }] : [],
   );
-  const answers = entries.map(({ id, stepId, answer, answeredAt }) => ({ id, stepId, answer, answeredAt }));
+  const answers = entries.map(({ id, stepId, answer, answeredAt, revision }) => ({
+    id,
+    stepId,
+    answer,
+    answeredAt,
+    revision,
+  }));
   const { results } = answerBatchResultSchema.parse(
     await api.post('/answers', { attemptId, answers, sentAt }),
   );
@@ -31,6 +37,17 @@ export async function sendBatch(api: ApiClient, batch: Batch): Promise<QueueItem
       return sendAnswers(api, batch, event.attemptId, sentAt);
     case 'attempt':
       await api.put(`/attempts/${event.attemptId}`, { ...event.attempt, sentAt });
+      return [];
+    case 'classPosition': {
+      const { subjectId, lessonId, changedAt } = event;
+      await api.put(`/children/${childId}/class-position`, { subjectId, lessonId, changedAt, sentAt });
+      return [];
+    }
+    case 'report':
+      await api.post('/reports', { ...event.report, sentAt });
+      return [];
+    case 'avatar':
+      await api.patch(`/children/${childId}`, { avatarId: event.avatarId });
       return [];
     case 'gameResult':
       await api.post('/game-results', { ...event.result, sentAt });

@@ -1,6 +1,6 @@
 import { MAX_ANSWER_BATCH_SIZE } from '@sunbula/core';
 import { checkHealth, isRefusal, type ApiClient } from '../api';
-import { computeRetryDelay } from '../services/scheduling';
+import { computeRetryDelay } from '../scheduling';
 import { findSupersededUpdates, getGroupId, selectBatch, type Batch } from './batching';
 import type { Queue, QueueItem } from './queue';
 import { sendBatch } from './send-batch';
@@ -45,7 +45,11 @@ export function createWorker({ api, queue, getFamilyId, ...listeners }: WorkerOp
     const [{ childId, event }] = batch;
     try {
       const rejectedItems = await sendBatch(api, batch);
-      if (event.type === 'attempt') createdAttemptIds.add(event.attemptId);
+      if (event.type === 'attempt') {
+        // From here on, a compaction may remove the item.
+        await listeners.onBeforeRemoval(childId);
+        createdAttemptIds.add(event.attemptId);
+      }
       await listeners.onItemsRefused(rejectedItems, 'status rejected');
     } catch (error) {
       if (!isRefusal(error)) throw error;

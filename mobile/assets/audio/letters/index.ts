@@ -1,4 +1,5 @@
 // Generated from content/interface-phrases/letters.yaml by npm run content:generate-audio.
+import { registerPhraseClips } from '@/lib/audio/phrase-keys';
 import alifNameClip from './alifName.mp3';
 import alifFathaClip from './alifFatha.mp3';
 import alifDammaClip from './alifDamma.mp3';
@@ -196,7 +197,7 @@ import yaaLongFathaClip from './yaaLongFatha.mp3';
 import yaaLongDammaClip from './yaaLongDamma.mp3';
 import yaaLongKasraClip from './yaaLongKasra.mp3';
 
-export const lettersClips = {
+export const lettersClips = registerPhraseClips('letters', {
   alifName: alifNameClip,
   alifFatha: alifFathaClip,
   alifDamma: alifDammaClip,
@@ -393,4 +394,4 @@ export const lettersClips = {
   yaaLongFatha: yaaLongFathaClip,
   yaaLongDamma: yaaLongDammaClip,
   yaaLongKasra: yaaLongKasraClip,
-};
+});

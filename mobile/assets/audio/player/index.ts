@@ -1,4 +1,5 @@
 // Generated from content/interface-phrases/player.yaml by npm run content:generate-audio.
+import { registerPhraseClips } from '@/lib/audio/phrase-keys';
 import lockedArClip from './lockedAr.mp3';
 import lockedEnClip from './lockedEn.mp3';
 import needsInternetArClip from './needsInternetAr.mp3';
@@ -19,8 +20,36 @@ import practiseArClip from './practiseAr.mp3';
 import practiseEnClip from './practiseEn.mp3';
 import subjectCompleteArClip from './subjectCompleteAr.mp3';
 import subjectCompleteEnClip from './subjectCompleteEn.mp3';
+import listenToTextArClip from './listenToTextAr.mp3';
+import listenToTextEnClip from './listenToTextEn.mp3';
+import wellDoneArClip from './wellDoneAr.mp3';
+import wellDoneEnClip from './wellDoneEn.mp3';
+import classPositionArClip from './classPositionAr.mp3';
+import classPositionEnClip from './classPositionEn.mp3';
+import todayStartArClip from './todayStartAr.mp3';
+import todayStartEnClip from './todayStartEn.mp3';
+import todayNextArClip from './todayNextAr.mp3';
+import todayNextEnClip from './todayNextEn.mp3';
+import todayCompleteArClip from './todayCompleteAr.mp3';
+import todayCompleteEnClip from './todayCompleteEn.mp3';
+import chooseSubjectArClip from './chooseSubjectAr.mp3';
+import chooseSubjectEnClip from './chooseSubjectEn.mp3';
+import chooseLessonArClip from './chooseLessonAr.mp3';
+import chooseLessonEnClip from './chooseLessonEn.mp3';
+import reviewDueArClip from './reviewDueAr.mp3';
+import reviewDueEnClip from './reviewDueEn.mp3';
+import fieldArClip from './fieldAr.mp3';
+import fieldEnClip from './fieldEn.mp3';
+import arabicArClip from './arabicAr.mp3';
+import arabicEnClip from './arabicEn.mp3';
+import mathematicsArClip from './mathematicsAr.mp3';
+import mathematicsEnClip from './mathematicsEn.mp3';
+import englishArClip from './englishAr.mp3';
+import englishEnClip from './englishEn.mp3';
+import islamicArClip from './islamicAr.mp3';
+import islamicEnClip from './islamicEn.mp3';
 
-export const playerClips = {
+export const playerClips = registerPhraseClips('player', {
   lockedAr: lockedArClip,
   lockedEn: lockedEnClip,
   needsInternetAr: needsInternetArClip,
@@ -41,4 +70,32 @@ export const playerClips = {
   practiseEn: practiseEnClip,
   subjectCompleteAr: subjectCompleteArClip,
   subjectCompleteEn: subjectCompleteEnClip,
-};
+  listenToTextAr: listenToTextArClip,
+  listenToTextEn: listenToTextEnClip,
+  wellDoneAr: wellDoneArClip,
+  wellDoneEn: wellDoneEnClip,
+  classPositionAr: classPositionArClip,
+  classPositionEn: classPositionEnClip,
+  todayStartAr: todayStartArClip,
+  todayStartEn: todayStartEnClip,
+  todayNextAr: todayNextArClip,
+  todayNextEn: todayNextEnClip,
+  todayCompleteAr: todayCompleteArClip,
+  todayCompleteEn: todayCompleteEnClip,
+  chooseSubjectAr: chooseSubjectArClip,
+  chooseSubjectEn: chooseSubjectEnClip,
+  chooseLessonAr: chooseLessonArClip,
+  chooseLessonEn: chooseLessonEnClip,
+  reviewDueAr: reviewDueArClip,
+  reviewDueEn: reviewDueEnClip,
+  fieldAr: fieldArClip,
+  fieldEn: fieldEnClip,
+  arabicAr: arabicArClip,
+  arabicEn: arabicEnClip,
+  mathematicsAr: mathematicsArClip,
+  mathematicsEn: mathematicsEnClip,
+  englishAr: englishArClip,
+  englishEn: englishEnClip,
+  islamicAr: islamicArClip,
+  islamicEn: islamicEnClip,
+});

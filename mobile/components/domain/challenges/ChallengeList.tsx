@@ -13,6 +13,9 @@ export function ChallengeList({ onOpenLessons }: { onOpenLessons(): void }) {
   const { t } = useTranslation();
   const challengesQuery = useChallenges(useActiveChild());
   const [selectedId, setSelectedId] = useState<string>();
+  // A challenge that ends moves down the list, and must stay on screen with its final result.
+  if (!selectedId && challengesQuery.data?.[0] && !challengesQuery.isFetching)
+    setSelectedId(challengesQuery.data[0].id);
   return (
     <QueryState query={challengesQuery}>
       {(challenges) => {

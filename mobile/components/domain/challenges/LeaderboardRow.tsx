@@ -40,12 +40,12 @@ export const LeaderboardRow = memo(function LeaderboardRow({
         isOwn ? 'border-success-border bg-success-background' : 'border-card bg-card',
       )}
     >
-      <View className={clsx('flex-row items-center gap-x-2', isNarrow && 'flex-wrap')}>
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
         <Text variant="heading" isCentered className="min-w-8">
           {t('common.number', { value: entry.rank })}
         </Text>
         <Avatar avatarId={entry.avatarId} size={48} />
-        <View className="flex-1">{!isNarrow && labels}</View>
+        <View className="max-w-full grow">{!isNarrow && labels}</View>
         <EntryPoints points={entry.points} />
       </View>
       {isNarrow && labels}

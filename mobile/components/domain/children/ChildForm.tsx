@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { AVATAR_IDS, childRequestSchema, type ChildRequest } from '@sunbula/core';
+import { AVATAR_IDS, childRequestSchema, isAvatarUnlocked, type ChildRequest } from '@sunbula/core';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { ChoiceField } from '@/components/forms/ChoiceField';
@@ -19,10 +19,12 @@ const GRADES = [1, 2, 3, 4, 5, 6];
 
 interface ChildFormProps {
   defaultValues: Partial<ChildRequest>;
+  /** Opens further avatars. */
+  masteredSkillCount?: number;
   onSubmit(child: ChildRequest): Promise<unknown>;
 }
 
-export function ChildForm({ defaultValues, onSubmit }: ChildFormProps) {
+export function ChildForm({ defaultValues, masteredSkillCount = 0, onSubmit }: ChildFormProps) {
   const { t } = useTranslation();
   const [requestError, setRequestError] = useState<unknown>(null);
   const { control, handleSubmit, setError, setValue, formState } = useForm<ChildRequest>({
@@ -85,7 +87,7 @@ export function ChildForm({ defaultValues, onSubmit }: ChildFormProps) {
         name="avatarId"
         label={t('children.avatar')}
         columnCount={4}
-        choices={AVATAR_IDS.map((avatarId) => ({
+        choices={AVATAR_IDS.filter((id) => isAvatarUnlocked(id, masteredSkillCount)).map((avatarId) => ({
           value: avatarId,
           label: t(`children.avatars.${getAvatarName(avatarId)}`),
           content: <Illustration name={getAvatarName(avatarId)} size={52} />,

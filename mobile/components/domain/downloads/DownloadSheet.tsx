@@ -17,20 +17,23 @@ interface DownloadSheetProps {
   title: string;
   lessonIds: readonly string[];
   state: DownloadState;
+  /** Defaults to a download that stays until it is removed. */
+  onStart?(): void;
   onClose(): void;
 }
 
-export function DownloadSheet({ title, lessonIds, state, onClose }: DownloadSheetProps) {
+export function DownloadSheet({ title, lessonIds, state, onStart, onClose }: DownloadSheetProps) {
   const { t } = useTranslation();
   const { isOnline } = useSyncStatus();
   const { data: byteSize, isPending: isSizePending } = useDownloadSize(lessonIds);
   const { startDownload, cancelDownload, removeDownload } = useDownloadActions(lessonIds);
-  const { status, percent, isRemovable } = state;
+  const { status, percent, isRemovable, isMediaMissing } = state;
+  const onlineFailure = isMediaMissing ? 'downloads.mediaMissing' : 'downloads.failed';
 
   return (
     <Sheet testID="download-sheet" title={title} onClose={onClose}>
       {isSizePending && <Text color="muted">{t('downloads.sizePending')}</Text>}
-      {byteSize !== undefined && (
+      {byteSize !== undefined && !isMediaMissing && (
         <Text testID="download-size" color="muted">
           {t('downloads.size', { size: formatByteSize(byteSize, t) })}
         </Text>
@@ -43,7 +46,7 @@ export function DownloadSheet({ title, lessonIds, state, onClose }: DownloadShee
             testID="download-start"
             icon={IconDownload}
             label={t('downloads.start')}
-            onPress={startDownload}
+            onPress={onStart ?? startDownload}
           />
         </>
       )}
@@ -64,12 +67,12 @@ export function DownloadSheet({ title, lessonIds, state, onClose }: DownloadShee
       )}
       {status === 'failed' && (
         <>
-          <Notice message={t(isOnline ? 'downloads.failed' : 'downloads.interrupted')} />
+          <Notice message={t(isOnline ? onlineFailure : 'downloads.interrupted')} />
           <Button
             testID="download-retry"
             icon={IconRefresh}
             label={t('common.retry')}
-            onPress={startDownload}
+            onPress={onStart ?? startDownload}
           />
         </>
       )}

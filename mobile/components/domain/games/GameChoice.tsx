@@ -5,7 +5,8 @@ import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import type { Verdict } from '@/lib/lesson/feedback';
 import { VerdictBadge } from '../lesson/feedback/VerdictMark';
-import { appendVerdict, CARD_STATUS_CLASSES } from '../lesson/questions/ItemCard';
+import { appendVerdict } from '../lesson/feedback/append-verdict';
+import { CARD_STATUS_CLASSES } from '../lesson/questions/ItemCard';
 import { Balloon } from './Balloon';
 import { GameGlyph } from './GameGlyph';
 

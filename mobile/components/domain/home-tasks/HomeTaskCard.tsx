@@ -23,7 +23,8 @@ import { HomeTaskStatus } from './HomeTaskStatus';
 export const HomeTaskCard = memo(function HomeTaskCard({ entry }: { entry: HomeTaskEntry }) {
   const { t } = useTranslation();
   const isNarrow = useWidthClass() === 'narrow';
-  const { stepId, state, note, subjectId, lessonTitle, instruction, instructionAudio, image } = entry;
+  const { stepId, state, note, subjectId, lessonTitle, instruction, instructionAudio, picture, image } =
+    entry;
   const playback = usePlayback(instructionAudio);
   const playClips = usePlayClips();
   const [isEditingNote, setIsEditingNote] = useState(false);
@@ -46,7 +47,7 @@ export const HomeTaskCard = memo(function HomeTaskCard({ entry }: { entry: HomeT
       <TextbookNotationContext value={subjectId === 'mathematics'}>
         <ContentText text={instruction} />
       </TextbookNotationContext>
-      {image && state === 'todo' ? <ContentPicture url={image} maxHeightRatio={0.18} /> : null}
+      {state === 'todo' && <ContentPicture picture={picture} image={image} maxHeightRatio={0.18} />}
       {state === 'todo' || (state === 'done' && isEditingNote) ? (
         <HomeTaskForm entry={entry} onSaved={handleSaved} />
       ) : (

@@ -23,7 +23,8 @@ export function HomeTaskReview({ childId }: { childId: string }) {
   );
 
   function confirmTask(entry: HomeTaskEntry) {
-    recorder.recordHomeTask({ ...entry, state: 'confirmed', note: null });
+    // The parent confirms the note on this screen, also if the pupil has since changed it on another device.
+    recorder.recordHomeTask({ ...entry, state: 'confirmed', note: entry.note ?? '' });
     setConfirmedStepIds([...confirmedStepIds, entry.stepId]);
   }
 

@@ -1,6 +1,6 @@
-import { computeLessonMastery, type ProgressSnapshot } from '@sunbula/core';
+import { computeLessonMastery, type Activity, type ProgressSnapshot } from '@sunbula/core';
 import IconArrowRight from '@tabler/icons-react-native/IconArrowRight';
-import { LessonRing } from '@/components/domain/subject/LessonRing';
+import { ActivityPicture } from '@/components/domain/activity/ActivityPicture';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
@@ -8,24 +8,30 @@ import { Touchable } from '@/components/ui/Touchable';
 import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
-import { useContinueLesson } from '@/lib/queries/lessons';
+import { getActivityTitle } from '@/lib/lesson/activity-labels';
+import { useContinuedActivity } from '@/lib/queries/lessons';
 
 interface ContinueCardProps {
   grade: number;
   progress: ProgressSnapshot;
-  onPress(lessonId: string): void;
+  onPress(activity: Activity): void;
 }
 
 export function ContinueCard({ grade, progress, onPress }: ContinueCardProps) {
   const { t } = useTranslation();
   const isNarrow = useWidthClass() === 'narrow';
-  const lesson = useContinueLesson(progress, grade);
-  if (!lesson) return null;
-  const title = <TitleText variant="heading" text={lesson.title} />;
+  const continued = useContinuedActivity(progress, grade);
+  if (!continued) return null;
+  const { activity, lesson } = continued;
+  const title = <TitleText variant="heading" text={getActivityTitle(activity, lesson, t)} />;
   return (
-    <Touchable testID="continue-card" onPress={() => onPress(lesson.id)} className="rounded-xl bg-card p-4">
+    <Touchable testID="continue-card" onPress={() => onPress(activity)} className="rounded-xl bg-card p-4">
       <View className="flex-row items-center gap-3">
-        <LessonRing lesson={lesson} mastery={computeLessonMastery(lesson, progress)} />
+        <ActivityPicture
+          activity={activity}
+          lesson={lesson}
+          value={'lessonId' in activity ? computeLessonMastery(lesson, progress) : 0}
+        />
         <View className="flex-1">
           <Text color="muted">{t('home.continue')}</Text>
           {!isNarrow && title}

@@ -1,8 +1,8 @@
 import { useDeferredValue } from 'react';
 import { View } from '@/components/ui/View';
 import { useDirection } from '@/lib/hooks/use-direction';
-import { useLessonSession, useSessionState } from '@/lib/lesson/hooks';
-import { selectLastReachableIndex } from '@/lib/lesson/lesson-session';
+import { useLessonSession, useSessionState, useSessionSteps } from '@/lib/lesson/hooks';
+import { selectLastReachableIndex } from '@/lib/lesson/session-state';
 import { usePlatform } from '@/lib/platform/adapters';
 import { useFeedbackEffects } from './feedback/use-feedback-effects';
 import { PlayerFooter } from './PlayerFooter';
@@ -21,7 +21,7 @@ function StepPager() {
     <Pager
       index={index}
       lastReachableIndex={Math.max(index, lastReachableIndex)}
-      pageCount={session.steps.length}
+      pageCount={useSessionSteps().length}
       direction={useDirection()}
       onIndexChange={session.goToStep}
       renderPage={renderStepPage}
@@ -29,13 +29,18 @@ function StepPager() {
   );
 }
 
+/** In a low window the header, the feedback and the buttons form a column beside the step. */
 export function LessonPlayer({ onClose }: { onClose(): void }) {
   useFeedbackEffects();
   return (
     <View className="flex-1 bg-background">
-      <PlayerHeader onClose={onClose} />
+      <View className="z-10 low:absolute low:end-0 low:w-side">
+        <PlayerHeader onClose={onClose} />
+      </View>
       <StepPager />
-      <PlayerFooter />
+      <View className="low:absolute low:bottom-0 low:end-0 low:w-side">
+        <PlayerFooter />
+      </View>
     </View>
   );
 }

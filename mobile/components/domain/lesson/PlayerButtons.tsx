@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Prerendered } from '@/components/ui/Prerendered';
 import { View } from '@/components/ui/View';
+import { useIsLowWindow } from '@/lib/hooks/use-is-low-window';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { useDisplayedStep, useLessonSession, useSessionState } from '@/lib/lesson/hooks';
@@ -59,8 +60,8 @@ function CheckButton() {
   const session = useLessonSession();
 
   function passDraft(action: typeof session.submitAnswer) {
-    const { stepIndex, stepStates } = session.store.getState();
-    const step = session.steps[stepIndex];
+    const { steps, stepIndex, stepStates } = session.store.getState();
+    const step = steps[stepIndex];
     if (step?.kind !== 'question') return;
     const draft =
       stepStates[stepIndex]?.draft ?? createInitialDraft(step.payload, session.getShuffleSeed(step));
@@ -83,8 +84,8 @@ function CheckButton() {
 
 function NextButton({ isIconOnly }: { isIconOnly: boolean }) {
   const { t } = useTranslation();
-  const { steps, goToNextStep } = useLessonSession();
-  const isLastStep = useSessionState(({ stepIndex }) => stepIndex === steps.length - 1);
+  const { goToNextStep } = useLessonSession();
+  const isLastStep = useSessionState(({ steps, stepIndex }) => stepIndex === steps.length - 1);
   const Control = isIconOnly ? IconButton : Button;
   return (
     <Control
@@ -101,12 +102,13 @@ function NextButton({ isIconOnly }: { isIconOnly: boolean }) {
 }
 
 export function PlayerButtons() {
-  const widthClass = useWidthClass();
+  const windowWidthClass = useWidthClass();
+  const widthClass = useIsLowWindow() ? 'narrow' : windowWidthClass;
   const hasCheckButton = useDisplayedStep(
     (step) => step.kind === 'question' && getQuestionView(step.payload.type).hasCheckButton,
   );
   return (
-    <View className="flex-row flex-wrap items-center gap-2">
+    <View className="flex-row flex-wrap items-center gap-2 low:gap-1">
       {/* A second row of buttons would take the hint's height. */}
       <DeferredSecondaryButton isIconOnly={hasCheckButton || widthClass !== 'regular'} />
       {hasCheckButton && <CheckButton />}

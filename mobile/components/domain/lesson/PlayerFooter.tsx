@@ -5,18 +5,19 @@ import { Column } from '@/components/layout/Column';
 import { Notice } from '@/components/ui/Notice';
 import { View } from '@/components/ui/View';
 import { useTranslation } from '@/lib/hooks/use-translation';
-import { useDisplayedStep } from '@/lib/lesson/hooks';
+import { selectVisibleVerdict, useDisplayedStep } from '@/lib/lesson/hooks';
 import { VERDICT_BACKGROUND_CLASSES } from './feedback/FeedbackMessage';
 import { FeedbackPanel } from './feedback/FeedbackPanel';
 import { PlayerButtons } from './PlayerButtons';
 
 /** Continues the feedback above it, or a listening step's transport controls. */
 function FooterBackground({ children }: PropsWithChildren) {
-  const className = useDisplayedStep((step, { feedback, invalidReason }) =>
-    feedback && !invalidReason
-      ? VERDICT_BACKGROUND_CLASSES[feedback.verdict]
-      : clsx('bg-card', step.kind !== 'listening' && 'rounded-t-2xl'),
-  );
+  const className = useDisplayedStep((step, state) => {
+    const verdict = selectVisibleVerdict(step, state);
+    return verdict
+      ? VERDICT_BACKGROUND_CLASSES[verdict]
+      : clsx('bg-card low:rounded-t-2xl', step.kind !== 'listening' && 'rounded-t-2xl');
+  });
   return <View className={className}>{children}</View>;
 }
 
@@ -38,7 +39,7 @@ export function PlayerFooter() {
       <FeedbackPanel verdict="incorrect" />
       <FeedbackPanel verdict="correct" />
       <FooterBackground>
-        <Column className="gap-2 py-3" style={{ marginBottom: insets.bottom }}>
+        <Column className="gap-2 py-3 low:px-2" style={{ marginBottom: insets.bottom }}>
           <InvalidAnswerNotice />
           <PlayerButtons />
         </Column>

@@ -1,15 +1,20 @@
 import IconX from '@tabler/icons-react-native/IconX';
 import { memo, useDeferredValue } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { StepReportButton } from '@/components/domain/report/StepReportButton';
 import { TextbookButton, useHasTextbookPage } from '@/components/domain/textbook/TextbookButton';
 import { Column } from '@/components/layout/Column';
 import { IconButton } from '@/components/ui/IconButton';
 import { View } from '@/components/ui/View';
+import { useIsLowWindow } from '@/lib/hooks/use-is-low-window';
 import { useTranslation } from '@/lib/hooks/use-translation';
-import { useLessonSession, useSessionState } from '@/lib/lesson/hooks';
+import { useSessionState, useSessionSteps } from '@/lib/lesson/hooks';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
 
 /** A longer lesson gets a continuous bar, because its segments would be too narrow to see. */
 const MAX_SEGMENT_COUNT = 16;
+/** In a narrower window, the textbook button's label would leave no room for the bar. */
+const MIN_LABELLED_WIDTH = 360;
 
 const SegmentDividers = memo(function SegmentDividers({ segmentCount }: { segmentCount: number }) {
   return (
@@ -43,17 +48,20 @@ const ProgressTrack = memo(function ProgressTrack({ current, total }: { current:
 /** Renders after the step that it reports. */
 function StepProgress() {
   const current = useDeferredValue(useSessionState(({ stepIndex }) => stepIndex + 1));
-  return <ProgressTrack current={current} total={useLessonSession().steps.length} />;
+  return <ProgressTrack current={current} total={useSessionSteps().length} />;
 }
 
 export function PlayerHeader({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const hasTextbookPage = useHasTextbookPage();
-  const isNarrow = useWidthClass() === 'narrow';
+  const { width } = useWindowDimensions();
+  const isLowWindow = useIsLowWindow();
+  const isNarrow = useWidthClass() === 'narrow' || isLowWindow || width < MIN_LABELLED_WIDTH;
   return (
     <Column className="flex-row items-center gap-3 py-2">
       <IconButton testID="player-close" icon={IconX} label={t('player.leave')} onPress={onClose} />
       <StepProgress />
+      <StepReportButton />
       {hasTextbookPage && (
         <TextbookButton testID="textbook-button" isPill isIconOnly={isNarrow} label={t('textbook.open')} />
       )}

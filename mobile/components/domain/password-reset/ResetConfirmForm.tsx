@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { resetConfirmRequestSchema, type SignInRequest } from '@sunbula/core';
+import { MAX_RESET_MAIL_COUNT, resetConfirmRequestSchema, type SignInRequest } from '@sunbula/core';
 import { useForm } from 'react-hook-form';
 import { FormError } from '@/components/forms/FormError';
 import { TextField } from '@/components/forms/TextField';
@@ -70,7 +70,7 @@ export function ResetConfirmForm({ email, onConfirmed, onChangeEmail }: ResetCon
         className="mt-2"
       />
       {requestCode.isSuccess && <Notice tone="success" message={t('reset.resent')} />}
-      <FormError error={requestCode.error} />
+      <FormError error={requestCode.error} limitMessage={t('reset.limit', { value: MAX_RESET_MAIL_COUNT })} />
       <View className="flex-row flex-wrap justify-center">
         <Button
           testID="reset-resend"

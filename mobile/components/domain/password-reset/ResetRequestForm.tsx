@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { resetRequestSchema } from '@sunbula/core';
+import { MAX_RESET_MAIL_COUNT, resetRequestSchema } from '@sunbula/core';
 import { useForm } from 'react-hook-form';
 import { FormError } from '@/components/forms/FormError';
 import { TextField } from '@/components/forms/TextField';
@@ -36,13 +36,19 @@ export function ResetRequestForm({ defaultEmail, onSent }: ResetRequestFormProps
         enterKeyHint="send"
         onSubmitEditing={submitForm}
       />
-      <FormError error={requestCode.error} />
+      <FormError error={requestCode.error} limitMessage={t('reset.limit', { value: MAX_RESET_MAIL_COUNT })} />
       <Button
         testID="reset-send"
         label={t('reset.send')}
         isLoading={requestCode.isPending}
         onPress={submitForm}
         className="mt-2"
+      />
+      <Button
+        testID="reset-have-code"
+        variant="link"
+        label={t('reset.haveCode')}
+        onPress={handleSubmit(({ email }) => onSent(email))}
       />
     </>
   );

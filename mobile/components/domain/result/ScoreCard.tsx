@@ -1,4 +1,4 @@
-import type { AttemptSummary } from '@sunbula/core';
+import type { AttemptResult } from '@sunbula/core';
 import clsx from 'clsx';
 import { useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
@@ -17,11 +17,11 @@ const MIN_CELEBRATION_HEIGHT = 700;
 const CELEBRATION_HEIGHT_RATIO = 0.22;
 
 interface ScoreCardProps {
-  summary: AttemptSummary;
+  result: AttemptResult;
   isPassed: boolean;
 }
 
-export function ScoreCard({ summary: { score, correct, total, points }, isPassed }: ScoreCardProps) {
+export function ScoreCard({ result: { score, correct, total, points }, isPassed }: ScoreCardProps) {
   const { t } = useTranslation();
   const scale = useDrawingScale();
   const widthClass = useWidthClass();

@@ -7,6 +7,7 @@ import { View } from '@/components/ui/View';
 import { getSubjectIllustration } from '@/lib/constants/subjects';
 import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
 
+export const RING_SIZE = 66;
 const IMAGE_SIZE = 38;
 
 /** The lesson's picture, by which a pupil who cannot read finds it, inside its mastery ring. */
@@ -17,7 +18,7 @@ export function LessonRing({ lesson, mastery }: { lesson: Lesson; mastery: numbe
   return (
     <ProgressRing
       value={mastery}
-      size={66 * scale}
+      size={RING_SIZE * scale}
       color={mastery >= MASTERED_THRESHOLD ? 'success-border' : 'accent-text'}
     >
       <View className="rounded-full bg-white" style={{ padding: 8 * scale }}>

@@ -83,7 +83,6 @@ export function PageViewport({ view, viewer, bookDirection, pageLabel }: PageVie
                 pageIndex={index}
                 region={index === view.stepPageIndex ? view.region : undefined}
                 isActive={isActive}
-                isInteractive={viewer.isInteractive}
                 label={isActive ? pageLabel : ''}
                 viewport={viewport}
                 paging={paging}

@@ -6,7 +6,7 @@ import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-ha
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { PlatformContext } from '@/lib/platform/adapters';
-import { NativeModal } from '@/lib/platform/NativeModal';
+import { nativeAdapters } from '@/lib/platform/native-adapters';
 import { TextbookOverlay } from './TextbookOverlay';
 
 jest.mock('@/lib/offline/hooks', () => ({ useMediaUri: (url) => `file://${url}` }));
@@ -21,12 +21,11 @@ const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(dura
 beforeEach(async () => {
   jest.useFakeTimers();
   render(
-    <PlatformContext value={{ Modal: NativeModal, addBackHandler: () => () => undefined }}>
+    <PlatformContext value={nativeAdapters}>
       <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
         <TextbookOverlay
           lesson={{ subjectId: 'arabic' }}
           view={{ pages: [page], stepPageIndex: 0 }}
-          isOpen
           onClose={onClose}
         />
       </SafeAreaInsetsContext>
@@ -42,6 +41,7 @@ test("a pinch is a worklet under the modal's own gesture root, and zooms", async
   const detector = screen
     .UNSAFE_getByType(Modal)
     .findByType(GestureHandlerRootView)
+    .findByProps({ testID: 'textbook-viewport' })
     .findByType(GestureDetector);
   const gestures = detector.props.gesture.toGestureArray();
   expect(gestures.map(({ handlers }) => handlers.isWorklet.every(Boolean))).toEqual([true, true, true]);

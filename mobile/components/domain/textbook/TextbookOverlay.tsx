@@ -1,7 +1,6 @@
 import { getBookDirection, type LessonDetail, type TextbookView } from '@sunbula/core';
 import clsx from 'clsx';
 import { StatusBar } from 'expo-status-bar';
-import { memo, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Overlay } from '@/components/ui/Overlay';
@@ -10,7 +9,6 @@ import { useActiveChild } from '@/lib/hooks/use-active-child';
 import { useSubjectName } from '@/lib/hooks/use-subject-name';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { getSubjectsOptions } from '@/lib/queries/options';
-import { runAfterPaint } from '@/lib/run-after-paint';
 import { useServices } from '@/lib/services';
 import { PageViewport } from './PageViewport';
 import { useViewer } from './use-viewer';
@@ -19,22 +17,17 @@ import { ViewerToolbar } from './ViewerToolbar';
 
 const EDGE_PADDING = 8;
 
-interface TextbookViewerProps {
+interface TextbookOverlayProps {
   lesson: LessonDetail;
   view: TextbookView;
   onClose(): void;
 }
 
-const TextbookViewer = memo(function TextbookViewer({
-  lesson,
-  view,
-  isInteractive,
-  onClose,
-}: TextbookViewerProps & { isInteractive: boolean }) {
+function TextbookViewer({ lesson, view, onClose }: TextbookOverlayProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { width, height } = useWindowDimensions();
-  const viewer = useViewer(view, isInteractive);
+  const viewer = useViewer(view);
   const { api, queryClient } = useServices();
   // The lesson screen has loaded the subjects. Another observer would refetch them on every opening.
   const subjects = queryClient.getQueryData(getSubjectsOptions(api, useActiveChild().grade).queryKey);
@@ -69,16 +62,13 @@ const TextbookViewer = memo(function TextbookViewer({
       <ViewerToolbar view={view} viewer={viewer} bookDirection={bookDirection} isVertical={isLandscape} />
     </View>
   );
-});
+}
 
-export function TextbookOverlay({ isOpen, ...props }: TextbookViewerProps & { isOpen: boolean }) {
+export function TextbookOverlay(props: TextbookOverlayProps) {
   const { t } = useTranslation();
-  // The gestures of a prepared overlay mount after its first paint.
-  const [isInteractive, setIsInteractive] = useState(isOpen);
-  useEffect(() => (isOpen ? runAfterPaint(() => setIsInteractive(true)) : undefined), [isOpen]);
   return (
-    <Overlay label={t('textbook.open')} isOpen={isOpen} onClose={props.onClose}>
-      <TextbookViewer {...props} isInteractive={isInteractive} />
+    <Overlay label={t('textbook.open')} onClose={props.onClose}>
+      <TextbookViewer {...props} />
     </Overlay>
   );
 }

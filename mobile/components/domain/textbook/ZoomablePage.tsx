@@ -40,7 +40,6 @@ interface ZoomablePageProps {
   region: TextbookRegion | undefined;
   /** False for a neighbour of the displayed page. */
   isActive: boolean;
-  isInteractive: boolean;
   label: string;
   viewport: Size;
   paging: Paging;
@@ -55,7 +54,6 @@ export const ZoomablePage = memo(function ZoomablePage({
   pageIndex,
   region,
   isActive,
-  isInteractive,
   label,
   viewport,
   paging,
@@ -131,9 +129,7 @@ export const ZoomablePage = memo(function ZoomablePage({
         {status === 'loading' && <PageSpinner />}
         {status === 'failed' && isActive && <PageError onRetry={retryLoad} />}
       </Animated.View>
-      {isDisplayed && isInteractive && (
-        <PageGestures pageIndex={pageIndex} paging={paging} geometry={geometry} zoom={zoom} />
-      )}
+      {isDisplayed && <PageGestures pageIndex={pageIndex} paging={paging} geometry={geometry} zoom={zoom} />}
     </>
   );
 });

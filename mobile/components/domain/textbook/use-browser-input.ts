@@ -1,6 +1,7 @@
 import type { TextDirection } from '@sunbula/core';
 import { useEffect, type RefObject } from 'react';
-import { Platform, type View } from 'react-native';
+import { Platform } from 'react-native';
+import type { View } from '@/components/ui/View';
 import { useStableCallback } from '@/lib/hooks/use-stable-callback';
 import type { Viewer } from './use-viewer';
 
@@ -27,8 +28,6 @@ export function useBrowserInput(
   });
 
   const handleKeyDown = useStableCallback((event: KeyboardEvent) => {
-    // A prepared overlay is mounted before it opens.
-    if (getComputedStyle(viewportRef.current as unknown as Element).visibility === 'hidden') return;
     const zoom = viewer.zoomRef.current;
     /** Pans towards the left (-1) or right (1) edge, and from that edge turns the page. */
     function moveHorizontally(side: number): void {

@@ -7,7 +7,7 @@ import { WHOLE_PAGE_TRANSFORM } from './zoom-geometry';
 const FIRST_PAINT_TIMEOUT_MS = 400;
 
 /** The displayed page and its zoom level, with the commands that buttons, keys and swipes share. */
-export function useViewer({ pages, stepPageIndex, region }: TextbookView, isInteractive: boolean) {
+export function useViewer({ pages, stepPageIndex, region }: TextbookView) {
   const getInitialLevel = (index: number) => (region && index === stepPageIndex ? 'region' : 'wholePage');
   const [pageIndex, setPageIndex] = useState(stepPageIndex);
   const [zoomLevel, setZoomLevel] = useState<ZoomLevel>(getInitialLevel(stepPageIndex));
@@ -15,8 +15,8 @@ export function useViewer({ pages, stepPageIndex, region }: TextbookView, isInte
   const zoomRef = useRef<PageZoom>(null);
 
   // The toolbar and the neighbouring pages mount after the first page is painted, so they do not delay it.
-  const [isImageDisplayed, setIsImageDisplayed] = useState(false);
-  const markReady = useCallback(() => setIsImageDisplayed(true), []);
+  const [isReady, setIsReady] = useState(false);
+  const markReady = useCallback(() => setIsReady(true), []);
   useEffect(() => {
     const timer = setTimeout(markReady, FIRST_PAINT_TIMEOUT_MS);
     return () => clearTimeout(timer);
@@ -36,8 +36,7 @@ export function useViewer({ pages, stepPageIndex, region }: TextbookView, isInte
     setZoomLevel,
     hasPageFailed,
     setHasPageFailed,
-    isInteractive,
-    isReady: isInteractive && isImageDisplayed,
+    isReady,
     markReady,
     goToPage,
     goToPreviousPage: useStableCallback(() => goToPage(pageIndex - 1)),

@@ -1,39 +1,35 @@
-import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { MediaImage } from '@/components/ui/MediaImage';
-import { View } from '@/components/ui/View';
 import { useDrawingScale } from '@/lib/hooks/use-drawing-scale';
+import { PictureView, type PictureViewProps } from './picture/PictureView';
 
-/** A row of emoji, the most common picture, so that loading rarely moves the layout. */
-const INITIAL_SOURCE_SIZE = { width: 420, height: 176 };
-const DIAGRAM_SOURCE_HEIGHT = 400;
 const MIN_HEIGHT = 72;
 const MAX_HEIGHT = 280;
+/** A drawing is laid out for a 360 pt screen; a wider phone enlarges it by up to this factor. */
+const MAX_PHONE_SCALE = 1.25;
+const COMPACT_SCALE = 0.8;
 
-interface ContentPictureProps {
-  url: string;
+interface ContentPictureProps extends Pick<
+  PictureViewProps,
+  'picture' | 'image' | 'label' | 'stage' | 'targets' | 'fallback'
+> {
   maxHeightRatio?: number;
-  /** Gives a picture with less detail than a diagram less height, leaving it to the answers below. */
+  /** Leaves more height to the answers below the picture. */
   isCompact?: boolean;
 }
 
-/** A lesson picture on its light panel, at most `maxHeightRatio` of the window high. */
-export function ContentPicture({ url, maxHeightRatio = 0.29, isCompact }: ContentPictureProps) {
-  const [sourceSize, setSourceSize] = useState(INITIAL_SOURCE_SIZE);
+/** A step's picture on its light panel, at most `maxHeightRatio` of the window high if it stays legible. */
+export function ContentPicture({ maxHeightRatio = 0.29, isCompact, ...props }: ContentPictureProps) {
   const { width, height } = useWindowDimensions();
-  const aspectRatio = sourceSize.width / sourceSize.height;
-  // A square picture is a single symbol, which needs less height than a diagram.
-  const shapeScale = aspectRatio === 1 ? 0.62 : 1;
-  const detailScale = isCompact ? Math.min(sourceSize.height / DIAGRAM_SOURCE_HEIGHT, 1) : 1;
-  const scaledHeight = Math.max(width, height) * maxHeightRatio * shapeScale * detailScale;
-  const maxHeight = Math.min(Math.max(scaledHeight, MIN_HEIGHT), MAX_HEIGHT * useDrawingScale());
+  const drawingScale = useDrawingScale();
+  const compactScale = isCompact ? COMPACT_SCALE : 1;
+  const preferredHeight = Math.max(width, height) * maxHeightRatio * compactScale;
+  if (!props.picture && !props.image) return null;
   return (
-    <View className="rounded-lg bg-panel p-1">
-      <MediaImage
-        url={url}
-        style={{ width: '100%', aspectRatio, maxHeight, alignSelf: 'center' }}
-        onLoad={({ source }) => source.height > 0 && setSourceSize(source)}
-      />
-    </View>
+    <PictureView
+      {...props}
+      maxHeight={Math.min(Math.max(preferredHeight, MIN_HEIGHT), MAX_HEIGHT * drawingScale)}
+      maxScale={MAX_PHONE_SCALE * compactScale * drawingScale}
+      className="rounded-lg bg-panel p-1"
+    />
   );
 }

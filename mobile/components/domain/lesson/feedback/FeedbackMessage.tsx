@@ -1,22 +1,24 @@
-import IconVolume from '@tabler/icons-react-native/IconVolume';
 import clsx from 'clsx';
 import { memo, useEffect, useRef } from 'react';
-import { Platform, ScrollView, useWindowDimensions } from 'react-native';
+import { Platform, ScrollView } from 'react-native';
 import Animated, { BounceIn } from 'react-native-reanimated';
+import { Sunbird } from '@/components/domain/guide/Sunbird';
 import { Column } from '@/components/layout/Column';
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
-import { usePlayClips } from '@/lib/audio/hooks';
+import { useIsLowWindow } from '@/lib/hooks/use-is-low-window';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { getFeedbackTitleKey, type Feedback, type Verdict } from '@/lib/lesson/feedback';
 import { useIsVerdictVisible } from '@/lib/lesson/hooks';
 import { runAfterPaint } from '@/lib/run-after-paint';
-import { ListenAgain } from '../../listening/ListenAgain';
+import { findMistakeClip } from '../questions/question-clips';
+import { ListenAgain } from '../steps/listening/ListenAgain';
+import { CorrectionAudioButton } from './CorrectionAudioButton';
 import { CorrectionDetails } from './CorrectionDetails';
+import { useMaxFeedbackHeight } from './use-max-feedback-height';
 import { VerdictMark } from './VerdictMark';
 
-const MAX_HEIGHT_RATIO = 0.38;
 /** A larger title would push the correction out of view. */
 const MAX_TITLE_FONT_SCALE = 1.2;
 
@@ -40,12 +42,15 @@ const VerdictIcon = Platform.OS === 'web' ? VerdictMark : BouncingVerdictMark;
 
 function VerdictRow({ feedback }: { feedback: Feedback }) {
   const { t } = useTranslation();
-  const playClips = usePlayClips();
+  const isLowWindow = useIsLowWindow();
+  const hasRoomForGuide = useWidthClass() !== 'narrow' && !isLowWindow;
   const { step, verdict, points, correction } = feedback;
-  const clips = [correction?.feedbackAudio, correction?.guidanceAudio].filter(Boolean);
   return (
     <View className="flex-row flex-wrap items-center gap-2">
-      <VerdictIcon verdict={verdict} size={32} />
+      <View className="flex-row items-center">
+        {hasRoomForGuide && <Sunbird pose={correction ? 'encouraging' : 'celebrating'} size={44} />}
+        <VerdictIcon verdict={verdict} size={28} />
+      </View>
       <Text
         variant="heading"
         color={correction ? 'danger-text' : 'success-text'}
@@ -63,8 +68,8 @@ function VerdictRow({ feedback }: { feedback: Feedback }) {
           {`+${t('common.number', { value: points })}`}
         </Text>
       )}
-      {clips.length > 0 && (
-        <IconButton icon={IconVolume} label={t('player.replay')} onPress={() => playClips(...clips)} />
+      {correction && (
+        <CorrectionAudioButton correction={correction} mistakeClip={findMistakeClip(feedback)} />
       )}
       {correction && step.payload.sourceSentence && <ListenAgain question={step} />}
     </View>
@@ -78,7 +83,8 @@ export const FeedbackMessage = memo(function FeedbackMessage({
   verdict: Verdict;
   feedback: Feedback | undefined;
 }) {
-  const { height } = useWindowDimensions();
+  const hasPicture = feedback?.correction?.stage === 'solution' && feedback.step.payload.solutionPicture;
+  const maxHeight = useMaxFeedbackHeight(feedback?.step.payload.type, Boolean(hasPicture));
   const scrollViewRef = useRef<ScrollView>(null);
   useEffect(
     () => runAfterPaint(() => scrollViewRef.current?.scrollTo({ y: 0, animated: false })),
@@ -93,7 +99,7 @@ export const FeedbackMessage = memo(function FeedbackMessage({
           ref={scrollViewRef}
           tabIndex={0}
           persistentScrollbar
-          style={{ maxHeight: height * MAX_HEIGHT_RATIO }}
+          style={{ maxHeight }}
         >
           {feedback && <VerdictRow feedback={feedback} />}
           {verdict === 'incorrect' && <CorrectionDetails {...feedback} />}

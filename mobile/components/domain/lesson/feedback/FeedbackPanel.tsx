@@ -3,7 +3,7 @@ import { useDeferredValue } from 'react';
 import { View } from '@/components/ui/View';
 import type { Verdict } from '@/lib/lesson/feedback';
 import { useIsVerdictVisible, useSessionState } from '@/lib/lesson/hooks';
-import { selectFeedback } from '@/lib/lesson/lesson-session';
+import { selectFeedback } from '@/lib/lesson/session-state';
 import { FeedbackMessage } from './FeedbackMessage';
 
 /**

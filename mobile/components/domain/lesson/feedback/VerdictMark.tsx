@@ -1,11 +1,8 @@
 import clsx from 'clsx';
-import { Platform } from 'react-native';
-import NativeSvg, { Path as NativePath } from 'react-native-svg';
+import { Path, Svg } from '@/components/ui/svg-elements';
 import { View } from '@/components/ui/View';
 import type { Verdict } from '@/lib/lesson/feedback';
-
-// A mark mounts on every answer, and in a browser plain elements mount fastest.
-const [Svg, Path] = Platform.OS === 'web' ? (['svg', 'path'] as const) : [NativeSvg, NativePath];
+import { KeepInView } from '../steps/KeepInView';
 
 /** Correct and incorrect differ by shape as well as by colour. */
 const MARKS = {
@@ -37,14 +34,14 @@ export function VerdictMark({ verdict, size, testID, className }: VerdictMarkPro
   );
 }
 
-/** The mark in the corner of a graded card. */
+/** The mark in the corner of a graded card. A card with a mistake stays in view beside its feedback. */
 export function VerdictBadge({ verdict }: { verdict: Verdict }) {
   return (
-    <VerdictMark
-      verdict={verdict}
-      size={22}
-      testID={`mark-${verdict}`}
-      className="pointer-events-none absolute end-1 top-1"
-    />
+    <KeepInView
+      isActive={verdict === 'incorrect'}
+      className="pointer-events-none absolute inset-0 items-end p-1"
+    >
+      <VerdictMark verdict={verdict} size={22} testID={`mark-${verdict}`} />
+    </KeepInView>
   );
 }

@@ -8,16 +8,17 @@ import { useTranslation } from '@/lib/hooks/use-translation';
 import { getFeedbackTitleKey, isAnswerUnfinished } from '@/lib/lesson/feedback';
 import { useLessonSession } from '@/lib/lesson/hooks';
 import { runAfterPaint } from '@/lib/run-after-paint';
+import { findMistakeClip } from '../questions/question-clips';
 
 /** Announces each new try and plays its haptic, sound and spoken correction, once it is painted. */
 export function useFeedbackEffects(): void {
   const { t } = useTranslation();
-  const { store, steps } = useLessonSession();
+  const { store } = useLessonSession();
   const playClips = usePlayClips();
 
   useEffect(() => {
     let cancelEffects: (() => void) | undefined;
-    const unsubscribe = store.subscribe(({ stepIndex, stepStates }, previous) => {
+    const unsubscribe = store.subscribe(({ steps, stepIndex, stepStates }, previous) => {
       if (stepIndex !== previous.stepIndex) return cancelEffects?.();
       const step = steps[stepIndex];
       const { feedback, invalidReason } = stepStates[stepIndex] ?? {};
@@ -30,11 +31,22 @@ export function useFeedbackEffects(): void {
 
       cancelEffects = runAfterPaint(() => {
         const { verdict, correction, phraseVariant } = feedback;
-        const sentences = [t(getFeedbackTitleKey(feedback)), correction?.feedback, correction?.guidance];
+        const mistakeText = correction?.mistake && t(`questions.mistakes.${correction.mistake}`);
+        const sentences = [
+          t(getFeedbackTitleKey(feedback)),
+          mistakeText,
+          correction?.feedback,
+          correction?.guidance,
+        ];
         AccessibilityInfo.announceForAccessibility(sentences.filter(Boolean).join('. '));
         playHaptic(verdict);
         if (correction)
-          return playClips(effectsClips.incorrect, correction.feedbackAudio, correction.guidanceAudio);
+          return playClips(
+            effectsClips.incorrect,
+            findMistakeClip(feedback),
+            correction.feedbackAudio,
+            correction.guidanceAudio,
+          );
         const praiseClip = getPhraseClip(`praise${phraseVariant}`);
         return playClips(effectsClips.correct, isSpoken ? praiseClip : undefined);
       });
@@ -43,5 +55,5 @@ export function useFeedbackEffects(): void {
       unsubscribe();
       cancelEffects?.();
     };
-  }, [store, steps, playClips, t]);
+  }, [store, playClips, t]);
 }

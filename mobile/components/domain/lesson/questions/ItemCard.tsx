@@ -2,15 +2,15 @@ import type { QuestionItem } from '@sunbula/core';
 import clsx from 'clsx';
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
-import { MediaImage } from '@/components/ui/MediaImage';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { View } from '@/components/ui/View';
 import { usePlayback } from '@/lib/audio/hooks';
 import { useTranslation } from '@/lib/hooks/use-translation';
-import type { Verdict } from '@/lib/lesson/feedback';
 import { ContentText } from '../content/ContentText';
+import { PictureView } from '../content/picture/PictureView';
 import { SpeakerButton } from '../content/SpeakerButton';
+import { appendVerdict } from '../feedback/append-verdict';
 import { VerdictBadge } from '../feedback/VerdictMark';
 
 /** Larger text would split words in a card of half a phone's width. */
@@ -27,10 +27,6 @@ export type CardStatus = keyof typeof CARD_STATUS_CLASSES;
 
 export function getItemLabel(item: QuestionItem, position: number, t: TFunction): string {
   return item.text ?? item.label ?? t('player.item', { position });
-}
-
-export function appendVerdict(label: string, verdict: Verdict | undefined, t: TFunction): string {
-  return verdict ? label + t('common.listSeparator') + t(`player.itemStatus.${verdict}`) : label;
 }
 
 function ItemSpeaker({ audio, position }: { audio: string; position: number }) {
@@ -54,6 +50,8 @@ export interface ItemCardProps {
   /** `wide` puts the picture beside the text; `narrow` puts the speaker button under both. */
   layout?: 'wide' | 'regular' | 'narrow';
   pictureScale?: number;
+  /** Keeps the verdict's badge off the text of a card that is only as wide as that text. */
+  hasBadgePadding?: boolean;
   label?: string;
   className?: string;
   /** Without it the card only displays the item. */
@@ -68,6 +66,7 @@ export const ItemCard = memo(function ItemCard({
   isLarge,
   layout = 'regular',
   pictureScale = 1,
+  hasBadgePadding,
   label: ownLabel,
   className,
   onPress,
@@ -76,22 +75,27 @@ export const ItemCard = memo(function ItemCard({
   const { t } = useTranslation();
   const label = ownLabel ?? getItemLabel(item, position, t);
   const verdict = status === 'correct' || status === 'incorrect' ? status : undefined;
-  const isRow = layout === 'wide' && Boolean(item.image && item.text);
+  const hasPicture = Boolean(item.picture ?? item.image);
+  const isRow = layout === 'wide' && hasPicture && Boolean(item.text);
   const bodyClassName = clsx(
-    'min-h-touch min-w-touch small:min-w-12 shrink grow justify-center self-stretch rounded-lg px-1.5',
+    'min-h-touch min-w-touch small:min-w-12 shrink grow justify-center self-stretch rounded-lg',
+    hasBadgePadding && verdict && !hasPicture ? 'pe-7 ps-1.5' : 'px-1.5',
     isRow && 'flex-row items-center gap-1',
   );
   const body = (
     <>
-      {item.image ? (
-        <View className={clsx('my-1 min-w-14 rounded-md bg-white', isRow && 'w-18')}>
-          <MediaImage
-            url={item.image}
-            label={onPress ? undefined : item.label}
-            style={{ height: (item.text ? 56 : 76) * pictureScale }}
-          />
-        </View>
-      ) : null}
+      {hasPicture && (
+        <PictureView
+          picture={item.picture}
+          image={item.image}
+          layout="compact"
+          label={item.label}
+          isDecorative={Boolean(onPress ?? item.text)}
+          maxHeight={(item.text ? 56 : 76) * pictureScale}
+          maxScale={pictureScale}
+          className={clsx('my-1 min-w-14 rounded-md bg-white', isRow && 'w-18')}
+        />
+      )}
       {item.text ? (
         <ContentText
           text={item.text}
@@ -102,7 +106,7 @@ export const ItemCard = memo(function ItemCard({
           className={isRow ? 'flex-1' : undefined}
         />
       ) : null}
-      {!item.image && !item.text && (
+      {!hasPicture && !item.text && (
         <Text variant="title" color="muted" isCentered>
           {t('common.number', { value: position })}
         </Text>

@@ -1,7 +1,7 @@
 import type { StepKind } from '@sunbula/core';
 import { createElement, type ComponentType } from 'react';
-import { ListeningStep } from '../../listening/ListeningStep';
-import { SimulationStep } from '../../simulations/SimulationStep';
+import { ListeningStep } from './listening/ListeningStep';
+import { SimulationStep } from './simulation/SimulationStep';
 import { HomeTaskStep } from './home-task/HomeTaskStep';
 import { NarrationStep } from './narration/NarrationStep';
 import { QuestionStep } from './question/QuestionStep';

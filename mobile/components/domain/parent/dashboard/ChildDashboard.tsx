@@ -1,4 +1,4 @@
-import { ATTEMPT_PAGE_SIZE, type Attempt, type Child } from '@sunbula/core';
+import { ATTEMPT_PAGE_SIZE, type Child } from '@sunbula/core';
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,14 +14,6 @@ import { useActivityHistory } from '@/lib/queries/dashboard';
 import { SettingsRow } from '../account/SettingsRow';
 import { ChildOverview } from './ChildOverview';
 import { HistoryRow } from './HistoryRow';
-
-function renderAttempt({ item }: { item: Attempt }) {
-  return (
-    <Column className="pb-3">
-      <HistoryRow attempt={item} />
-    </Column>
-  );
-}
 
 function HistoryFooter({ history }: { history: ReturnType<typeof useActivityHistory> }) {
   const { t } = useTranslation();
@@ -61,7 +53,11 @@ export function ChildDashboard({ child, header, onOpenSettings }: ChildDashboard
   return (
     <FlatList
       data={history.data}
-      renderItem={renderAttempt}
+      renderItem={({ item }) => (
+        <Column className="pb-3">
+          <HistoryRow testID={`history-${item.id}`} child={child} attempt={item} />
+        </Column>
+      )}
       initialNumToRender={ATTEMPT_PAGE_SIZE}
       onEndReached={() => canLoadPage && history.fetchNextPage()}
       onEndReachedThreshold={0.5}

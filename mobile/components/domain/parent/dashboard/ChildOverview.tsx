@@ -1,31 +1,29 @@
-import { useNavigation } from '@react-navigation/native';
-import type { Child } from '@sunbula/core';
+import type { Attempt, Child } from '@sunbula/core';
 import IconBook from '@tabler/icons-react-native/IconBook';
-import type { FamilyNavigation } from '@/app/navigation/routes';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import { QueryState } from '@/components/ui/QueryState';
+import { Text } from '@/components/ui/Text';
+import { useOpenPupilArea } from '@/lib/dashboard/use-open-pupil-area';
 import { formatDateTime } from '@/lib/dates';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useDashboardSummary } from '@/lib/queries/dashboard';
-import { useSession } from '@/lib/store/session';
-import { useSyncStatus } from '@/lib/sync/hooks';
+import { useSubjects } from '@/lib/queries/subjects';
+import { useGameResults, useProgressRefresh, useSyncStatus } from '@/lib/sync/hooks';
+import { ExpandableList } from './ExpandableList';
+import { GameFloorsCard } from './GameFloorsCard';
 import { RecommendationCard } from './RecommendationCard';
 import { SkillsCard } from './SkillsCard';
-import { WeeklyChart } from './WeeklyChart';
+import { StuckLessonCard } from './StuckLessonCard';
+import { SubjectCard } from './SubjectCard';
+import { WeekCard } from './WeekCard';
+
+const INITIAL_RECOMMENDATION_COUNT = 3;
 
 function NoActivity({ child }: { child: Child }) {
   const { t } = useTranslation();
-  const navigation = useNavigation<FamilyNavigation>();
-  const selectChild = useSession((session) => session.selectChild);
-
-  function openHome() {
-    selectChild(child.id);
-    // Replacing the route unmounts the parent area, which locks it.
-    navigation.replace('Pupil');
-  }
-
+  const openPupilArea = useOpenPupilArea(child.id);
   return (
     <EmptyState
       testID="dashboard-empty"
@@ -33,42 +31,79 @@ function NoActivity({ child }: { child: Child }) {
       title={t('dashboard.emptyTitle')}
       message={t('dashboard.emptyMessage', { name: child.firstName })}
     >
-      <Button testID="open-lessons" icon={IconBook} label={t('dashboard.startLesson')} onPress={openHome} />
+      <Button
+        testID="open-lessons"
+        icon={IconBook}
+        label={t('dashboard.startLesson')}
+        onPress={() => openPupilArea()}
+      />
     </EmptyState>
   );
 }
 
-/** Recommendations, skills and the weekly chart, with their date when they could not be refreshed. */
+function SubjectCards({ child, tests = [] }: { child: Child; tests?: Attempt[] }) {
+  const { t } = useTranslation();
+  const subjects = useSubjects(child.grade).data;
+  useProgressRefresh(child.id);
+  if (!subjects) return null;
+  return (
+    <>
+      <Text role="heading" variant="label">
+        {t('dashboard.subjects')}
+      </Text>
+      {subjects.map((subject) => (
+        <SubjectCard
+          key={subject.id}
+          child={child}
+          subject={subject}
+          tests={tests.filter(({ subjectId }) => subjectId === subject.id)}
+        />
+      ))}
+    </>
+  );
+}
+
+/** What needs the parent first, then skills, the week and the subjects, dated when they could not be refreshed. */
 export function ChildOverview({ child, hasAttempts }: { child: Child; hasAttempts: boolean }) {
   const { t } = useTranslation();
   const summaryQuery = useDashboardSummary(child.id);
+  const gameResults = useGameResults(child.id).data ?? [];
   const { isOnline } = useSyncStatus();
   return (
-    <QueryState query={summaryQuery}>
-      {({ recommendations, strengths, needs, week }) => (
-        <>
-          {(!isOnline || summaryQuery.isError) && (
-            <Notice
-              testID="dashboard-last-updated"
-              tone="gold"
-              message={t('dashboard.lastUpdated', {
-                date: formatDateTime(new Date(summaryQuery.dataUpdatedAt), t),
-              })}
-            />
-          )}
-          {recommendations.map((recommendation) => (
-            <RecommendationCard key={recommendation.id} recommendation={recommendation} />
-          ))}
-          {hasAttempts || strengths.length + needs.length > 0 ? (
-            <>
-              <SkillsCard strengths={strengths} needs={needs} />
-              <WeeklyChart week={week} />
-            </>
-          ) : (
-            <NoActivity child={child} />
-          )}
-        </>
-      )}
-    </QueryState>
+    <>
+      <QueryState query={summaryQuery}>
+        {({ recommendations, ...dashboard }) => (
+          <>
+            {(!isOnline || summaryQuery.isError) && (
+              <Notice
+                testID="dashboard-last-updated"
+                tone="gold"
+                message={t('dashboard.lastUpdated', {
+                  date: formatDateTime(new Date(summaryQuery.dataUpdatedAt), t),
+                })}
+              />
+            )}
+            <ExpandableList initialCount={INITIAL_RECOMMENDATION_COUNT}>
+              {recommendations.map((recommendation) => (
+                <RecommendationCard key={recommendation.id} child={child} recommendation={recommendation} />
+              ))}
+            </ExpandableList>
+            {dashboard.stuckLessons.map((lesson) => (
+              <StuckLessonCard key={lesson.lessonId} child={child} lesson={lesson} />
+            ))}
+            {hasAttempts || dashboard.strengths.length + dashboard.needs.length + gameResults.length > 0 ? (
+              <>
+                <SkillsCard child={child} dashboard={dashboard} />
+                <WeekCard child={child} dashboard={dashboard} gameResults={gameResults} />
+                {gameResults.length > 0 && <GameFloorsCard results={gameResults} />}
+              </>
+            ) : (
+              <NoActivity child={child} />
+            )}
+          </>
+        )}
+      </QueryState>
+      <SubjectCards child={child} tests={summaryQuery.data?.tests} />
+    </>
   );
 }

@@ -1,35 +1,55 @@
-import type { Attempt } from '@sunbula/core';
+import { useNavigation } from '@react-navigation/native';
+import type { Attempt, Child } from '@sunbula/core';
+import IconChevronRight from '@tabler/icons-react-native/IconChevronRight';
 import { memo } from 'react';
-import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
+import { Touchable } from '@/components/ui/Touchable';
 import { View } from '@/components/ui/View';
-import { formatDate, formatMinutes } from '@/lib/dates';
+import { formatAttemptTime, formatPercent, getAttemptTitle, useCourseName } from '@/lib/dashboard/labels';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import type { ParentScreenProps } from '@/lib/navigation/routes';
 
-export const HistoryRow = memo(function HistoryRow({ attempt }: { attempt: Attempt }) {
+interface HistoryRowProps {
+  testID: string;
+  child: Child;
+  attempt: Attempt;
+  hasCourseName?: boolean;
+}
+
+export const HistoryRow = memo(function HistoryRow({
+  testID,
+  child,
+  attempt,
+  hasCourseName = true,
+}: HistoryRowProps) {
   const { t } = useTranslation();
-  const { id, lessonTitle, status, score, minutes, startedAt, finishedAt } = attempt;
+  const navigation = useNavigation<ParentScreenProps<'Dashboard'>['navigation']>();
+  const courseName = useCourseName(child, attempt);
   return (
-    <Card testID={`history-${id}`} accessible className="flex-row flex-wrap items-center gap-x-3">
+    <Touchable
+      testID={testID}
+      onPress={() => navigation.navigate('Attempt', { child, attempt })}
+      className="flex-row flex-wrap items-center gap-x-2 rounded-xl bg-card py-3 pe-3 ps-4"
+    >
       <View className="shrink grow basis-[8rem]">
-        <TitleText text={lessonTitle} />
+        <TitleText text={getAttemptTitle(attempt, t)} />
+        {hasCourseName && <Text variant="caption">{courseName}</Text>}
         <Text variant="caption" color="muted">
-          {t('dashboard.historyDetails', {
-            date: formatDate(new Date(finishedAt ?? startedAt), t),
-            minutes: formatMinutes(minutes, t),
-          })}
+          {formatAttemptTime(attempt, t)}
         </Text>
       </View>
       <View className="rounded-full border border-border px-3 py-1.5">
-        {status === 'completed' ? (
-          <Text variant="label">{t('common.percent', { value: Math.round(score * 100) })}</Text>
+        {attempt.status === 'completed' ? (
+          <Text variant="label">{formatPercent(attempt.score, t)}</Text>
         ) : (
           <Text variant="caption" color="muted">
             {t('dashboard.inProgress')}
           </Text>
         )}
       </View>
-    </Card>
+      <Icon icon={IconChevronRight} color="muted" size={22} isDirectional />
+    </Touchable>
   );
 });

@@ -1,4 +1,4 @@
-import { detectTextDirection, type Recommendation } from '@sunbula/core';
+import { detectTextDirection, type Child, type Recommendation } from '@sunbula/core';
 import IconX from '@tabler/icons-react-native/IconX';
 import { FormError } from '@/components/forms/FormError';
 import { IconButton } from '@/components/ui/IconButton';
@@ -6,10 +6,12 @@ import { Illustration } from '@/components/ui/Illustration';
 import { Text } from '@/components/ui/Text';
 import { TitleText } from '@/components/ui/TitleText';
 import { View } from '@/components/ui/View';
+import { useCourseName } from '@/lib/dashboard/labels';
 import { useDirection } from '@/lib/hooks/use-direction';
 import { useTranslation } from '@/lib/hooks/use-translation';
 import { useWidthClass } from '@/lib/hooks/use-width-class';
 import { useDismissRecommendation } from '@/lib/queries/dashboard';
+import { PractiseButton } from './PractiseButton';
 
 /** Keeps the final punctuation of a title such as "Hello!" at the title's own end. */
 function isolateTitle(text: string, title: string): string {
@@ -27,11 +29,18 @@ function LabelledTitle({ label, title }: { label: string; title: string }) {
   );
 }
 
-export function RecommendationCard({ recommendation }: { recommendation: Recommendation }) {
+export function RecommendationCard({
+  child,
+  recommendation,
+}: {
+  child: Child;
+  recommendation: Recommendation;
+}) {
   const { t } = useTranslation();
   const isNarrow = useWidthClass() === 'narrow';
   const dismissal = useDismissRecommendation(recommendation);
-  const { id, text, skillTitle, parentTip } = recommendation;
+  const courseName = useCourseName(child, recommendation);
+  const { id, lessonId, text, skillTitle, parentTip } = recommendation;
   const lessonTitle = recommendation.lessonTitle ?? '';
   // The quoted title may be in another language than the sentence.
   const direction = detectTextDirection(text.replace(lessonTitle, ''), useDirection());
@@ -55,9 +64,11 @@ export function RecommendationCard({ recommendation }: { recommendation: Recomme
           className="-me-3 self-start"
         />
       </View>
+      <LabelledTitle label={t('dashboard.subject')} title={courseName} />
       <LabelledTitle label={t('dashboard.skill')} title={skillTitle} />
       {!text.includes(lessonTitle) && <LabelledTitle label={t('dashboard.lesson')} title={lessonTitle} />}
       <TitleText variant="caption" text={parentTip ?? t('dashboard.defaultTip')} />
+      {lessonId !== null && <PractiseButton childId={child.id} activity={{ type: 'lesson', lessonId }} />}
       <FormError error={dismissal.error} />
     </View>
   );

@@ -1,20 +1,33 @@
-import type { Dashboard, SkillSummary } from '@sunbula/core';
+import type { Child, Dashboard, SkillSummary } from '@sunbula/core';
 import { Card } from '@/components/ui/Card';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { TitleText } from '@/components/ui/TitleText';
 import { View } from '@/components/ui/View';
+import { useCourseName } from '@/lib/dashboard/labels';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import { ExpandableList } from './ExpandableList';
+import { SkillRow, type SkillRowProps } from './SkillRow';
 
+const INITIAL_SKILL_COUNT = 5;
 const GROUPS = {
-  strengths: { color: 'success-border', emptyKey: 'dashboard.noStrengths', maxPercent: 100 },
-  // A need is below 50%, so it never rounds up to it.
-  needs: { color: 'gold', emptyKey: 'dashboard.noNeeds', maxPercent: 49 },
+  strengths: { color: 'success-border', emptyKey: 'dashboard.noStrengths', maxValue: 1 },
+  needs: { color: 'gold', emptyKey: 'dashboard.noNeeds', maxValue: 0.49 },
 } as const;
 
-function SkillGroup({ name, skills }: { name: keyof typeof GROUPS; skills: SkillSummary[] }) {
+function CourseSkillRow({ child, ...props }: SkillRowProps & { child: Child }) {
+  return <SkillRow {...props} subtitle={useCourseName(child, props.skill)} />;
+}
+
+function SkillGroup({
+  child,
+  name,
+  skills,
+}: {
+  child: Child;
+  name: keyof typeof GROUPS;
+  skills: SkillSummary[];
+}) {
   const { t } = useTranslation();
-  const { color, emptyKey, maxPercent } = GROUPS[name];
+  const { emptyKey, ...rowProps } = GROUPS[name];
   return (
     <View testID={`dashboard-${name}`} className="gap-2">
       <Text role="heading" variant="label">
@@ -25,32 +38,21 @@ function SkillGroup({ name, skills }: { name: keyof typeof GROUPS; skills: Skill
           {t(emptyKey)}
         </Text>
       )}
-      {skills.map(({ skillId, title, value }) => (
-        <View key={skillId} accessible className="flex-row flex-wrap items-center gap-x-2">
-          <View className="shrink grow-[9] basis-[11rem]">
-            <TitleText variant="caption" text={title} />
-          </View>
-          <View className="grow basis-[7.5rem] flex-row items-center gap-1">
-            <View className="flex-1">
-              <ProgressBar value={value} color={color} />
-            </View>
-            <View className="min-w-12 items-end">
-              <Text variant="label">
-                {t('common.percent', { value: Math.min(maxPercent, Math.round(value * 100)) })}
-              </Text>
-            </View>
-          </View>
-        </View>
-      ))}
+      <ExpandableList initialCount={INITIAL_SKILL_COUNT}>
+        {skills.map((skill) => (
+          <CourseSkillRow key={skill.skillId} child={child} skill={skill} {...rowProps} />
+        ))}
+      </ExpandableList>
     </View>
   );
 }
 
-export function SkillsCard({ strengths, needs }: Pick<Dashboard, 'strengths' | 'needs'>) {
+export function SkillsCard({ child, dashboard }: { child: Child; dashboard: Dashboard }) {
   return (
     <Card className="gap-3">
-      <SkillGroup name="strengths" skills={strengths} />
-      <SkillGroup name="needs" skills={needs} />
+      <SkillGroup child={child} name="strengths" skills={dashboard.strengths} />
+      <View className="border-t border-border" />
+      <SkillGroup child={child} name="needs" skills={dashboard.needs} />
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import type { Dashboard } from '@sunbula/core';
 import { parseISO } from 'date-fns/parseISO';
 import Svg, { Rect } from 'react-native-svg';
-import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { View } from '@/components/ui/View';
 import { formatMinutes, formatWeekday } from '@/lib/dates';
@@ -24,7 +23,7 @@ export function WeeklyChart({ week }: Pick<Dashboard, 'week'>) {
   const totalMinutes = week.reduce((sum, { minutes }) => sum + minutes, 0);
 
   return (
-    <Card testID="weekly-chart" className="gap-2">
+    <View testID="weekly-chart" className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text role="heading" variant="label">
           {t('dashboard.week')}
@@ -65,6 +64,6 @@ export function WeeklyChart({ week }: Pick<Dashboard, 'week'>) {
           );
         })}
       </View>
-    </Card>
+    </View>
   );
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
-import type { FamilyNavigation } from '@/app/navigation/routes';
+import type { FamilyNavigation } from '@/lib/navigation/routes';
 import { FormError } from '@/components/forms/FormError';
 import { TextField } from '@/components/forms/TextField';
 import { Button } from '@/components/ui/Button';

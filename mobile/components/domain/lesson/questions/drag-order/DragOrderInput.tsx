@@ -8,7 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { View } from '@/components/ui/View';
 import { playHaptic } from '@/lib/haptics';
 import { useTranslation } from '@/lib/hooks/use-translation';
-import { InputHelp } from '../InputHelp';
+import type { Point } from '@/lib/touch/geometry';
+import { AnswerCards } from '../AnswerCards';
 import {
   areShortNumbers,
   getMaxTextLength,
@@ -18,6 +19,7 @@ import {
 } from '../item-layout';
 import { getItemLabel, ItemCard, type CardStatus } from '../ItemCard';
 import { selectItems, type QuestionInputProps, type QuestionView } from '../question-view';
+import { useRepeatedTapCheck } from '../use-repeated-tap-check';
 import { Draggable } from './Draggable';
 import { findDropIndex, moveItem, swapItems } from './reorder';
 
@@ -45,7 +47,7 @@ function DragOrderInput({
   const direction = useItemsDirection(question.items);
   const numberedItems = useShuffledItems(question.items, seed);
   const slotsRef = useRef(new Map<string, View | null>());
-  const wasDraggedRef = useRef(false);
+  const isRepeatedTap = useRepeatedTapCheck();
   const [selectedId, setSelectedId] = useState<string>();
   const [draggedId, setDraggedId] = useState<string>();
   const { order } = draft;
@@ -58,7 +60,7 @@ function DragOrderInput({
   }
 
   function handlePress(itemId: string) {
-    if (isReadOnly || wasDraggedRef.current) return;
+    if (isReadOnly || isRepeatedTap(itemId)) return;
     if (selectedId === undefined) setSelectedId(itemId);
     else changeOrder(swapItems(order, selectedId, itemId));
   }
@@ -71,7 +73,7 @@ function DragOrderInput({
     changeOrder(moveItem(order, index, Math.max(0, index + offset)));
   }
 
-  function measureDropIndex(index: number, translation: { x: number; y: number }) {
+  function measureDropIndex(index: number, translation: Point) {
     return findDropIndex(
       order.flatMap((id) => slotsRef.current.get(id)?.getBoundingClientRect() ?? []),
       index,
@@ -79,17 +81,14 @@ function DragOrderInput({
     );
   }
 
-  function handleDrag(index: number, translation: { x: number; y: number }) {
-    wasDraggedRef.current = true;
+  function handleDrag(index: number, translation: Point) {
     setDraggedId(order[index]);
     setSelectedId(order[measureDropIndex(index, translation)]);
   }
 
-  function handleDrop(index: number, translation: { x: number; y: number }) {
+  function handleDrop(index: number, translation: Point) {
     setDraggedId(undefined);
     changeOrder(moveItem(order, index, measureDropIndex(index, translation)));
-    // A browser sends a click when a mouse drag ends.
-    setTimeout(() => (wasDraggedRef.current = false));
   }
 
   /** A card keeps its mark until it leaves the position in which it was graded. */
@@ -100,48 +99,45 @@ function DragOrderInput({
   }
 
   return (
-    <>
-      <DirectionView direction={direction} className={clsx('gap-1', !isRow && 'flex-row')}>
-        <View className="self-start">
-          <Icon icon={isRow ? IconArrowRight : IconArrowDown} color="accent-text" size={30} isDirectional />
-        </View>
-        <View className={clsx('gap-1.5', isRow ? 'flex-row flex-wrap' : 'flex-1')}>
-          {selectItems(question.items, order).map((item, index) => {
-            const position = numberedItems.indexOf(item) + 1;
-            return (
-              <View
-                key={item.id}
-                ref={(slot) => void slotsRef.current.set(item.id, slot)}
-                collapsable={false}
-                className={clsx('max-w-full grow', item.id === draggedId ? 'z-10' : 'z-0')}
-                {...{ onKeyDown: (event: KeyboardEvent) => handleKeyDown(event, index) }}
+    <DirectionView direction={direction} className={clsx('gap-1', !isRow && 'flex-row')}>
+      <View className="self-start">
+        <Icon icon={isRow ? IconArrowRight : IconArrowDown} color="accent-text" size={30} isDirectional />
+      </View>
+      <View className={clsx('gap-1.5', isRow ? 'flex-row flex-wrap' : 'flex-1')}>
+        {selectItems(question.items, order).map((item, index) => {
+          const position = numberedItems.indexOf(item) + 1;
+          return (
+            <View
+              key={item.id}
+              ref={(slot) => void slotsRef.current.set(item.id, slot)}
+              collapsable={false}
+              className={clsx('max-w-full grow', item.id === draggedId ? 'z-10' : 'z-0')}
+              {...{ onKeyDown: (event: KeyboardEvent) => handleKeyDown(event, index) }}
+            >
+              <Draggable
+                isEnabled={!isReadOnly}
+                onDrag={(translation) => handleDrag(index, translation)}
+                onDrop={(translation) => handleDrop(index, translation)}
               >
-                <Draggable
-                  isEnabled={!isReadOnly}
-                  onDrag={(translation) => handleDrag(index, translation)}
-                  onDrop={(translation) => handleDrop(index, translation)}
-                >
-                  <ItemCard
-                    item={item}
-                    position={position}
-                    label={t('player.orderItem', {
-                      label: getItemLabel(item, position, t),
-                      position: index + 1,
-                    })}
-                    status={getStatus(item.id, index)}
-                    isLarge={getMaxTextLength(question.items) <= 3 || areShortNumbers(question.items)}
-                    layout={isRow ? 'regular' : 'wide'}
-                    onPress={handlePress}
-                    className={isRow ? 'min-h-22 grow tablet:min-h-32' : 'tablet:min-h-22'}
-                  />
-                </Draggable>
-              </View>
-            );
-          })}
-        </View>
-      </DirectionView>
-      {!lastAnswer && <InputHelp text={t('player.orderHelp')} />}
-    </>
+                <ItemCard
+                  item={item}
+                  position={position}
+                  label={t('player.orderItem', {
+                    label: getItemLabel(item, position, t),
+                    position: index + 1,
+                  })}
+                  status={getStatus(item.id, index)}
+                  isLarge={getMaxTextLength(question.items) <= 3 || areShortNumbers(question.items)}
+                  layout={isRow ? 'regular' : 'wide'}
+                  onPress={handlePress}
+                  className={isRow ? 'min-h-22 grow tablet:min-h-32' : 'tablet:min-h-22'}
+                />
+              </Draggable>
+            </View>
+          );
+        })}
+      </View>
+    </DirectionView>
   );
 }
 
@@ -149,6 +145,12 @@ export const dragOrderView: QuestionView<'dragOrder'> = {
   Input: memo(DragOrderInput),
   hasCheckButton: true,
   createDraft: (question, random) => ({ order: createInitialOrder(question, random) }),
-  listNumberedItems: ({ items }, seed) => [shuffleBySeed(items, seed)],
-  listAnswerRows: ({ items, correctOrder }) => [selectItems(items, correctOrder)],
+  getGesture: () => 'order',
+  Answer: ({ question: { items }, answer, seed, incorrectItemIds }) => (
+    <AnswerCards
+      rows={[selectItems(items, answer.order)]}
+      numberedLists={[shuffleBySeed(items, seed)]}
+      incorrectItemIds={incorrectItemIds}
+    />
+  ),
 };

@@ -1,47 +1,42 @@
-import { useMemo, type PropsWithChildren } from 'react';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { PropsWithChildren } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { scheduleOnRN } from 'react-native-worklets';
-import { useStableCallback } from '@/lib/hooks/use-stable-callback';
+import { DragArea, type Drag } from '@/components/ui/DragArea';
+import type { Point } from '@/lib/touch/geometry';
 
-/** Less than the pager's swipe threshold, so that the card takes the gesture. */
-const ACTIVATION_DISTANCE = 7;
 const NO_TRANSLATION = { x: 0, y: 0 };
 
 interface DraggableProps extends PropsWithChildren {
   isEnabled: boolean;
-  onDrag(translation: typeof NO_TRANSLATION): void;
-  onDrop(translation: typeof NO_TRANSLATION): void;
+  onDrag(translation: Point): void;
+  onDrop(translation: Point): void;
 }
 
 export function Draggable({ isEnabled, onDrag, onDrop, children }: DraggableProps) {
-  const origin = useSharedValue(NO_TRANSLATION);
-  const translation = useSharedValue(NO_TRANSLATION);
-  const handleDrag = useStableCallback(onDrag);
-  const handleDrop = useStableCallback(onDrop);
-  const pan = useMemo(
-    () =>
-      Gesture.Pan()
-        .enabled(isEnabled)
-        .minDistance(ACTIVATION_DISTANCE)
-        .onBegin(({ absoluteX, absoluteY }) => origin.set({ x: absoluteX, y: absoluteY }))
-        .onUpdate(({ absoluteX, absoluteY }) => {
-          translation.set({ x: absoluteX - origin.get().x, y: absoluteY - origin.get().y });
-          scheduleOnRN(handleDrag, translation.get());
-        })
-        .onEnd((_event, isSuccess) => {
-          scheduleOnRN(handleDrop, isSuccess ? translation.get() : NO_TRANSLATION);
-          translation.set(NO_TRANSLATION);
-        }),
-    [isEnabled, origin, translation, handleDrag, handleDrop],
-  );
+  const offset = useSharedValue(NO_TRANSLATION);
   const style = useAnimatedStyle(() => ({
     flexGrow: 1,
-    transform: [{ translateX: translation.get().x }, { translateY: translation.get().y }],
+    transform: [{ translateX: offset.get().x }, { translateY: offset.get().y }],
   }));
+
+  function moveCard({ translation }: Drag) {
+    offset.set(translation);
+    onDrag(translation);
+  }
+
+  function dropCard(translation: Point) {
+    onDrop(translation);
+    offset.set(NO_TRANSLATION);
+  }
+
   return (
-    <GestureDetector gesture={pan}>
+    <DragArea
+      isEnabled={isEnabled}
+      onDrag={moveCard}
+      onDrop={({ translation }) => dropCard(translation)}
+      onCancel={() => dropCard(NO_TRANSLATION)}
+      className="grow"
+    >
       <Animated.View style={style}>{children}</Animated.View>
-    </GestureDetector>
+    </DragArea>
   );
 }

@@ -1,9 +1,4 @@
-export interface Rectangle {
-  x: number;
-  y: number;
-  width: number;
-  height: number;
-}
+import { getDistanceToRectangle, type Point, type Rectangle } from '@/lib/touch/geometry';
 
 export function moveItem<Item>(items: readonly Item[], fromIndex: number, toIndex: number): Item[] {
   const reorderedItems = [...items];
@@ -19,17 +14,13 @@ export function swapItems(ids: readonly string[], firstId: string, secondId: str
  * Returns the index of the slot nearest to the centre of slot `fromIndex` after `translation`. It
  * works in screen coordinates, so it is the same in both text directions.
  */
-export function findDropIndex(
-  slots: readonly Rectangle[],
-  fromIndex: number,
-  translation: { x: number; y: number },
-): number {
+export function findDropIndex(slots: readonly Rectangle[], fromIndex: number, translation: Point): number {
   const origin = slots[fromIndex];
   if (!origin) return fromIndex;
-  const centerX = origin.x + origin.width / 2 + translation.x;
-  const centerY = origin.y + origin.height / 2 + translation.y;
-  const distances = slots.map(({ x, y, width, height }) =>
-    Math.hypot(Math.max(x - centerX, 0, centerX - x - width), Math.max(y - centerY, 0, centerY - y - height)),
-  );
+  const center = {
+    x: origin.x + origin.width / 2 + translation.x,
+    y: origin.y + origin.height / 2 + translation.y,
+  };
+  const distances = slots.map((slot) => getDistanceToRectangle(center, slot));
   return distances.indexOf(Math.min(...distances));
 }

@@ -1,96 +1,164 @@
-import { listSymbolKeys, MAX_NUMBER_LENGTH } from '@sunbula/core';
+import { getNumberEntry, MAX_NUMBER_LENGTH, type SymbolKey } from '@sunbula/core';
+import IconArrowDown from '@tabler/icons-react-native/IconArrowDown';
+import IconArrowUp from '@tabler/icons-react-native/IconArrowUp';
+import IconArrowUpRight from '@tabler/icons-react-native/IconArrowUpRight';
 import IconBackspace from '@tabler/icons-react-native/IconBackspace';
 import clsx from 'clsx';
-import { memo, useMemo, useRef } from 'react';
-import { TextInput } from 'react-native';
+import { memo, useMemo, type PropsWithChildren } from 'react';
 import { IconButton } from '@/components/ui/IconButton';
 import { View } from '@/components/ui/View';
 import { playHaptic } from '@/lib/haptics';
-import { useDirection } from '@/lib/hooks/use-direction';
 import { useStableCallback } from '@/lib/hooks/use-stable-callback';
 import { useTranslation } from '@/lib/hooks/use-translation';
-import { useStepActivation } from '@/lib/lesson/use-step-activation';
-import { ContentText } from '../../content/ContentText';
 import { VerdictBadge } from '../../feedback/VerdictMark';
+import { AnswerCards } from '../AnswerCards';
 import { CARD_STATUS_CLASSES } from '../ItemCard';
+import { DigitKeys, Key, useNumberScript } from '../Keypad';
 import type { QuestionInputProps, QuestionView } from '../question-view';
-import { Keypad } from './Keypad';
+import { useSelection } from '../use-selection';
+import { FractionBoxes } from './FractionBoxes';
+import { joinNumberParts, NUMBER_PART_NAMES, splitNumberParts, type NumberPartName } from './number-parts';
+import { NumberField } from './NumberField';
 
-function NumericInput({
-  question,
-  stepIndex,
-  draft,
-  verdict,
-  isReadOnly,
-  onChange,
-  onSubmit,
-}: QuestionInputProps<'numericInput'>) {
+const SYMBOLS = { minus: '-', separator: '.' };
+const NEXT_BOX_ICONS = { whole: IconArrowUpRight, numerator: IconArrowDown, denominator: IconArrowUp };
+const MAX_PART_LENGTH = 6;
+
+type EntryProps = QuestionInputProps<'numericInput'> & ReturnType<typeof getNumberEntry>;
+
+interface EntryFrameProps extends PropsWithChildren {
+  symbolKeys: SymbolKey[];
+  isReadOnly: boolean;
+  onAppend(character: string): void;
+  onDelete(): void;
+}
+
+/** The answer's field or boxes, with the keys that edit it. */
+function EntryFrame({ symbolKeys, isReadOnly, onAppend, onDelete, children }: EntryFrameProps) {
   const { t } = useTranslation();
-  const direction = useDirection();
-  const inputRef = useRef<TextInput>(null);
-  const symbolKeys = useMemo(() => listSymbolKeys(question), [question]);
-
-  // The field takes focus for a hardware keyboard; the system's on-screen keyboard stays closed.
-  useStepActivation(stepIndex, () => {
-    const input: Pick<HTMLElement, 'focus'> | null = inputRef.current;
-    // A browser would scroll the start of a long prompt out of view.
-    if (!isReadOnly) input?.focus({ preventScroll: true });
-  });
-
-  const appendCharacter = useStableCallback((character: string) => {
+  const toScript = useNumberScript();
+  const pressKey = useStableCallback((character: string) => {
     if (isReadOnly) return;
     playHaptic('selection');
-    // After an incorrect try, the first key starts a new answer.
-    onChange({ value: `${verdict ? '' : draft.value}${character}`.slice(0, MAX_NUMBER_LENGTH) });
+    onAppend(character);
   });
-
   return (
     <>
       <View className="flex-row items-center gap-2">
-        <View
-          className={clsx(
-            'flex-1 flex-row items-center overflow-hidden rounded-lg border-2',
-            CARD_STATUS_CLASSES[verdict ?? 'linked'],
-          )}
-        >
-          <TextInput
-            ref={inputRef}
-            testID="numeric-input"
-            aria-label={t('player.answerField')}
-            value={draft.value}
-            readOnly={isReadOnly}
-            maxLength={MAX_NUMBER_LENGTH}
-            inputMode="none"
-            autoComplete="off"
-            autoCorrect={false}
-            blurOnSubmit={false}
-            onChangeText={(value) => onChange({ value })}
-            onSubmitEditing={() => onSubmit(draft)}
-            className={clsx(
-              'min-h-16 min-w-0 flex-1 rounded-lg px-3 py-0 text-foreground web:outline-none',
-              direction === 'rtl' ? '-my-1.5 font-naskh text-glyph' : 'font-strong text-display',
-            )}
-            style={{ textAlign: 'center', writingDirection: direction }}
-          />
-          {/\p{Nd}\/\p{Nd}/u.test(draft.value) && <ContentText text={draft.value} className="shrink px-8" />}
-          {verdict && <VerdictBadge verdict={verdict} />}
-        </View>
+        {children}
         <IconButton
           testID="key-backspace"
           icon={IconBackspace}
           label={t('player.keys.backspace')}
           disabled={isReadOnly}
-          onPress={() => onChange({ value: draft.value.slice(0, -1) })}
+          onPress={onDelete}
         />
       </View>
-      <Keypad symbolKeys={symbolKeys} onPress={appendCharacter} />
+      <View className="-mx-1 gap-1">
+        <DigitKeys onPress={pressKey} />
+        {symbolKeys.length > 0 && (
+          <View className="flex-row gap-1">
+            {symbolKeys.map((id) => (
+              <Key
+                key={id}
+                testID={`key-${id}`}
+                aria-label={t(`player.keys.${id}`)}
+                character={toScript(SYMBOLS[id])}
+                onPress={() => pressKey(toScript(SYMBOLS[id]))}
+              />
+            ))}
+          </View>
+        )}
+      </View>
     </>
   );
 }
 
+function LineEntry(props: EntryProps) {
+  const { draft, verdict, onChange } = props;
+  return (
+    <EntryFrame
+      {...props}
+      // After an incorrect try, the first key starts a new answer.
+      onAppend={(character) =>
+        onChange({ value: `${verdict ? '' : draft.value}${character}`.slice(0, MAX_NUMBER_LENGTH) })
+      }
+      onDelete={() => onChange({ value: draft.value.slice(0, -1) })}
+    >
+      <View
+        className={clsx(
+          'flex-1 flex-row items-center overflow-hidden rounded-lg border-2',
+          CARD_STATUS_CLASSES[verdict ?? 'linked'],
+        )}
+      >
+        <NumberField {...props} className="min-h-16 flex-1" />
+        {verdict && <VerdictBadge verdict={verdict} />}
+      </View>
+    </EntryFrame>
+  );
+}
+
+function StackedEntry(props: EntryProps) {
+  const { layout, draft, verdict, lastAnswer, isReadOnly, onChange } = props;
+  const { t } = useTranslation();
+  const parts = splitNumberParts(draft.value, layout === 'mixedNumber');
+  const hasWholeBox = layout === 'mixedNumber' || parts.whole !== '';
+  const names = NUMBER_PART_NAMES.filter((name) => hasWholeBox || name !== 'whole');
+  const [activeName = hasWholeBox ? 'whole' : 'numerator', setActiveName] =
+    useSelection<NumberPartName>(lastAnswer);
+  const activeIndex = names.indexOf(activeName);
+
+  function setPart(name: NumberPartName, text: string, otherParts = parts) {
+    setActiveName(name);
+    onChange({ value: joinNumberParts({ ...otherParts, [name]: text.slice(0, MAX_PART_LENGTH) }) });
+  }
+
+  /** After an incorrect try, the first key starts a new answer, unless a box was chosen to be rewritten. */
+  function appendCharacter(character: string) {
+    const keptParts = verdict ? splitNumberParts('', hasWholeBox) : parts;
+    setPart(activeName, keptParts[activeName] + character, keptParts);
+  }
+
+  function selectBox(name: NumberPartName | undefined) {
+    if (name && verdict) setPart(name, '');
+    else setActiveName(name);
+  }
+
+  function deleteCharacter() {
+    const name = parts[activeName] ? activeName : (names[activeIndex - 1] ?? activeName);
+    setPart(name, parts[name].slice(0, -1));
+  }
+
+  return (
+    <EntryFrame {...props} onAppend={appendCharacter} onDelete={deleteCharacter}>
+      <NumberField {...props} className="absolute inset-0 opacity-0" />
+      <IconButton
+        testID="key-next-box"
+        icon={NEXT_BOX_ICONS[activeName]}
+        label={t('questions.nextBox')}
+        disabled={isReadOnly}
+        onPress={() => selectBox(names[activeIndex + 1])}
+      />
+      <FractionBoxes {...{ parts, hasWholeBox, activeName, verdict }} onSelect={selectBox} />
+    </EntryFrame>
+  );
+}
+
+function NumericInput(props: QuestionInputProps<'numericInput'>) {
+  const entry = useMemo(() => getNumberEntry(props.question), [props.question]);
+  const Entry = entry.layout === 'line' ? LineEntry : StackedEntry;
+  return <Entry {...props} {...entry} />;
+}
+
 export const numericInputView: QuestionView<'numericInput'> = {
   Input: memo(NumericInput),
+  Answer: ({ answer, isIncorrect }) => (
+    <AnswerCards
+      rows={[[{ id: 'value', text: answer.value }]]}
+      incorrectItemIds={isIncorrect ? ['value'] : []}
+    />
+  ),
   hasCheckButton: true,
+  minInputHeight: 260,
   createDraft: () => ({ value: '' }),
-  listAnswerRows: ({ correctValue }) => [[{ id: 'value', text: correctValue }]],
 };

@@ -1,20 +1,18 @@
 import { hasSharedTarget, type MatchPair, type TapMatchQuestion } from '@sunbula/core';
 import IconArrowBackUp from '@tabler/icons-react-native/IconArrowBackUp';
-import { memo, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { View } from '@/components/ui/View';
 import { playHaptic } from '@/lib/haptics';
 import { useTranslation } from '@/lib/hooks/use-translation';
-import { InputHelp } from '../InputHelp';
+import { AnswerCards } from '../AnswerCards';
 import { areShortNumbers, getMaxTextLength, shuffleBySeed } from '../item-layout';
 import { getItemLabel, ItemCard } from '../ItemCard';
-import { selectItems, type QuestionInputProps, type QuestionView } from '../question-view';
-import { GUTTER_WIDTH, LinkLines, type LinkStatus } from './LinkLines';
-import { addLink, computeRowCenters, includesLink } from './links';
-
-const ROW_GAP = 8;
-/** A column's index is also the index of its item's id in a `MatchPair`. */
-type ColumnIndex = 0 | 1;
+import { selectItems, type QuestionInputProps, type QuestionAnswerProps } from '../question-view';
+import { useRepeatedTapCheck } from '../use-repeated-tap-check';
+import { LinkDrawing } from './LinkDrawing';
+import { GUTTER_WIDTH, LinkLines } from './LinkLines';
+import { addLink, computeRowCenters, getLinkStatus, type ColumnIndex } from './links';
 
 function shuffleColumns({ sourceItems, targetItems }: TapMatchQuestion, seed: string) {
   return [
@@ -23,8 +21,8 @@ function shuffleColumns({ sourceItems, targetItems }: TapMatchQuestion, seed: st
   ] as const;
 }
 
-/** Tap one card in each column to link them. Tapping a linked card undoes its link. */
-function TapMatchInput({
+/** Tap one card in each column, or draw a line between them, to link them. Tapping a linked card undoes its link. */
+export function TapMatchInput({
   question,
   seed,
   draft: { pairs },
@@ -35,33 +33,34 @@ function TapMatchInput({
 }: QuestionInputProps<'tapMatch'>) {
   const { t } = useTranslation();
   const columns = useMemo(() => shuffleColumns(question, seed), [question, seed]);
+  const isRepeatedTap = useRepeatedTapCheck();
   const [selection, setSelection] = useState<{ column: ColumnIndex; itemId: string }>();
   const [rowHeights, setRowHeights] = useState(() =>
     Array<number>(Math.max(columns[0].length, columns[1].length)).fill(0),
   );
-  const rowCenters = computeRowCenters(rowHeights, ROW_GAP);
+  const rowCenters = computeRowCenters(rowHeights);
   const areTargetsShared = hasSharedTarget(question.correctPairs);
   const findRowIndex = (column: ColumnIndex, pair: MatchPair) =>
     columns[column].findIndex(({ id }) => id === pair[column]);
 
-  function getLinkStatus(pair: MatchPair): LinkStatus {
-    if (!lastAnswer || !includesLink(lastAnswer.pairs, pair)) return 'linked';
-    return incorrectItemIds.includes(pair[0]) ? 'incorrect' : 'correct';
+  const getStatus = (pair: MatchPair) => getLinkStatus(pair, lastAnswer, incorrectItemIds);
+
+  function linkItems(link: MatchPair) {
+    playHaptic('selection');
+    setSelection(undefined);
+    onChange({ pairs: addLink(pairs, link, areTargetsShared) });
+  }
+
+  function linkRows(sourceRowIndex: number, targetRowIndex: number) {
+    const [source, target] = [columns[0][sourceRowIndex], columns[1][targetRowIndex]];
+    if (source && target) linkItems([source.id, target.id]);
   }
 
   function handlePress(column: ColumnIndex, itemId: string) {
-    if (isReadOnly) return;
+    if (isReadOnly || isRepeatedTap(itemId, column)) return;
+    if (selection && selection.column !== column)
+      return linkItems(column === 0 ? [itemId, selection.itemId] : [selection.itemId, itemId]);
     playHaptic('selection');
-    if (selection && selection.column !== column) {
-      setSelection(undefined);
-      return onChange({
-        pairs: addLink(
-          pairs,
-          column === 0 ? [itemId, selection.itemId] : [selection.itemId, itemId],
-          areTargetsShared,
-        ),
-      });
-    }
     setSelection(selection?.itemId === itemId ? undefined : { column, itemId });
     if (column === 0 || !areTargetsShared)
       onChange({ pairs: pairs.filter((pair) => pair[column] !== itemId) });
@@ -71,7 +70,7 @@ function TapMatchInput({
     const item = columns[column][rowIndex];
     if (!item) return null;
     const links = pairs.filter((pair) => pair[column] === item.id);
-    const link = links.find((pair) => getLinkStatus(pair) !== 'correct') ?? links[0];
+    const link = links.find((pair) => getStatus(pair) !== 'correct') ?? links[0];
     const otherColumn = column === 0 ? 1 : 0;
     const linkedItemIndex = link ? findRowIndex(otherColumn, link) : -1;
     const linkedItem = columns[otherColumn][linkedItemIndex];
@@ -86,9 +85,7 @@ function TapMatchInput({
             : label
         }
         status={
-          selection?.column === column && selection.itemId === item.id
-            ? 'selected'
-            : link && getLinkStatus(link)
+          selection?.column === column && selection.itemId === item.id ? 'selected' : link && getStatus(link)
         }
         isLarge={getMaxTextLength(columns[column]) <= 3 || areShortNumbers(columns[column])}
         layout={getMaxTextLength(columns[column]) > 4 ? 'narrow' : 'regular'}
@@ -98,10 +95,10 @@ function TapMatchInput({
     );
   }
 
-  const undoableLink = pairs.filter((pair) => getLinkStatus(pair) === 'linked').at(-1);
+  const undoableLink = pairs.filter((pair) => getStatus(pair) === 'linked').at(-1);
   return (
     <>
-      <View style={{ gap: ROW_GAP }}>
+      <LinkDrawing isEnabled={!isReadOnly} rowHeights={rowHeights} onLink={linkRows}>
         {rowHeights.map((_, rowIndex) => (
           <View
             key={rowIndex}
@@ -121,10 +118,10 @@ function TapMatchInput({
           lines={pairs.map((pair) => ({
             sourceY: rowCenters[findRowIndex(0, pair)] ?? 0,
             targetY: rowCenters[findRowIndex(1, pair)] ?? 0,
-            status: getLinkStatus(pair),
+            status: getStatus(pair),
           }))}
         />
-      </View>
+      </LinkDrawing>
       {undoableLink && (
         <Button
           testID="match-undo"
@@ -137,19 +134,25 @@ function TapMatchInput({
           className="self-center"
         />
       )}
-      {pairs.length === 0 && <InputHelp text={t('player.matchHelp')} />}
     </>
   );
 }
 
-export const tapMatchView: QuestionView<'tapMatch'> = {
-  Input: memo(TapMatchInput),
-  hasCheckButton: true,
-  createDraft: () => ({ pairs: [] }),
-  listNumberedItems: shuffleColumns,
-  listAnswerRows: ({ sourceItems, targetItems, correctPairs }) =>
-    correctPairs.map(([sourceId, targetId]) => [
-      ...selectItems(sourceItems, [sourceId]),
-      ...selectItems(targetItems, [targetId]),
-    ]),
-};
+export function TapMatchAnswer({
+  question,
+  answer,
+  seed,
+  incorrectItemIds,
+}: QuestionAnswerProps<'tapMatch'>) {
+  const rows = answer.pairs.map(([sourceId, targetId]) => [
+    ...selectItems(question.sourceItems, [sourceId]),
+    ...selectItems(question.targetItems, [targetId]),
+  ]);
+  return (
+    <AnswerCards
+      rows={rows}
+      numberedLists={shuffleColumns(question, seed)}
+      incorrectItemIds={incorrectItemIds}
+    />
+  );
+}

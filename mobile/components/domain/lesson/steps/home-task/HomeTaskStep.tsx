@@ -18,7 +18,7 @@ export function HomeTaskStep({ step, stepIndex }: StepViewProps<'homeTask'>) {
   const session = useLessonSession();
   const recorder = useRecorder();
   const { isCompleted } = useStepState(stepIndex);
-  const { instruction, image } = step.payload;
+  const { instruction, picture, image } = step.payload;
 
   function addHomeTask() {
     void recorder.recordHomeTask({
@@ -30,6 +30,7 @@ export function HomeTaskStep({ step, stepIndex }: StepViewProps<'homeTask'>) {
       instruction,
       instructionAudio: step.narrationAudio,
       image: image ?? null,
+      picture,
       lessonTitle: session.lesson.title,
       subjectId: session.lesson.subjectId,
     });
@@ -45,7 +46,13 @@ export function HomeTaskStep({ step, stepIndex }: StepViewProps<'homeTask'>) {
           {t('player.homeTaskTitle')}
         </Text>
       </View>
-      <PromptCard stepIndex={stepIndex} text={instruction} audio={step.narrationAudio} image={image} />
+      <PromptCard
+        stepIndex={stepIndex}
+        text={instruction}
+        audio={step.narrationAudio}
+        picture={picture}
+        image={image}
+      />
       {isCompleted ? (
         <Notice tone="success" message={t('player.homeTaskAdded')} />
       ) : (

@@ -1,13 +1,19 @@
 import { findSourceText, type Answer } from '@sunbula/core';
-import { useCallback, useDeferredValue, useMemo, useRef } from 'react';
-import type { ScrollView } from 'react-native';
-import { useDebouncedCallback } from '@/lib/hooks/use-debounced-callback';
-import { useLessonSession, useStepState } from '@/lib/lesson/hooks';
+import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useLessonSession, useSessionSteps, useStepState } from '@/lib/lesson/hooks';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/lesson/lesson-session';
 import { TOUCH_TARGET_SIZE } from '@/lib/theme';
-import { ReopenTextButton } from '../../../listening/ReopenTextButton';
+import { ReopenTextButton } from '../listening/ReopenTextButton';
 import { PromptCard } from '../../content/PromptCard';
-import { createInitialDraft, getQuestionView, renderQuestionInput } from '../../questions/registry';
+import { GestureDemonstration } from '../../questions/gestures/GestureDemonstration';
+import { useOpeningClips } from '../../questions/gestures/use-opening-clips';
+import {
+  createInitialDraft,
+  getPromptPicture,
+  getQuestionView,
+  renderQuestionInput,
+} from '../../questions/registry';
+import { KeepInView } from '../KeepInView';
 import type { StepViewProps } from '../step-view';
 import { StepScrollView } from '../StepScrollView';
 
@@ -25,7 +31,7 @@ function AnswerArea({ step, stepIndex }: StepViewProps<'question'>) {
   const seed = session.getShuffleSeed(step);
   const initialDraft = useMemo(() => createInitialDraft(question, seed), [question, seed]);
 
-  return renderQuestionInput(question.type, {
+  const input = renderQuestionInput(question.type, {
     question,
     stepIndex,
     seed,
@@ -41,40 +47,34 @@ function AnswerArea({ step, stepIndex }: StepViewProps<'question'>) {
     ),
     onSubmit: useCallback((answer: Answer) => session.submitAnswer(stepIndex, answer), [session, stepIndex]),
   });
+  return (
+    <KeepInView isActive={feedback !== undefined} className="gap-3">
+      {input}
+    </KeepInView>
+  );
 }
 
 export function QuestionStep({ step, stepIndex }: StepViewProps<'question'>) {
-  const { store, steps } = useLessonSession();
-  const scrollViewRef = useRef<ScrollView>(null);
-  const contentHeightRef = useRef(0);
-  const { prompt, image, caption } = step.payload;
-  const sourceText = findSourceText(steps, step);
-
-  // The feedback panel takes height from the step; the marked answer must stay in view.
-  function revealAnswer(viewportHeight: number) {
-    if (!store.getState().stepStates[stepIndex]?.tries.length) return;
-    const answerBottom = contentHeightRef.current - (sourceText ? TEXT_BUTTON_HEIGHT : 0);
-    scrollViewRef.current?.scrollTo({ y: Math.max(0, answerBottom - viewportHeight), animated: false });
-  }
-  // Where a tap submits, scrolling at once would move another option under the second tap of a double tap.
-  const revealAnswerLater = useDebouncedCallback(revealAnswer, DOUBLE_TAP_INTERVAL_MS);
-  const handleResize = getQuestionView(step.payload.type).hasCheckButton ? revealAnswer : revealAnswerLater;
+  const { prompt, caption } = step.payload;
+  const playOpeningClips = useOpeningClips(step, stepIndex);
+  const sourceText = findSourceText(useSessionSteps(), step);
 
   return (
     <StepScrollView
-      ref={scrollViewRef}
       optionalHeight={sourceText && !step.payload.sourceSentence ? TEXT_BUTTON_HEIGHT : 0}
-      onLayout={({ nativeEvent }) => handleResize(nativeEvent.layout.height)}
-      onContentSizeChange={(_width, height) => (contentHeightRef.current = height)}
+      // Where a tap submits, scrolling at once would move another option under the second tap of a double tap.
+      revealDelayMs={getQuestionView(step.payload.type).hasCheckButton ? 0 : DOUBLE_TAP_INTERVAL_MS}
     >
       <PromptCard
         stepIndex={stepIndex}
         text={prompt}
         audio={step.narrationAudio}
-        image={image}
+        {...getPromptPicture(step.payload)}
         caption={caption}
+        onSpoken={playOpeningClips}
       />
       <AnswerArea step={step} stepIndex={stepIndex} />
+      <GestureDemonstration step={step} stepIndex={stepIndex} />
       {sourceText && <ReopenTextButton source={sourceText} stepIndex={stepIndex} />}
     </StepScrollView>
   );

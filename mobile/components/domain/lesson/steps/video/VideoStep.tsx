@@ -20,27 +20,27 @@ export function VideoStep({ step, stepIndex }: StepViewProps<'video'>) {
   const session = useLessonSession();
   const isActive = useIsStepActive(stepIndex);
   const [uri, setUri] = useState<string>();
-  const [failure, setFailure] = useState<'videoFailed' | 'videoSkipped'>();
+  const [hasFailed, setHasFailed] = useState(false);
 
   // The URI is resolved once per try, so a download that ends during playback does not restart it.
   async function loadVideo() {
-    if (!step.mediaUrl) return setFailure('videoFailed');
+    if (!step.mediaUrl) return setHasFailed(true);
     setUri(await media.resolveUri(step.mediaUrl));
-    setFailure(undefined);
+    setHasFailed(false);
   }
 
   function skipVideo() {
-    setFailure('videoSkipped');
     session.completeStep(stepIndex);
+    session.goToNextStep();
   }
 
   useStepActivation(stepIndex, loadVideo);
 
   return (
     <StepScrollView>
-      {failure ? (
+      {hasFailed ? (
         <Card className="gap-3">
-          <Notice tone="gold" message={t(`player.${failure}`)} />
+          <Notice tone="gold" message={t('player.videoFailed')} />
           <View className="flex-row flex-wrap gap-3">
             <Button
               testID="video-retry"
@@ -68,7 +68,7 @@ export function VideoStep({ step, stepIndex }: StepViewProps<'video'>) {
               key={uri}
               uri={uri}
               onEnd={() => session.completeStep(stepIndex)}
-              onFailure={() => setFailure('videoFailed')}
+              onFailure={() => setHasFailed(true)}
             />
           ) : null}
         </View>

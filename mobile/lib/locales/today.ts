@@ -1,0 +1,41 @@
+export const today = {
+  ar: {
+    title: 'اليوم',
+    reason: { unfinished: 'أكمل ما بدأت', recommended: 'ننصحك به', next: 'درسك التالي', review: 'لتتذكّر' },
+    done: 'أنجزته',
+    complete: 'أحسنت! أنهيت عمل اليوم',
+    empty: 'لا دروس تنتظرك اليوم. اختر مادة لتتدرّب.',
+    seeYou: 'نلتقي غداً',
+    week: 'أيام نشاطك هذا الأسبوع: {{days}}',
+    emptyWeek: 'لم تبدأ هذا الأسبوع بعد',
+    downloadTitle: 'دروس الأيام السبعة القادمة',
+    download: {
+      absent: 'نزّل الأسبوع',
+      downloading: 'تنزيل {{percent, digits}}٪',
+      failed: 'توقّف التنزيل',
+      downloaded: 'الأسبوع منزّل',
+    },
+  },
+  en: {
+    title: 'Today',
+    reason: {
+      unfinished: 'Finish it',
+      recommended: 'Recommended',
+      next: 'Next lesson',
+      review: 'To remember',
+    },
+    done: 'Done',
+    complete: 'Well done! Today is complete',
+    empty: 'Nothing is waiting today. Choose a subject to practise.',
+    seeYou: 'See you tomorrow',
+    week: 'Your active days this week: {{days}}',
+    emptyWeek: 'No active day this week yet',
+    downloadTitle: 'Lessons for the next seven days',
+    download: {
+      absent: 'Get the week',
+      downloading: '{{percent, digits}}%',
+      failed: 'Stopped',
+      downloaded: 'Week saved',
+    },
+  },
+};
