@@ -1,8 +1,14 @@
+import { randomUUID } from 'node:crypto';
+import { hash } from '@node-rs/argon2';
+import { MAX_RESET_MAIL_COUNT } from '@sunbula/core';
 import { afterEach, describe, expect, test } from 'vitest';
-import { RESET_CODE_LIFETIME_MINUTES } from '../../server/src/controllers/password-reset.controller';
-import { createLogger } from '../../server/src/lib/logger';
-import { MAX_PASSWORD_FAILURE_COUNT, MAX_RESET_MAIL_COUNT } from '../../server/src/lib/rate-limits';
-import { buildChildRequest, TEST_PASSWORD } from '../support/api-client';
+import { createLogger } from '../../server/src/logger';
+import {
+  MAX_PASSWORD_FAILURE_COUNT,
+  RESET_CODE_LIFETIME_MINUTES,
+} from '../../server/src/accounts/rate-limits';
+import { expireSessions } from '../../server/src/models/session.model';
+import { buildAnswer, createApiClient, TEST_PASSWORD } from '../support/api-client';
 import { MAIL_FROM } from '../support/server';
 import { startFileServer } from './fixture';
 import { PIN_HASH } from './route-table';
@@ -15,8 +21,9 @@ afterEach(() => delete clock.now);
 
 const NEW_PASSWORD = 'new-password';
 const signIn = (email, password) => server.api.sendRequest('POST', '/auth/signin', { email, password });
-const confirmReset = (email, code) =>
-  server.api.sendRequest('POST', '/auth/reset/confirm', { email, code, password: NEW_PASSWORD });
+const confirmReset = (email, code, password = NEW_PASSWORD) =>
+  server.api.sendRequest('POST', '/auth/reset/confirm', { email, code, password });
+const getEndReason = async (api) => (await api.sendRequest('GET', '/family')).error?.reason;
 
 async function requestResetCode(email: string): Promise<string> {
   await server.api.post('/auth/reset', { email });
@@ -72,6 +79,78 @@ describe('sessions', () => {
     expect((await signIn(email, NEW_PASSWORD)).status).toBe(200);
   });
 
+  test('incorrect passwords in the PIN form lock only that session', async () => {
+    const { api, email, password } = await server.createFamily();
+    const setPin = (client, password) =>
+      client.sendRequest('PUT', '/family/pin', { pinHash: PIN_HASH, password });
+    for (let count = 0; count < MAX_PASSWORD_FAILURE_COUNT; count++) await setPin(api, 'incorrect');
+
+    const { status, headers } = await setPin(api, password);
+    expect([status, headers.get('Access-Control-Expose-Headers')]).toEqual([429, 'Retry-After']);
+    expect((await api.sendRequest('DELETE', '/family', { password })).status).toBe(429);
+    const otherDevice = createApiClient(server.url, (await signIn(email, password)).data.token);
+    expect((await setPin(otherDevice, password)).status).toBe(200);
+  });
+
+  test.each([
+    ['١٢٣٤٥٦٧٨', '12345678'],
+    ['12345678', '\u200f۱۲۳۴۵۶۷۸'],
+    ['سر\u200e١٢٣456', 'سر123456'],
+  ])('the password %j also matches %j', async (password, typedPassword) => {
+    const { email } = await server.createFamily({ password });
+    expect((await signIn(email, typedPassword)).status).toBe(200);
+  });
+
+  test.each([
+    ['١٢٣٤٥٦٧٨', '12345678'],
+    ['\u200f١٢٣٤5678', '\u200f١٢٣٤5678'],
+  ])(
+    'the password %j as release 1.1.0 stored it matches %j, and then any digit set',
+    async (password, typedPassword) => {
+      const { email } = await server.createFamily();
+      await database.query('UPDATE parent_users SET password_hash = $2 WHERE email = $1', [
+        email,
+        await hash(password),
+      ]);
+      expect((await signIn(email, '12345679')).status).toBe(401);
+      expect((await signIn(email, typedPassword)).status).toBe(200);
+      expect((await signIn(email, '۱۲۳۴۵۶۷۸')).status).toBe(200);
+    },
+  );
+
+  test('a token expires after a year without use, and use extends it', async () => {
+    const { api, id } = await server.createFamily();
+    const ageSession = (interval) =>
+      database.query('UPDATE sessions SET last_used_at = last_used_at - $2::interval WHERE family_id = $1', [
+        id,
+        interval,
+      ]);
+    for (const [interval, expectedReason] of [['11 months'], ['11 months'], ['13 months', 'expired']]) {
+      await ageSession(interval);
+      expect(await getEndReason(api)).toBe(expectedReason);
+    }
+    await expireSessions(database.pool);
+    expect(await database.query('SELECT FROM sessions WHERE family_id = $1', [id])).toEqual([]);
+    expect(await getEndReason(api)).toBe('expired');
+  });
+
+  test('a 401 names why the session ended, and a later deletion of the account', async () => {
+    const { api: firstDevice, email, password } = await server.createFamily();
+    const addDevice = async (password) =>
+      createApiClient(server.url, (await signIn(email, password)).data.token);
+    const devices = [firstDevice, await addDevice(password)];
+    await firstDevice.post('/auth/signout');
+    await confirmReset(email, await requestResetCode(email));
+    devices.push(await addDevice(NEW_PASSWORD));
+    expect(await Promise.all(devices.map(getEndReason))).toEqual(['signedOut', 'passwordReset', undefined]);
+
+    await devices[2].delete('/family', { password: NEW_PASSWORD });
+    const batch = { attemptId: randomUUID(), answers: [buildAnswer(randomUUID(), {})] };
+    for (const device of devices)
+      expect((await device.sendRequest('POST', '/answers', batch)).error.reason).toBe('accountDeleted');
+    expect(await getEndReason(createApiClient(server.url, 'unknown-token'))).toBeUndefined();
+  });
+
   test('the database holds no plain secret and the log no personal data', async () => {
     const { api, email, token, password, createChild } = await server.createFamily();
     const child = await createChild();
@@ -109,7 +188,7 @@ describe('password reset', () => {
       ).status,
     ).toBe(200);
 
-    expect((await confirmReset(email, code)).error.code).toBe('invalidResetCode');
+    expect((await confirmReset(email, code, 'another-password')).error.code).toBe('invalidResetCode');
     expect((await api.sendRequest('GET', '/family')).status).toBe(401);
     expect((await signIn(email, TEST_PASSWORD)).status).toBe(401);
     expect((await signIn(email, NEW_PASSWORD)).status).toBe(200);
@@ -133,36 +212,33 @@ describe('password reset', () => {
     expect((await confirmReset(email, code)).status).toBe(400);
   });
 
-  test('an unknown email and a request over the limit succeed without effect', async () => {
-    const { email } = await server.createFamily();
+  test('the request over the limit is refused alike for an unknown email, and keeps the last code', async () => {
+    const emails = [(await server.createFamily()).email, 'nobody@example.test'];
     let lastCode;
-    for (let count = 0; count < MAX_RESET_MAIL_COUNT; count++) lastCode = await requestResetCode(email);
-
-    expect(await server.api.post('/auth/reset', { email })).toBeNull();
-    expect(await server.api.post('/auth/reset', { email: 'unknown@example.test' })).toBeNull();
-    expect((await confirmReset(email, lastCode)).status).toBe(200);
+    for (let count = 0; count < MAX_RESET_MAIL_COUNT; count++) {
+      lastCode = await requestResetCode(emails[0]);
+      expect(await server.api.post('/auth/reset', { email: emails[1] })).toBeNull();
+    }
+    for (const email of emails) {
+      expect(await server.api.sendRequest('POST', '/auth/reset', { email })).toMatchObject({
+        status: 429,
+        error: { code: 'rateLimited', message: 'The limit is 5 reset codes per email in 60 minutes' },
+      });
+    }
+    expect((await confirmReset(emails[0], lastCode)).status).toBe(200);
     expect(server.smtp.messages).toEqual([]);
   });
-});
 
-describe('nicknames', async () => {
-  const { api, createChild } = await server.createFamily();
-  await (await server.createFamily()).createChild({ nickname: 'أَسَد Max' });
-  const child = await createChild({ nickname: 'قمر الليل' });
+  test('both requests can be repeated: the first code and the new session stay valid', async () => {
+    const { email } = await server.createFamily();
+    const request = { email, id: randomUUID() };
+    await server.api.post('/auth/reset', request);
+    const [code] = (await server.smtp.takeMail(email)).text.match(/\d{6}/);
+    await server.api.post('/auth/reset', request);
+    expect((await confirmReset(email, code)).status).toBe(200);
+    const { token } = (await signIn(email, NEW_PASSWORD)).data;
 
-  test.each([
-    ['اســد MAX', 409, 'nicknameTaken'],
-    ['shit', 422, 'nicknameBlocked'],
-    ['سلمى ٢٠', 422, 'nicknameContainsFirstName'],
-  ])('%s is rejected with %i', async (nickname, status, code) => {
-    const expected = { status, error: { code, message: 'Choose another nickname' } };
-    expect(await api.sendRequest('POST', '/children', buildChildRequest({ nickname }))).toMatchObject(
-      expected,
-    );
-    expect(await api.sendRequest('PATCH', `/children/${child.id}`, { nickname })).toMatchObject(expected);
-  });
-
-  test('a first name cannot change to a word of the nickname', async () => {
-    expect((await api.sendRequest('PATCH', `/children/${child.id}`, { firstName: 'قمر' })).status).toBe(422);
+    expect((await confirmReset(email, code)).status).toBe(200);
+    expect(await createApiClient(server.url, token).get('/family')).toMatchObject({ email });
   });
 });

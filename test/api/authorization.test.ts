@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { ROUTES } from '../../server/src/routes';
-import { buildAttemptRequest, createApiClient } from '../support/api-client';
+import { buildAttemptRequest, buildChildRequest, createApiClient } from '../support/api-client';
 import { startFileServer } from './fixture';
 import { createPopulatedFamily, formatRequestTarget, ROUTE_TABLE } from './route-table';
 import { dumpTables } from './table-dump';
@@ -28,7 +28,9 @@ test.each(Object.entries(ROUTE_TABLE))('%s', async (routeKey, [scope, buildReque
     return;
   }
 
-  const rowsBefore = Object.values(await dumpTables(database)).flat();
+  // The other family's sign-up counts against the shared address.
+  const { rate_limits, ...tablesBefore } = await dumpTables(database);
+  const rowsBefore = Object.values(tablesBefore).flat();
   expect(await sendAs()).toMatchObject({ status: 401, error: { code: 'unauthenticated' } });
   expect(await sendAs('unknown-token')).toMatchObject({ status: 401, error: { code: 'unauthenticated' } });
   expect((await sendAs('unknown-token', { isBodyOmitted: true })).status).toBe(401);
@@ -53,6 +55,7 @@ describe("an own child combined with another family's row", async () => {
   test.each([
     ['attempt id', 'PUT', `/attempts/${owner.attemptId}`, buildAttemptRequest(childId, lessonId)],
     ['history cursor', 'GET', `/attempts?childId=${childId}&beforeAttemptId=${owner.attemptId}`, undefined],
+    ['child id', 'POST', '/children', buildChildRequest({ id: owner.childId })],
     ['game result id', 'POST', '/game-results', { ...owner.gameResult, childId }],
   ])('%s is 404', async (_name, method, path, body) => {
     expect((await api.sendRequest(method, path, body)).status).toBe(404);

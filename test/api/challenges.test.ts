@@ -64,6 +64,14 @@ describe('points', () => {
     expect((await getProgress()).points).toBe(25);
   });
 
+  test('a step of another grade earns none, even in practice that ends in the own grade', async () => {
+    const { family, child, lesson, stepIds, getLeaderboard } = await createChallengeScenario();
+    const listedIds = [(await createScenario(server, { grade: 1 })).stepIds[0], stepIds[0]];
+    const practice = await family.startAttempt(child.id, lesson.id, { kind: 'practice', stepIds: listedIds });
+    await practice.sendAnswers(listedIds.map((stepId) => buildWindowAnswer(stepId)));
+    expect((await getLeaderboard()).ownEntry.points).toBe(10);
+  });
+
   test('a child of another grade earns none', async () => {
     const { getLeaderboard } = await createChallengeScenario();
     const { attempt, stepIds } = await createScenario(server, { grade: 3 });

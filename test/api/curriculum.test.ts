@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { createLogger } from '../../server/src/lib/logger';
+import { createLogger } from '../../server/src/logger';
 import { buildNarrationStep, buildQuestionStep, insertLesson, insertRow } from '../support/lessons';
 import { createScenario, startFileServer } from './fixture';
 
@@ -85,6 +85,21 @@ describe('console edits', () => {
 
     await database.query('UPDATE steps SET payload = $2 WHERE lesson_id = $1', [lesson.id, payload]);
     expect(await listTitles('islamic')).toEqual(['corrected', 'valid']);
+  });
+
+  test('bank questions are outside the sequence, and an invalid one hides only itself', async () => {
+    const bankFields = { isBankQuestion: true, templateKey: 'sum', narrationAudio: '/media/bank.mp3' };
+    const { id, steps } = await insertLesson(database, {
+      steps: [
+        buildQuestionStep(),
+        buildQuestionStep(bankFields),
+        buildQuestionStep({ ...bankFields, payload: {} }),
+      ],
+    });
+
+    expect(await api.get(`/lessons/${id}/steps`)).toMatchObject([{ id: steps[0].id }]);
+    expect(await api.get(`/lessons/${id}/questions`)).toMatchObject([{ id: steps[1].id, ...bankFields }]);
+    expect(await api.get(`/lessons/${id}/media`)).toMatchObject([{ url: bankFields.narrationAudio }]);
   });
 
   test('a lesson can be deleted only while it has no attempts', async () => {

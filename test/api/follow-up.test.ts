@@ -67,6 +67,17 @@ test("without a listed lesson, an editor's recommendation shows and a generated 
   expect(await api.patch(`/recommendations/${id}`, { dismissed: true })).toMatchObject({ dismissed: true });
 });
 
+test("an editor's recommendation keeps its text after its prerequisite is passed", async () => {
+  const { api, child, skill, attempt, stepIds } = await createScenario(server);
+  const weakSkill = await insertSkill(database, { prerequisiteSkillId: skill.id });
+  await insertLesson(database, { steps: [buildQuestionStep({ skillId: weakSkill.id })] });
+  const row = { childId: child.id, skillId: weakSkill.id, text: 'اقرؤوا قصة معاً' };
+  await insertRow(database, 'recommendations', row);
+  await attempt.sendAnswers([buildAnswer(stepIds[0], CORRECT_ANSWER)]);
+  await attempt.complete();
+  expect(await api.get(`/recommendations?childId=${child.id}`)).toMatchObject([row]);
+});
+
 test('the dashboard classifies skills and sums minutes by day in Asia/Hebron', async () => {
   const { api, child, lesson } = await createScenario(server);
   clock.now = new Date('2026-01-07T12:00:00Z');

@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { request as createRequest } from 'node:http';
+import { runWithConnection } from '@sunbula/runtime';
 import { afterAll, expect, test } from 'vitest';
 import { replaceDatabaseName } from '../../dev/database';
-import { runWithConnection } from '../../server/src/lib/migrations';
-import { MAX_PASSWORD_FAILURE_COUNT } from '../../server/src/lib/rate-limits';
-import { createLogger } from '../../server/src/lib/logger';
+import { MAX_PASSWORD_FAILURE_COUNT } from '../../server/src/accounts/rate-limits';
+import { createLogger } from '../../server/src/logger';
 import { buildAnswer, createApiClient } from '../support/api-client';
 import { CORRECT_ANSWER } from '../support/lessons';
 import { SERVER_SOURCE_ARGUMENTS, spawnServer } from '../support/server-process';

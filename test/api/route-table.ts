@@ -15,6 +15,8 @@ export async function createPopulatedFamily(server: TestServer) {
     buildAnswer(stepIds[0], CORRECT_ANSWER),
   ]);
   await attempt.complete();
+  await api.post('/reports', { childId, stepId: stepIds[0], reason: 'answer' });
+  await api.put(`/children/${childId}/class-position`, { lessonId: lesson.id });
   const taskStep = await insertRow(
     server.database,
     'steps',
@@ -87,12 +89,22 @@ export const ROUTE_TABLE: Record<string, [Scope, RequestBuilder]> = {
   'PATCH /children/:id': ['owner', ({ childId }) => ({ id: childId, body: buildChildRequest() })],
   'DELETE /children/:id': ['owner', selectChild],
   'GET /children/:id/progress': ['owner', selectChild],
+  'PUT /children/:id/class-position': [
+    'owner',
+    ({ childId, lessonId }) => ({
+      id: childId,
+      body: { lessonId, subjectId: 'mathematics', changedAt: new Date().toISOString() },
+    }),
+  ],
   'GET /children/:id/dashboard': ['owner', selectChild],
   'GET /subjects': ['session', () => ({ query: { grade: '2' } })],
+  'GET /recordings': ['session', () => ({})],
   'GET /lessons': ['owner', ({ childId }) => ({ query: { subject: 'mathematics', grade: '2', childId } })],
   'GET /lessons/:id': ['session', selectLesson],
   'GET /lessons/:id/steps': ['session', selectLesson],
+  'GET /lessons/:id/questions': ['session', selectLesson],
   'GET /lessons/:id/media': ['session', selectLesson],
+  'POST /lessons/fingerprints': ['session', ({ lessonId }) => ({ body: { lessonIds: [lessonId] } })],
   'PUT /attempts/:id': [
     'owner',
     ({ childId, lessonId, stepId }) => {
@@ -104,6 +116,13 @@ export const ROUTE_TABLE: Record<string, [Scope, RequestBuilder]> = {
   'GET /attempts': [
     'owner',
     ({ childId, attemptId }) => ({ query: { childId, beforeAttemptId: attemptId } }),
+  ],
+  'GET /attempts/:id': ['owner', ({ attemptId }) => ({ id: attemptId })],
+  'POST /reports': [
+    'owner',
+    ({ childId, stepId }) => ({
+      body: { childId, stepId, reason: 'audio', revision: 0, isFromParent: true },
+    }),
   ],
   'POST /answers': [
     'owner',

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
+import { runWithConnection } from '@sunbula/runtime';
 import { expect, onTestFinished, test } from 'vitest';
-import { migrateDatabase, runWithConnection } from '../../server/src/lib/migrations';
+import { migrateDatabase } from '../../server/src/database/migrations';
 import { buildAnswer, createApiClient } from '../support/api-client';
 import { createEmptyDatabase, createTemporaryDatabase } from '../support/database';
-import { buildQuestionStep, CORRECT_ANSWER, insertRow } from '../support/lessons';
+import { buildQuestionStep, CORRECT_ANSWER, insertLesson, insertRow } from '../support/lessons';
 import { startTestServer } from '../support/server';
 
 test('every entity can be inserted without the columns that the server maintains', async () => {
@@ -43,7 +44,7 @@ test('every entity can be inserted without the columns that the server maintains
 });
 
 // A release's fixture is its `pg_dump --inserts` output with the responses that it gave. Never regenerate one.
-test.each(['1.0.0'])('a database of release %s migrates with its data intact', async (release) => {
+async function openRelease(release: string) {
   const readFixture = (extension) =>
     readFile(new URL(`../fixtures/database-${release}.${extension}`, import.meta.url), 'utf8');
   const server = await startTestServer({
@@ -57,7 +58,11 @@ test.each(['1.0.0'])('a database of release %s migrates with its data intact', a
   onTestFinished(server.close);
   const { email, password, responses } = JSON.parse(await readFixture('json'));
   const api = createApiClient(server.url, (await server.api.post('/auth/signin', { email, password })).token);
+  return { api, responses, database: server.database };
+}
 
+test.each(['1.0.0', '1.1.0'])('a database of release %s migrates with its data intact', async (release) => {
+  const { api, responses } = await openRelease(release);
   for (const [path, expected] of Object.entries(responses))
     expect(await api.get(path), path).toMatchObject(expected);
 
@@ -71,4 +76,35 @@ test.each(['1.0.0'])('a database of release %s migrates with its data intact', a
     points: responses[progressPath].points + 10,
     recommendations: [],
   });
+});
+
+test('after the migration of 1.1.0, rewritten and inserted lessons change no score, pass or unlock', async () => {
+  const { api, responses, database } = await openRelease('1.1.0');
+  const [child, sibling] = responses['/children'];
+  const lessonsPath = `/lessons?subject=mathematics&grade=2&childId=${sibling.id}`;
+  const [passedLesson] = responses[lessonsPath];
+  const [, missedStep] = responses[`/lessons/${passedLesson.id}/steps`];
+  expect(await api.get(`/children/${child.id}/progress`)).toMatchObject({
+    activeDates: ['2027-01-08'],
+    questionHistory: {
+      [passedLesson.id]: { seen: expect.stringMatching(/^\w{18}$/), missed: missedStep.id.slice(-6) },
+    },
+  });
+
+  await database.query(`
+    WITH archived AS (UPDATE steps SET archived_at = now() WHERE archived_at IS NULL RETURNING *)
+    INSERT INTO steps (lesson_id, sort_order, kind, payload, skill_id)
+    SELECT lesson_id, sort_order, kind, payload, skill_id FROM archived, generate_series(1, 2);
+    UPDATE lessons SET sort_order = sort_order * 10`);
+  for (const sortOrder of [5, 15, 25]) await insertLesson(database, { sortOrder, title: 'new' });
+
+  const lessons = (await api.get(lessonsPath)).filter(({ title }) => title !== 'new');
+  expect(lessons).toMatchObject([{ isPassed: true }, { isLocked: false }, { isLocked: true }]);
+  const attemptsPath = `/attempts?childId=${child.id}`;
+  const attempts = await api.get(attemptsPath);
+  expect(attempts).toMatchObject(responses[attemptsPath]);
+  expect(attempts.map(({ kind, stepIds }) => [kind, stepIds.length])).toEqual([
+    ['lesson', 5],
+    ['lesson', 5],
+  ]);
 });

@@ -34,7 +34,7 @@ describe('/media', async () => {
   });
 
   test.each([
-    ['audio/0123456789ab.mp3', 'public, max-age=31536000, immutable'],
+    ['audio/01/0123456789ab-0a1b2c-3d4e5f.mp3', 'public, max-age=31536000, immutable'],
     ['textbooks/arabic-1-1/0123456789abcdef/1.webp', 'public, max-age=31536000, immutable'],
     ['audio/lesson-1.mp3', 'public, no-cache'],
     ['photos/202701072230.jpg', 'public, no-cache'],

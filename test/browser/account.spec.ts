@@ -7,6 +7,7 @@ async function addChild(page, firstName, grade) {
   await page.getByTestId(`choice-grade-${grade}`).tap();
   await page.getByTestId('nickname-suggestion').first().tap();
   await page.getByTestId('child-submit').tap();
+  await page.getByTestId('positions-close').tap();
   await page
     .getByTestId(/^profile-/)
     .filter({ hasText: firstName })

@@ -1,5 +1,6 @@
 import { buildAnswer } from '../support/api-client';
 import { test as base, expect, signIn } from '../support/browser';
+import { listLayoutDefects } from '../support/layout';
 import { CORRECT_ANSWER, insertRow } from '../support/lessons';
 
 const GRADE = 4;
@@ -109,11 +110,50 @@ test('a rank below the top 50 follows socket events, then polling while the sock
     await expect(ownEntry).toHaveAccessibleName(/المركز ١:/, { timeout: 3000 });
   }).toPass({ timeout: 20_000 });
   await expect(page.getByTestId('leaderboard-podium')).toContainText(child.nickname);
+});
 
-  await database.query(`UPDATE challenges SET ends_at = now() - interval '1 minute' WHERE id = $1`, [
-    challenge.id,
-  ]);
+test('the rules show, and a challenge that ends while watched keeps the screen for its final result', async ({
+  page,
+  family,
+  child,
+  challenge,
+  database,
+}) => {
+  await insertRow(database, 'challenge_entries', {
+    challengeId: challenge.id,
+    childId: child.id,
+    points: 10,
+  });
+  await page.clock.install();
+  await signIn(page, family, child);
+  await page.getByTestId('tab-Challenges').tap();
+  await expect(page.getByTestId('leaderboard-rules')).toContainText(/الصف الرابع.*قبل نهاية التحدّي/);
+
+  await database.query('UPDATE challenge_entries SET points = 30 WHERE child_id = $1', [child.id]);
+  await database.query('UPDATE challenges SET ends_at = now() WHERE id = $1', [challenge.id]);
   await page.clock.fastForward(HOUR_MS);
-  await expect(page.getByTestId(`challenge-${challenge.id}`)).toContainText('انتهى');
-  await expect(ownEntry).toHaveAccessibleName(/المركز ١:/);
+  await expect(page.getByTestId('leaderboard-final')).toBeVisible();
+  await expect(page.getByTestId('leaderboard-own-entry')).toHaveAccessibleName(/النقاط: ٣٠$/);
+});
+
+test('the podium splits no long nickname on a small phone', async ({
+  page,
+  family,
+  child,
+  challenge,
+  database,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  for (const [index, nickname] of ['صقر الجبل', 'SuperDolphin2020'].entries()) {
+    const { id: childId } = await family.createChild({ grade: GRADE, nickname });
+    await insertRow(database, 'challenge_entries', {
+      challengeId: challenge.id,
+      childId,
+      points: 120 + index,
+    });
+  }
+  await signIn(page, family, child);
+  await openChallenge(page, challenge);
+  await expect(page.getByTestId('leaderboard-podium')).toContainText('SuperDolphin2020');
+  expect(await listLayoutDefects(page.getByTestId('leaderboard'))).toEqual([]);
 });

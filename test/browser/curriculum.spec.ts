@@ -1,3 +1,4 @@
+import { drawPicture } from '@sunbula/core/pictures';
 import { expect, openLesson, signIn, test } from '../support/browser';
 import { countLoadedImages, listLayoutDefects } from '../support/layout';
 import { completeStep, getStep, seekMediaToEnd } from '../support/player';
@@ -16,15 +17,17 @@ test.use({ viewport: { width: 360, height: 640 }, contextOptions: { reducedMotio
 
 /** Lists the pictures that a step shows without a tap. */
 function listImageUrls({ payload }) {
-  const { options = [], items = [], sourceItems = [], targetItems = [] } = payload;
-  return [payload, ...options, ...items, ...sourceItems, ...targetItems].flatMap(({ image }) => image ?? []);
+  const { keyWords = [], options = [], items = [], sourceItems = [], targetItems = [] } = payload;
+  return [payload, ...keyWords, ...options, ...items, ...sourceItems, ...targetItems].flatMap(
+    ({ picture, image }) => (picture ? drawPicture(picture).images.map(({ url }) => url) : (image ?? [])),
+  );
 }
 
 async function checkAndPassStep(page, step, label) {
   const view = getStep(page, step);
   if (step.kind === 'question')
     await expect(
-      view.getByTestId(/^(option-|key-|scroll-down$)/).last(),
+      view.getByTestId(/^(option-|key-|tracing-surface$|scroll-down$)/).last(),
       `${label}: the last card or key, or the button that scrolls to it`,
     ).toBeInViewport();
   await completeStep(page, step);
@@ -52,7 +55,7 @@ for (const [grade, expectedSubjectIds] of Object.entries(SUBJECT_IDS_BY_GRADE)) 
 
     for (const lesson of lessons) {
       const steps = await database.query(
-        'SELECT * FROM steps WHERE lesson_id = $1 AND archived_at IS NULL ORDER BY sort_order',
+        'SELECT * FROM steps WHERE lesson_id = $1 AND NOT is_bank_question ORDER BY sort_order',
         [lesson.id],
       );
       await openLesson(page, lesson);

@@ -1,5 +1,8 @@
+import { GAME_FLOORS } from '@sunbula/core';
 import { expect, signIn, test } from '../support/browser';
 import { solveTasks } from '../support/games';
+import { insertRow } from '../support/lessons';
+import { tapVisible } from '../support/parent';
 
 const ARABIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
 
@@ -48,4 +51,24 @@ test('a letters floor is played offline and its result is sent on reconnect', as
   await expect
     .poll(() => family.api.get(`/game-results?childId=${child.id}`))
     .toMatchObject([{ gameId: 'letters', floor: 1 }]);
+});
+
+test('the top floor ends with a trophy, which stays on the tower', async ({ page, family, database }) => {
+  const child = await family.createChild({ grade: 1 });
+  const floors = GAME_FLOORS.numbers;
+  for (let floor = 1; floor < floors.length; floor++)
+    await insertRow(database, 'game_results', {
+      childId: child.id,
+      gameId: 'numbers',
+      floor,
+      stars: 2,
+      score: 30,
+    });
+  await signIn(page, family, child);
+  await tapVisible(page, 'games-card', 'game-numbers', `floor-${floors.length}`);
+  await expect(page.getByTestId('tower-trophy')).toHaveCount(0);
+  await solveTasks(page, floors.at(-1).generateTasks(Math.random).length);
+  await expect(page.getByTestId('stars-summary').getByTestId('tower-trophy')).toBeVisible();
+  await tapVisible(page, 'back-to-tower');
+  await expect(page.getByTestId('tower-trophy')).toBeInViewport({ ratio: 0.99 });
 });

@@ -7,7 +7,9 @@ import { openDashboard, setPin } from '../support/parent';
 
 function listCachedUrls(page: Page): Promise<string[]> {
   return page.evaluate(async () =>
-    (await (await caches.open('sunbula-lessons')).keys()).map(({ url }) => url),
+    (await (await caches.open('sunbula-lessons')).keys())
+      .map(({ url }) => url)
+      .filter((url) => !url.endsWith('phrase-recordings.json')),
   );
 }
 
@@ -24,8 +26,6 @@ test('a lesson download shows its size and progress, can be retried, and can be 
     textbookPageImage: imageUrl,
     steps: [buildNarrationStep({ narrationAudio })],
   });
-  const listCachedUrls = () =>
-    page.evaluate(async () => (await (await caches.open('sunbula-lessons')).keys()).map(({ url }) => url));
   await signIn(page, family, await family.createChild());
   await page.getByTestId('subject-mathematics').tap();
   await page.getByTestId(`download-lesson-${lesson.id}`).tap();
@@ -81,4 +81,40 @@ test('an opened lesson has seekable audio offline until the parent removes the s
   await page.getByTestId('dialog-confirm').tap();
   await expect(page.getByTestId('remove-downloads')).toBeHidden();
   await expect.poll(() => listCachedUrls(page)).toEqual([expect.stringContaining('index.json')]);
+});
+
+test('a partly cached lesson needs internet and opens on reconnect; unpublished, it leaves the list', async ({
+  page,
+  context,
+  server,
+  database,
+  family,
+  insertLesson,
+}) => {
+  const { imageUrl } = await addLessonMedia(server, 'interrupted');
+  const lesson = await insertLesson({
+    steps: [buildNarrationStep({ payload: { transcript: 'نجمع.', image: imageUrl } })],
+  });
+  const lessonRow = page.getByTestId(`lesson-${lesson.id}`);
+  await page.route(`**${imageUrl}`, (route) => route.abort());
+  await signIn(page, family, await family.createChild());
+  await openLesson(page, lesson);
+  await context.setOffline(true);
+  await page.unroute(`**${imageUrl}`);
+  await page.getByTestId('player-close').tap();
+  await lessonRow.tap();
+  await expect(page.getByTestId('error-state')).toContainText(NEEDS_INTERNET);
+
+  await context.setOffline(false);
+  await expect(
+    page.getByTestId(`step-${lesson.steps[0].id}`).locator(`img[src$="${imageUrl}"], img[src^="blob:"]`),
+  ).toHaveJSProperty('naturalWidth', 120);
+  await page.getByTestId('player-close').tap();
+  await expect(lessonRow).toContainText('يعمل دون إنترنت');
+
+  await database.query('UPDATE lessons SET published = false WHERE id = $1', [lesson.id]);
+  await lessonRow.tap();
+  await expect(page.getByTestId('error-state')).toContainText('لم يعد هذا المحتوى متاحاً');
+  await page.getByTestId('back-button').last().tap();
+  await expect(lessonRow).toHaveCount(0);
 });

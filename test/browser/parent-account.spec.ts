@@ -63,6 +63,7 @@ test('a child added in Account settings gets a dashboard tab', async ({ page, fa
   await page.getByTestId('choice-grade-1').tap();
   await page.getByTestId('child-nickname').fill(nickname);
   await page.getByTestId('child-submit').tap();
+  await page.getByTestId('positions-close').tap();
   await expect(page.getByTestId(/^edit-child-/)).toBeVisible();
   await tapVisible(page, 'back-button');
   await expect(page.getByRole('tab')).toHaveText([firstName]);

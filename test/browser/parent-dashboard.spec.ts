@@ -1,7 +1,7 @@
 import { expect, openLesson, signIn, test } from '../support/browser';
 import { buildHomeTaskStep, buildQuestionStep, insertRow, insertSkill } from '../support/lessons';
 import { restartOffline } from '../support/offline';
-import { leaveResult, openDashboard, setPin, tapVisible } from '../support/parent';
+import { createStuckLesson, leaveResult, openDashboard, setPin, tapVisible } from '../support/parent';
 import { getStep, passSteps, tapItems } from '../support/player';
 
 test.beforeEach(({ family }) => setPin(family));
@@ -92,7 +92,9 @@ test('the dashboard pages the history, separates siblings and shows dated data o
   const historyRows = page.getByTestId(/^history-/);
   await signIn(page, family);
   await openDashboard(page);
-  await expect(page.getByTestId('dashboard-strengths')).toHaveText('نقاط القوةمهارة٩٠٪مهارة٨٠٪مهارة٧٠٪');
+  await expect(page.getByTestId('dashboard-strengths')).toHaveText(
+    /^نقاط القوةمهارة٩٠٪الرياضياتمهارة٨٠٪.*٧٠٪الرياضيات$/,
+  );
   await expect(page.getByTestId('dashboard-needs')).toContainText('٤٩٪');
   await expect(page.getByTestId('weekly-chart').getByRole('img').first()).toHaveAccessibleName('السبت: ٠');
   await expect(historyRows).toHaveCount(20);
@@ -114,6 +116,73 @@ test('the dashboard pages the history, separates siblings and shows dated data o
   );
   await expect(offlinePage.getByTestId('dashboard-strengths')).toContainText('٩٠٪');
   await expect(offlinePage.getByTestId(/^history-/).first()).toContainText('٨٠٪');
+});
+
+test('a parent sees what went wrong, shares the week, starts practice, and mistakes are reported offline', async ({
+  page,
+  context,
+  family,
+  database,
+  insertLesson,
+}) => {
+  const child = await family.createChild();
+  const { lesson, nextLesson, attempt } = await createStuckLesson({ family, database, insertLesson }, child);
+  const player = await family.createChild({ firstName: 'يوسف', grade: 1 });
+  await insertRow(database, 'game_results', {
+    childId: player.id,
+    gameId: 'letters',
+    floor: 1,
+    stars: 3,
+    score: 50,
+  });
+  await page.addInitScript(() => {
+    navigator.share = async ({ text }) => void (window.sharedText = text);
+  });
+  await signIn(page, family);
+  await openDashboard(page);
+  await expect(page.getByTestId(`stuck-${lesson.id}`)).toContainText('٥٣٪');
+  await expect(page.getByTestId('dashboard-strengths')).not.toContainText('٥٣٪');
+  await page.getByTestId('share-week').tap();
+  await expect
+    .poll(() => page.evaluate(() => window.sharedText))
+    .toMatch(/سلمى.*٩ دقائق.*الدروس: ١.*الاختبارات: ١.*الرياضيات، .*٥٣٪/s);
+
+  await tapVisible(page, `child-tab-${player.id}`);
+  await expect(page.getByTestId('week-counts')).toHaveText('طوابق الألعاب: ١');
+
+  await tapVisible(page, `child-tab-${child.id}`, `history-${attempt.id}`);
+  const missedStep = lesson.steps[2];
+  const card = page.getByTestId(`missed-${missedStep.id}`);
+  await expect(card.getByTestId('answer-given')).toContainText('١');
+  await expect(card.getByTestId('answer-expected')).toContainText('٥');
+  await expect(card.getByTestId('answer-explanation')).toContainText(missedStep.payload.options[1].feedback);
+  await context.setOffline(true);
+  await card.getByTestId('report-question').tap();
+  await tapVisible(page, 'report-reason-answer', 'report-done', 'back-button');
+  await tapVisible(
+    page,
+    'progress-mathematics',
+    'class-position-mathematics',
+    `position-option-${nextLesson.id}`,
+  );
+  await expect(page.getByTestId('progress-mathematics')).toContainText(/٠ من ٢.*آخر اختبار: ٠٪/);
+  await expect(page.getByTestId(`stuck-${lesson.id}`)).toHaveCount(0);
+  await tapVisible(page, 'class-position-mathematics', 'position-clear');
+  await context.setOffline(false);
+
+  await tapVisible(page, 'start-practice', 'report-step', 'report-reason-audio', 'report-done');
+  const readRows = (sql) => () => database.query(sql, [child.id]);
+  await expect
+    .poll(readRows('SELECT * FROM step_reports WHERE child_id = $1 ORDER BY reason'))
+    .toMatchObject([
+      { step_id: missedStep.id, reason: 'answer', is_from_parent: true },
+      { reason: 'audio', is_from_parent: false },
+    ]);
+  await expect
+    .poll(readRows("SELECT kind, lesson_id FROM attempts WHERE child_id = $1 AND status = 'inProgress'"))
+    .toEqual([{ kind: 'practice', lesson_id: lesson.id }]);
+  await tapVisible(page, 'player-close', 'switch-profile', 'profile-parent');
+  await expect(page.getByTestId('pin-input')).toBeVisible();
 });
 
 test('a pupil completes a home task offline and the parent confirms it', async ({

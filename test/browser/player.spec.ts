@@ -60,7 +60,7 @@ test('a video that fails or stalls offers retry and skip', async ({ page, contex
   await expect(page.locator('video')).toBeVisible();
   await expect(page.getByTestId('step-next')).toBeDisabled();
   await page.getByTestId('video-skip').tap();
-  await expect(page.getByTestId('step-next')).toBeEnabled();
+  await expect(page.getByTestId('result-summary')).toBeVisible();
 });
 
 for (const direction of ['rtl', 'ltr']) {
@@ -128,7 +128,7 @@ test('a pass unlocks the next lesson, and low mastery recommends its prerequisit
   const child = await family.createChild();
   await signIn(page, family, child);
   await page.getByTestId('subject-mathematics').tap();
-  await expect(page.getByTestId(`lesson-${lesson.id}`)).toContainText('يُفتح بعد الدرس السابق');
+  await expect(page.getByTestId(`lesson-${lesson.id}`)).toContainText('مقفل');
   await page.goBack();
 
   await openLesson(page, prerequisite);

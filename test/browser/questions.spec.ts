@@ -47,10 +47,11 @@ test('invalid numbers prompt without costing the first try, from a hardware keyb
   } = await startLesson({
     steps: [buildNumericStep({ prompt: 'نبسّط 4/8', correctValue: '1/2', requiredFormat: 'reducedFraction' })],
   });
-  await expect(page.getByTestId('stacked-fraction')).toHaveText('٤٨');
+  await expect(page.getByTestId('prompt-text').getByTestId('stacked-fraction')).toHaveText('٤٨');
   await expect(page.getByTestId('numeric-input')).toBeFocused();
   for (const [value, expectedPrompt] of [
     ['-', 'أكمل كتابته'],
+    ['25%', 'العدد فقط'],
     ['2/4', 'أبسط صورة'],
   ]) {
     await page.keyboard.type(`${value}\n`);

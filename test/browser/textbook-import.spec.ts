@@ -60,7 +60,7 @@ test('lessons open on their printed page of an imported 200-page book with two u
   });
   const stdout = await importBook(server, 200);
   expect(stdout).toContain('Page 100 of 200');
-  expect(stdout).toContain('Imported 200 pages. PDF page 3 is printed page 1.');
+  expect(stdout).toContain('Imported 200 pages.\nPDF page 3 is printed page 1.');
 
   const child = await family.createChild({ grade: 4 });
   await signIn(page, family, child);

@@ -1,7 +1,8 @@
-import { expect, test } from '../support/browser';
+import { expect, signIn, test } from '../support/browser';
 import { buildNarrationStep, buildQuestionStep } from '../support/lessons';
-import { completeStep, getStep, readStoredVerdicts } from '../support/player';
-import { dragFingers, getCenter } from '../support/touch';
+import { completeStep, getStep, passSteps, readItemIds, readStoredVerdicts } from '../support/player';
+import { buildMatchStep, buildNumericStep, buildOrderStep } from '../support/questions';
+import { doubleTap, dragFingers, getCenter, touchInSequence } from '../support/touch';
 
 /** Longer than the browser's long-press threshold, after which it sends no click. */
 const LONG_PRESS_MS = 1200;
@@ -66,4 +67,88 @@ test('a press activates its button although the app scrolls and moves it', async
   const { x, y } = await getCenter(option);
   await page.touchscreen.tap(x, y);
   await expect(page.getByTestId('feedback-correct')).toBeVisible();
+});
+
+test('overlapping presses, a resting thumb, a slip and a drawn line each act once', async ({
+  page,
+  database,
+  startLesson,
+}) => {
+  const { steps } = await startLesson({
+    steps: [
+      buildNarrationStep(),
+      buildQuestionStep(),
+      buildNumericStep(),
+      buildOrderStep(),
+      buildMatchStep(),
+    ],
+  });
+  await passSteps(page, [steps[0]]);
+  const locate = async (stepIndex, testId) => {
+    const control = getStep(page, steps[stepIndex]).getByTestId(testId);
+    await expect(control).toBeInViewport();
+    return getCenter(control);
+  };
+  const thumb = { x: 3, y: 500 };
+
+  const [incorrect, correct] = [await locate(1, 'option-b'), await locate(1, 'option-a')];
+  await touchInSequence(page, { 0: incorrect }, { 0: incorrect, 1: correct }, { 1: correct });
+  await expect(page.getByTestId('feedback-incorrect')).toBeVisible();
+  await touchInSequence(page, { 0: thumb }, { 0: thumb, 1: correct }, { 0: thumb });
+  await page.getByTestId('step-next').tap();
+  await expect.poll(() => readStoredVerdicts(database, steps[1])).toEqual([false, true]);
+
+  const [five, six] = [await locate(2, 'key-5'), await locate(2, 'key-6')];
+  await touchInSequence(page, { 0: five }, {}, { 0: five }, { 0: five, 1: six }, { 1: six });
+  await expect(page.getByTestId('numeric-input')).toHaveValue('٥٥٦');
+  await passSteps(page, [steps[2]]);
+
+  const [firstId, secondId, thirdId] = await readItemIds(getStep(page, steps[3]));
+  for (const itemId of [firstId, secondId]) {
+    const { x, y } = await locate(3, `option-${itemId}`);
+    await touchInSequence(page, { 0: { x, y } }, { 0: { x: x + 8, y } }, { 0: { x: x + 12, y } });
+  }
+  await expect.poll(() => readItemIds(getStep(page, steps[3]))).toEqual([secondId, firstId, thirdId]);
+  await passSteps(page, [steps[3]]);
+
+  for (const [fromId, toId] of ['ay', 'ax', 'yb', 'cz'])
+    await dragFingers(page, [await locate(4, `option-${fromId}`), await locate(4, `option-${toId}`)]);
+  await expect(page.getByTestId('link-linked')).toHaveCount(3);
+  await page.getByTestId('answer-submit').tap();
+  await expect(page.getByTestId('feedback-correct')).toBeVisible();
+});
+
+test.describe('at 360x800', () => {
+  test.use({ viewport: { width: 360, height: 800 } });
+
+  test('the second tap of a double tap never reaches what appears in the player', async ({
+    page,
+    startLesson,
+  }) => {
+    const lesson = await startLesson({ textbookPageImage: '/media/absent.png' });
+    await doubleTap(page.getByTestId('textbook-button'));
+    await doubleTap(page.getByTestId('textbook-close'));
+    await doubleTap(page.getByTestId('player-close'));
+    await page.getByTestId(`lesson-${lesson.id}`).tap();
+    await completeStep(page, lesson.steps[0]);
+    await doubleTap(page.getByTestId('step-next'));
+    await page.getByTestId('practise-again').tap({ trial: true });
+    await expect(page.getByTestId('result-summary')).toBeVisible();
+  });
+
+  test('a double tap in the games opens one screen and answers nothing', async ({ page, family }) => {
+    await signIn(page, family, await family.createChild({ grade: 1 }));
+    await page.evaluate(() => {
+      window.tappedIds = [];
+      addEventListener(
+        'click',
+        ({ target }) => window.tappedIds.push(target.closest('button')?.dataset.testid),
+        true,
+      );
+    });
+    const testIds = ['games-card', 'game-numbers', 'floor-1'];
+    for (const testId of testIds) await doubleTap(page.getByTestId(testId));
+    await expect(page.getByTestId('task-0')).toBeVisible();
+    expect(await page.evaluate(() => window.tappedIds.filter(Boolean))).toEqual(testIds);
+  });
 });

@@ -1,9 +1,9 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { getExpectedAnswer } from '@sunbula/core';
+import { runWithConnection } from '@sunbula/runtime';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { checkDatabase } from '../../content/src/check/check-database';
-import { runWithDatabase } from '../../content/src/database';
 import { formatFinding } from '../../content/src/finding';
 import { loadContent } from '../../content/src/load/load-content';
 import { LESSON_DIRECTORY } from '../../content/src/paths';
@@ -38,14 +38,14 @@ afterAll(() => server.close());
 
 /** Returns the findings of the guide's rows after `sql`, which is rolled back. */
 function checkAfterEdit(sql) {
-  return runWithDatabase(server.database.url, async (client) => {
+  return runWithConnection(server.database.url, async (client) => {
     await client.query(`BEGIN; DELETE FROM lessons WHERE source_key IS NOT NULL; ${sql}`);
     return (await checkDatabase(client, server.mediaDirectory)).findings.map(formatFinding);
   });
 }
 
 test('the tests below cover every SQL block of the guide', () => {
-  expect(guide.match(/```sql/g)).toHaveLength(7);
+  expect(guide.match(/```sql/g)).toHaveLength(9);
 });
 
 test('the draft has no findings', async () => {
@@ -54,6 +54,19 @@ test('the draft has no findings', async () => {
 
 const buildPayloadEdit = (sortOrder, changes) =>
   `UPDATE steps SET payload = payload || '${JSON.stringify(changes)}' WHERE sort_order = ${sortOrder}`;
+
+test('a JSON number works where the format has a text', async () => {
+  expect(await checkAfterEdit(buildPayloadEdit(70, { correctValue: 1000, caption: 2.5 }))).toEqual([]);
+});
+
+test('unknown keys are named at any depth, also in a payload that they make invalid', async () => {
+  const changes = { hint: null, hnit: 'نَعُدُّ', commonErrors: [{ value: '1', feedback: 'لَا', audoi: '' }] };
+  const findings = await checkAfterEdit(buildPayloadEdit(70, changes));
+  expect(findings.flatMap((finding) => /(payload\S+): unknown key/.exec(finding)?.[1] ?? [])).toEqual([
+    'payload.hnit',
+    'payload.commonErrors.0.audoi',
+  ]);
+});
 
 test.each([
   [
@@ -133,6 +146,35 @@ test('publishing, correcting and unpublishing keep history and queued answers', 
     { id: attempt.id, status: 'completed' },
   ]);
   expect(await family.api.get(`/children/${child.id}/progress`)).toMatchObject({ points: 40 });
+});
+
+test('bank questions are served, and the views count their reports, misses and use without names', async () => {
+  await runSection('Add bank questions');
+  await runSection('Publish');
+  expect(await checkAfterEdit('')).toEqual([]);
+  const [question, ...otherQuestions] = await family.api.get(`/lessons/${LESSON_ID}/questions`);
+  expect(otherQuestions).toHaveLength(5);
+  const stepId = question.id;
+  for (const value of ['7', '7', '1', '12']) {
+    const { id: childId } = await family.createChild({ grade: 4 });
+    const attempt = await family.startAttempt(childId, LESSON_ID, { kind: 'practice', stepIds: [stepId] });
+    await attempt.sendAnswers([buildAnswer(stepId, { value }), buildAnswer(stepId, { value: '1' })]);
+    await attempt.complete({ minutes: 3 });
+    for (const isFromParent of [true, false])
+      await family.api.post('/reports', { childId, stepId, reason: 'answer', revision: 0, isFromParent });
+  }
+
+  const [reports, misses, weeks] = (await runSection('Find mistakes')).map(({ rows }) => rows);
+
+  expect(reports).toMatchObject([{ step_id: stepId, reason: 'answer', family_count: 1, parent_count: 1 }]);
+  expect(misses).toMatchObject([{ step_id: stepId, missed_percent: 75, commonest_wrong_answer: '7' }]);
+  expect(weeks.at(-1)).toMatchObject({ grade: 4, child_count: 4, minutes: '12', practice_count: 4 });
+  expect(weeks.at(-1).week_start.getDay()).toBe(6);
+  expect(JSON.stringify([reports, misses, weeks])).not.toMatch(new RegExp(`سلمى|نجمة|${family.id}`));
+  await server.database.query(`UPDATE steps SET payload = payload || '{"hint": "نَضْرِبُ."}' WHERE id = $1`, [
+    stepId,
+  ]);
+  expect((await runSection('Find mistakes'))[0].rows).toEqual([]);
 });
 
 test('clearing the hash restores an edited starter lesson', async () => {

@@ -32,6 +32,20 @@ function listCandidateAnswers(question) {
         { pairs: question.correctPairs.map(([sourceId], index) => [sourceId, rotatedPairs[index][1]]) },
       ];
     }
+    case 'fillBlanks':
+      return [
+        { tileIds: rotateItems(question.correctTileIds) },
+        ...question.tiles.map(({ id }) => ({ tileIds: [id, ...question.correctTileIds.slice(1)] })),
+      ];
+    case 'tapTargets':
+      return question.targets.map(({ id }) => ({ targetIds: [id] }));
+    case 'columnArithmetic': {
+      const answer = getExpectedAnswer(question);
+      const [cellId] = Object.keys(answer.digits);
+      return ['1', '2'].map((digit) => ({ ...answer, digits: { ...answer.digits, [cellId]: digit } }));
+    }
+    case 'tracing':
+      return ['L', 'O'].map((glyph) => getExpectedAnswer({ ...question, glyph }));
   }
 }
 
@@ -102,7 +116,7 @@ test('every lesson has a served sample page, and every question a region on it',
      FROM lessons
      JOIN textbook_pages AS page ON page.image_url = textbook_page_image
      JOIN steps ON lesson_id = lessons.id AND kind = 'question'
-     GROUP BY page.image_url`,
+     GROUP BY lessons.id, page.image_url`,
   );
   expect(lessons).toHaveLength(lessonFiles.length);
   for (const { url, hasRegions } of lessons) {

@@ -89,6 +89,12 @@ export function createDevice(standIn: StandIn, disk = createDisk()) {
       device.services.setConnected(!isOffline);
     },
 
+    /** Unlike `setOffline`, it leaves the other devices online. */
+    setDisconnected(isDisconnected: boolean): void {
+      network.isDisconnected = isDisconnected;
+      device.services.setConnected(!isDisconnected);
+    },
+
     shiftClock(offsetMs: number): void {
       clockErrorMs += offsetMs;
       vi.setSystemTime(Date.now() + offsetMs);
@@ -104,6 +110,14 @@ export function createDevice(standIn: StandIn, disk = createDisk()) {
   return device;
 }
 export type Device = ReturnType<typeof createDevice>;
+
+export async function startSignedInDevice(standIn: StandIn): Promise<Device> {
+  const device = createDevice(standIn);
+  await device.startApp();
+  await device.signIn();
+  await flushTasks();
+  return device;
+}
 
 /** Creates a stand-in with sample lessons and a family of two children, and a device that is signed in. */
 export async function createScenario(lessonCount = 3) {

@@ -49,3 +49,15 @@ test('a new child earns points offline before the first fetch of the progress', 
   await device.startApp();
   expect(device.getProgress(childId).points).toBe(10);
 });
+
+test('a refresh after a deletion stores nothing for the deleted child', async () => {
+  const {
+    standIn,
+    device,
+    childIds: [childId],
+  } = await createScenario();
+  standIn.state.children.delete(childId);
+  await device.services.sync.removeChild(childId);
+  await expect(device.services.sync.gameResults.refreshState(childId)).rejects.toMatchObject({ status: 404 });
+  expect([...device.disk.values.keys()].filter((key) => key.includes(childId))).toEqual([]);
+});

@@ -1,5 +1,5 @@
 import { assertExpectedSize, type FileCache } from '@/lib/offline/file-cache';
-import type { KeyValueStorage } from '@/lib/services/storage';
+import type { KeyValueStorage } from '../../mobile/lib/storage/key-value-storage';
 
 /** What survives a restart. */
 export function createDisk() {

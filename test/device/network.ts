@@ -21,19 +21,24 @@ const createPendingPromise = () => new Promise<never>(() => {});
 /** The link between a device and the stand-in. `faults` apply to the next requests, one each. */
 export function createNetwork(standIn: StandIn, callServer: StandIn['handleRequest']) {
   const network = {
+    /** Unlike the stand-in's switch, it affects only this device. */
+    isDisconnected: false,
     faults: [] as (string | undefined)[],
     /** Faults by media path: `lostRequest` or `portalPage`. */
     mediaFaults: new Map<string, string>(),
     requests: [] as StandInRequest[],
     mediaPaths: [] as string[],
     listWriteBodies: () =>
-      network.requests.filter(({ method }) => method !== 'GET').map(({ bodyText }) => JSON.parse(bodyText)),
+      network.requests
+        .filter(({ method, url }) => method !== 'GET' && url !== '/lessons/fingerprints')
+        .map(({ bodyText }) => JSON.parse(bodyText)),
     createHttpAdapter,
     fetchMedia,
   };
 
   async function transmitRequest(request: StandInRequest): Promise<StandInResponse> {
     network.requests.push(request);
+    if (network.isDisconnected) throw new Error('network.isDisconnected is true');
     const fault = network.faults.shift();
     if (fault in INTERCEPTED_RESPONSES) return INTERCEPTED_RESPONSES[fault];
     if (fault === 'lostRequest') return createPendingPromise();

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { computeRetryDelay, MAX_RETRY_DELAY_MS } from '@/lib/services/scheduling';
+import { computeRetryDelay, MAX_RETRY_DELAY_MS } from '../../mobile/lib/scheduling';
 import { DROP_LOG_KEY, MAX_DROP_LOG_LENGTH } from '@/lib/sync/drop-log';
 import { advanceTime, createScenario, flushTasks, installDeviceEnvironment } from './device';
 import { FAULTS } from './network';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import {
   gameResultRequestSchema,
-  HOME_TASK_STATES,
   homeTaskRequestSchema,
   LEADERBOARD_SIZE,
+  mergeHomeTask,
   type Challenge,
 } from '@sunbula/core';
 import { correctTimestamp } from './progress';
@@ -48,7 +48,7 @@ export const activityRoutes: RouteTable = {
       id: randomUUID(),
       childId,
       stepId,
-      state,
+      state: 'todo',
       note: null,
       instruction: step.payload.instruction,
       instructionAudio: step.narrationAudio,
@@ -56,10 +56,8 @@ export const activityRoutes: RouteTable = {
       lessonTitle: lesson.title,
       subjectId: lesson.subjectId,
     };
-    if (HOME_TASK_STATES.indexOf(state) >= HOME_TASK_STATES.indexOf(entry.state)) entry.state = state;
-    entry.note = note ?? entry.note;
-    homeTasks.set(stepId, entry);
-    return entry;
+    homeTasks.set(stepId, mergeHomeTask(entry, { state, note }));
+    return homeTasks.get(stepId);
   },
   'GET /home-tasks': (context) =>
     [...requireChildRecord(context, context.query.childId).homeTasks.values()].reverse(),

@@ -2,15 +2,19 @@ import {
   answerBatchRequestSchema,
   ATTEMPT_PAGE_SIZE,
   attemptRequestSchema,
+  attemptSchema,
+  classPositionRequestSchema,
   recommendationUpdateRequestSchema,
-  summarizeAttempt,
+  reduceProgress,
+  stepReportRequestSchema,
 } from '@sunbula/core';
 import {
   buildSnapshot,
   correctTimestamp,
-  listAttemptAnswers,
-  markPassedLessons,
-  storeAnswer,
+  listRecommendations,
+  saveAttempt,
+  scoreAttempt,
+  storeAnswers,
 } from './progress';
 import {
   HttpError,
@@ -23,73 +27,94 @@ import {
   type StoredAttempt,
 } from './state';
 
-function describeAttempt(state: State, record: ChildRecord, attempt: StoredAttempt) {
-  const { lesson, steps } = requireValue(state.lessons.get(attempt.lessonId));
-  const { correct, total, score } = summarizeAttempt(steps, listAttemptAnswers(record, attempt.id));
-  return { ...attempt, lessonTitle: lesson.title, subjectId: lesson.subjectId, correct, total, score };
+function describeAttempt(state: State, attempt: StoredAttempt) {
+  const { lesson } = requireValue(state.lessons.get(attempt.lessonId));
+  const activity = attempt.kind === 'test' ? 'unitTest' : attempt.kind;
+  return attemptSchema.parse({
+    ...lesson,
+    ...attempt,
+    ...scoreAttempt(state, attempt),
+    lessonTitle: lesson.title,
+    activity,
+  });
+}
+
+function listMastery({ child, progress }: ChildRecord) {
+  return Object.entries(progress.mastery).map(([skillId, value]) => ({
+    childId: child.id,
+    skillId,
+    value,
+    lastUpdated: new Date(progress.lastAnswerDates[skillId]).toISOString(),
+  }));
 }
 
 export const attemptRoutes: RouteTable = {
   'PUT /attempts/:id': (context) => {
     const { state, id } = context;
-    const { sentAt, ...request } = attemptRequestSchema.parse(context.body);
+    const request = attemptRequestSchema.parse(context.body);
     const record = requireChildRecord(context, request.childId);
-    requireValue(state.lessons.get(request.lessonId));
     if ([...state.children.values()].some((other) => other !== record && other.attempts.has(id)))
       throw new HttpError(404, 'notFound');
-    const previous = record.attempts.get(id);
-    if (previous?.status === 'completed') return describeAttempt(state, record, previous);
-
-    const finishedAt = request.finishedAt
-      ? correctTimestamp(request.finishedAt, sentAt)
-      : new Date().toISOString();
-    const attempt = {
-      ...request,
-      id,
-      currentStepId: request.currentStepId ?? null,
-      startedAt: previous?.startedAt ?? correctTimestamp(request.startedAt, sentAt),
-      finishedAt: request.status === 'completed' ? finishedAt : null,
-    };
-    record.attempts.delete(id);
-    record.attempts.set(id, attempt);
-    markPassedLessons(state, record);
-    return describeAttempt(state, record, attempt);
+    return describeAttempt(state, saveAttempt(state, record, { ...request, id }));
   },
   'GET /attempts': (context) => {
-    const record = requireChildRecord(context, context.query.childId);
-    const attempts = [...record.attempts.values()].sort((left, right) =>
-      right.startedAt.localeCompare(left.startedAt),
-    );
+    const attempts = [...requireChildRecord(context, context.query.childId).attempts.values()]
+      .reverse()
+      .sort((left, right) => right.updatedAt.localeCompare(left.updatedAt));
     const startIndex = attempts.findIndex(({ id }) => id === context.query.beforeAttemptId) + 1;
     return attempts
       .slice(startIndex, startIndex + ATTEMPT_PAGE_SIZE)
-      .map((attempt) => describeAttempt(context.state, record, attempt));
+      .map((attempt) => describeAttempt(context.state, attempt));
+  },
+  'GET /attempts/:id': (context) => {
+    const { state, id } = context;
+    const record = requireValue(listFamilyRecords(context).find(({ attempts }) => attempts.has(id)));
+    const attempt = record.attempts.get(id);
+    const missedQuestions = state.lessons.get(attempt.lessonId).steps.flatMap((step) => {
+      const firstTry = attempt.answers.find(({ stepId }) => stepId === step.id);
+      return firstTry?.isCorrect === false ? { step, answer: firstTry.answer } : [];
+    });
+    return { ...describeAttempt(state, attempt), missedQuestions };
   },
   'POST /answers': (context) => {
-    const { attemptId, answers, sentAt } = answerBatchRequestSchema.parse(context.body);
-    const record = requireValue(listFamilyRecords(context).find(({ attempts }) => attempts.has(attemptId)));
-    const attempt = requireValue(record.attempts.get(attemptId));
-    return {
-      results: answers.map((answer) => ({
-        id: answer.id,
-        status: storeAnswer(context.state, record, attempt, answer, sentAt),
-      })),
-    };
+    const request = answerBatchRequestSchema.parse(context.body);
+    const record = requireValue(
+      listFamilyRecords(context).find(({ attempts }) => attempts.has(request.attemptId)),
+    );
+    return { results: storeAnswers(context.state, record, request) };
   },
   'GET /children/:id/progress': (context) =>
     buildSnapshot(context.state, requireChildRecord(context, context.id)),
-  'GET /mastery': (context) => [...requireChildRecord(context, context.query.childId).mastery.values()],
+  'PUT /children/:id/class-position': (context) => {
+    const { lessonId, sentAt, ...request } = classPositionRequestSchema.parse(context.body);
+    const record = requireChildRecord(context, context.id);
+    const { subjectId } = lessonId ? requireValue(context.state.lessons.get(lessonId)).lesson : request;
+    const changedAt = correctTimestamp(request.changedAt, sentAt);
+    if (changedAt >= (record.positionChangeTimes.get(subjectId) ?? '')) {
+      record.positionChangeTimes.set(subjectId, changedAt);
+      record.progress = reduceProgress(record.progress, {
+        type: 'classPosition',
+        subjectId,
+        lessonId,
+        changedAt,
+      });
+    }
+    return record.progress.classPositions;
+  },
+  'POST /reports': (context) => {
+    const report = stepReportRequestSchema.parse(context.body);
+    requireChildRecord(context, report.childId).reports.set(`${report.stepId}/${report.reason}`, report);
+  },
+  'GET /mastery': (context) => listMastery(requireChildRecord(context, context.query.childId)),
   // Mastery here changes only through answers, so a recomputation gives the stored values.
-  'PUT /mastery': (context) => [
-    ...requireChildRecord(context, Object(context.body).childId).mastery.values(),
-  ],
+  'PUT /mastery': (context) => listMastery(requireChildRecord(context, Object(context.body).childId)),
   'GET /recommendations': (context) =>
-    [...requireChildRecord(context, context.query.childId).recommendations.values()].filter(
+    listRecommendations(context.state, requireChildRecord(context, context.query.childId)).filter(
       ({ dismissed }) => !dismissed,
     ),
   'PATCH /recommendations/:id': (context) => {
     const recommendation = listFamilyRecords(context)
-      .flatMap(({ recommendations }) => [...recommendations.values()])
+      .flatMap((record) => listRecommendations(context.state, record))
       .find(({ id }) => id === context.id);
     return Object.assign(requireValue(recommendation), recommendationUpdateRequestSchema.parse(context.body));
   },

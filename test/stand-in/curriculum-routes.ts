@@ -1,6 +1,21 @@
-import { computeLessonStates, gradeSchema, listLessonMediaUrls, type Subject } from '@sunbula/core';
-import { buildSnapshot } from './progress';
-import { requireChildRecord, requireValue, type RouteContext, type RouteTable } from './state';
+import {
+  computeLessonFingerprint,
+  computeLessonStates,
+  gradeSchema,
+  hashLessonContent,
+  lessonFingerprintsRequestSchema,
+  listLessonMediaUrls,
+  type Subject,
+} from '@sunbula/core';
+import { buildSnapshot, listPublishedLessons } from './progress';
+import {
+  requireChildRecord,
+  requireValue,
+  type RouteContext,
+  type RouteTable,
+  type State,
+  type StoredLesson,
+} from './state';
 
 function createSubject(id: string, nameAr: string, nameEn: string, colour: string, minGrade = 1): Subject {
   return { id, nameAr, nameEn, colour, minGrade, maxGrade: 6 };
@@ -20,7 +35,15 @@ function requirePublishedLesson({ state, id }: RouteContext) {
   return requireValue(content?.lesson.published ? content : undefined);
 }
 
+function listMediaFiles({ media }: State, { lesson, steps, questions = [] }: StoredLesson) {
+  return listLessonMediaUrls(lesson, [...steps, ...questions]).map((url) => ({
+    url,
+    byteSize: media.get(url)?.length ?? null,
+  }));
+}
+
 export const curriculumRoutes: RouteTable = {
+  'GET /recordings': () => ({}),
   'GET /subjects': ({ query }) => {
     if (query.grade === undefined) return SUBJECTS;
     const grade = gradeSchema.parse(Number(query.grade));
@@ -29,22 +52,26 @@ export const curriculumRoutes: RouteTable = {
   'GET /lessons': (context) => {
     const { state, query } = context;
     const grade = gradeSchema.parse(Number(query.grade));
-    const lessons = [...state.lessons.values()]
-      .map(({ lesson: { textbookTitle, textbookPages, ...lesson } }) => lesson)
-      .filter((lesson) => lesson.published && lesson.subjectId === query.subject && lesson.grade === grade)
-      .sort(
-        (left, right) => left.semester - right.semester || left.unit - right.unit || left.order - right.order,
-      );
+    const lessons = listPublishedLessons(state, query.subject, grade);
     if (!query.childId) return lessons;
     return computeLessonStates(lessons, buildSnapshot(state, requireChildRecord(context, query.childId)));
   },
   'GET /lessons/:id': (context) => requirePublishedLesson(context).lesson,
   'GET /lessons/:id/steps': (context) => requirePublishedLesson(context).steps,
-  'GET /lessons/:id/media': (context) => {
-    const { lesson, steps } = requirePublishedLesson(context);
-    return listLessonMediaUrls(lesson, steps).map((url) => ({
-      url,
-      byteSize: context.state.media.get(url)?.length ?? null,
-    }));
-  },
+  'GET /lessons/:id/questions': (context) => requirePublishedLesson(context).questions ?? [],
+  'GET /lessons/:id/media': (context) => listMediaFiles(context.state, requirePublishedLesson(context)),
+  'POST /lessons/fingerprints': ({ state, body }) =>
+    Object.fromEntries(
+      lessonFingerprintsRequestSchema
+        .parse(body)
+        .lessonIds.map((id) => state.lessons.get(id))
+        .filter((content) => content?.lesson.published)
+        .map((content) => [
+          content.lesson.id,
+          computeLessonFingerprint(
+            hashLessonContent({ questions: [], ...content }),
+            listMediaFiles(state, content),
+          ),
+        ]),
+    ),
 };

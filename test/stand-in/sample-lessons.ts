@@ -65,6 +65,7 @@ export function createSampleLesson(order: number): StoredLesson {
       mediaUrl: null,
       language: null,
     })) as Step[],
+    questions: [],
   };
 }
 

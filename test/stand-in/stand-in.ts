@@ -37,8 +37,8 @@ interface Switches {
   getRefusalStatus?(request: StandInRequest): number | undefined;
 }
 
-function toErrorResponse({ status, code, message }: HttpError): StandInResponse {
-  return { status, bodyText: JSON.stringify({ error: { code, message } }) };
+function toErrorResponse({ status, code, message, reason }: HttpError): StandInResponse {
+  return { status, bodyText: JSON.stringify({ error: { code, message, reason } }) };
 }
 
 /** The API in memory, independent of any transport. `listenOnLoopback` serves it over HTTP. */
@@ -51,7 +51,8 @@ export function createStandIn() {
     const route = `${method} ${pathname.replace(UUID_PATTERN, ':id')}`;
     const token = authorization?.replace('Bearer ', '');
     const account = state.sessions.get(token);
-    if (!account && !(route in publicRoutes)) throw new HttpError(401, 'unauthenticated');
+    if (!account && !(route in publicRoutes))
+      throw new HttpError(401, 'unauthenticated', state.endedSessions.get(token)?.reason);
     const id = UUID_PATTERN.exec(pathname)?.[0];
     const body = bodyText ? JSON.parse(bodyText) : undefined;
     return requireValue(ROUTES[route])({

@@ -1,27 +1,34 @@
 import type {
   ApiErrorCode,
-  AttemptRequest,
   Challenge,
   Child,
   Family,
   GameResult,
   HomeTaskEntry,
   LessonDetail,
-  Mastery,
-  OpenRecommendation,
+  ProgressSnapshot,
   Recommendation,
+  SessionEndReason,
   Step,
   StepAnswer,
+  StepReportRequest,
+  StoredAttempt as CoreAttempt,
 } from '@sunbula/core';
-import { uuidSchema } from '@sunbula/core';
+import { EMPTY_PROGRESS, uuidSchema } from '@sunbula/core';
 
 export interface StoredLesson {
   lesson: LessonDetail;
   steps: Step[];
+  /** The bank. */
+  questions: Step[];
+  /** Steps that are no longer served, but whose answers are still accepted. */
+  archivedSteps?: Step[];
 }
 
-export interface StoredAttempt extends Omit<AttemptRequest, 'sentAt'> {
-  id: string;
+export interface StoredAttempt extends CoreAttempt {
+  /** In stored order. */
+  answers: StepAnswer[];
+  isSuperseded: boolean;
 }
 
 interface StoredAnswer extends StepAnswer {
@@ -35,19 +42,37 @@ export interface ChildRecord {
   attempts: Map<string, StoredAttempt>;
   /** By id, in stored order. */
   answers: Map<string, StoredAnswer>;
-  answersByAttemptId: Map<string, StepAnswer[]>;
-  mastery: Map<string, Mastery>;
-  /** The open recommendation of each skill. */
-  recommendations: Map<string, Recommendation & OpenRecommendation>;
-  passedLessonIds: Set<string>;
+  /** Without the points and the attempts. */
+  progress: ProgressSnapshot;
+  /** By subject id. */
+  positionChangeTimes: Map<string, string>;
+  /** As last listed. */
+  recommendations: Recommendation[];
+  reports: Map<string, StepReportRequest>;
   gameResults: Map<string, GameResult>;
   homeTasks: Map<string, HomeTaskEntry>;
+}
+
+export function createChildRecord(child: Child): ChildRecord {
+  return {
+    child,
+    attempts: new Map(),
+    answers: new Map(),
+    progress: EMPTY_PROGRESS,
+    positionChangeTimes: new Map(),
+    recommendations: [],
+    reports: new Map(),
+    gameResults: new Map(),
+    homeTasks: new Map(),
+  };
 }
 
 export interface Account {
   family: Family;
   password: string;
   resetCode?: string;
+  resetRequestId?: string;
+  usedResetCode?: string;
 }
 
 export function createState() {
@@ -56,6 +81,8 @@ export function createState() {
     accounts: new Map<string, Account>(),
     /** By token. */
     sessions: new Map<string, Account>(),
+    /** By token. */
+    endedSessions: new Map<string, { account: Account; reason: SessionEndReason }>(),
     children: new Map<string, ChildRecord>(),
     lessons: new Map<string, StoredLesson>(),
     challenges: new Map<string, Challenge>(),
@@ -82,6 +109,7 @@ export class HttpError extends Error {
   constructor(
     readonly status: number,
     readonly code: ApiErrorCode,
+    readonly reason?: SessionEndReason,
   ) {
     super(`The request failed with code ${code}`);
   }

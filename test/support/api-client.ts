@@ -36,7 +36,7 @@ export function buildChildRequest(overrides = {}) {
   return {
     firstName: 'سلمى',
     grade: 2,
-    nickname: `نجمة ${randomInt(1e9)}`,
+    nickname: `${randomInt(1e5)} نجمة ${randomInt(1e5)}`,
     avatarId: 'avatar-1',
     ...overrides,
   };

@@ -1,7 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
-import { createDatabase, readDevelopmentSettings, replaceDatabaseName } from '../../dev/database';
-import { migrateDatabase, runWithConnection } from '../../server/src/lib/migrations';
+import {
+  createDatabase,
+  dropDatabase,
+  readDevelopmentSettings,
+  replaceDatabaseName,
+} from '../../dev/database';
+import { migrateDatabase } from '../../server/src/database/migrations';
 
 export type TemporaryDatabase = Awaited<ReturnType<typeof createEmptyDatabase>>;
 
@@ -22,9 +27,7 @@ export async function createEmptyDatabase(serverUrl = readDevelopmentSettings().
     },
     async drop() {
       await pool.end();
-      await runWithConnection(replaceDatabaseName(url, 'postgres'), (client) =>
-        client.query(`DROP DATABASE ${name} WITH (FORCE)`),
-      );
+      await dropDatabase(url);
     },
   };
 }

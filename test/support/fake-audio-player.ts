@@ -1,4 +1,5 @@
 import { Playback } from '../../mobile/lib/audio/playback';
+import { createPlayerPool } from '../../mobile/lib/audio/player-pool';
 
 export const PLATFORMS = ['android', 'ios', 'web'] as const;
 export const CLIP_DURATION_MS = 4000;
@@ -30,7 +31,7 @@ export class FakeAudioPlayer {
   private timer = setInterval(() => this.advanceClock(), TICK_MS);
 
   constructor(
-    readonly source: string,
+    public source: string,
     private readonly platform: (typeof PLATFORMS)[number],
   ) {}
 
@@ -91,6 +92,17 @@ export class FakeAudioPlayer {
     Object.assign(this, { rate, pitchQuality });
   }
 
+  replace(source: string | number) {
+    this.assertNotReleased();
+    Object.assign(this, {
+      source: String(source),
+      positionMs: 0,
+      ageMs: 0,
+      hasData: false,
+      heardPositions: [],
+    });
+  }
+
   remove() {}
 
   release() {
@@ -139,11 +151,16 @@ export class FakeAudioPlayer {
 }
 
 /** Returns a `Playback` factory and the players that it has created. */
-export function createFakeAudio(platform: (typeof PLATFORMS)[number], playerOverrides = {}) {
+export function createFakeAudio(
+  platform: (typeof PLATFORMS)[number],
+  playerOverrides = {},
+  poolCapacity = 0,
+) {
   const players: FakeAudioPlayer[] = [];
   function createPlayer(source) {
     players.push(Object.assign(new FakeAudioPlayer(source, platform), playerOverrides));
     return players.at(-1);
   }
-  return { players, createPlayback: (source) => new Playback(source, async (url) => url, createPlayer) };
+  const pool = createPlayerPool(createPlayer, poolCapacity);
+  return { players, createPlayback: (source) => new Playback(source, async (url) => url, pool) };
 }

@@ -27,6 +27,17 @@ export const SOURCE_STEPS = {
   simulation: { simulation: 'نَسْقِي.', type: 'plantWater', config: { targetDropCount: '5' } },
 };
 
+export const SUM_TEMPLATE = {
+  template: 'sum',
+  vars: { a: '1..9', b: '1..9', sum: 'a + b' },
+  where: 'sum < 10',
+  number: 'مَا النَّاتِجُ؟',
+  caption: '$a + $b',
+  answer: '$sum',
+  errors: ['${a * b} => هَذَا ضَرْبٌ.'],
+  ...HELP,
+};
+
 /** Builds a lesson file's document that has no findings. `stepOverrides` is keyed like SOURCE_STEPS. */
 export function buildLessonDocument(overrides = {}, stepOverrides = {}) {
   return {

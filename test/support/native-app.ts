@@ -8,6 +8,14 @@ import { createSampleFamily } from '../stand-in/sample-family';
 import { publishSampleLessons, SHARED_IMAGE_URL, toFixedUuid } from '../stand-in/sample-lessons';
 import { createStandIn } from '../stand-in/stand-in';
 
+const SKILL = { skillId: toFixedUuid(1), title: 'الجمع', subjectId: 'mathematics' };
+/** The stand-in has no dashboard route. */
+const DASHBOARD = {
+  strengths: [{ ...SKILL, value: 0.9 }],
+  needs: [{ ...SKILL, value: 0.3 }],
+  week: Array.from({ length: 7 }, (_, index) => ({ date: `2027-01-0${index + 2}`, minutes: index })),
+};
+
 /** Compiles the app's stylesheet as Metro does for a phone. Without it, Jest ignores every class name. */
 export function registerNativeStyles(platform: string): void {
   const css = execFileSync('npx', ['tailwindcss', '--input', 'global.css'], {
@@ -32,11 +40,17 @@ export async function createAppScenario(steps: object[]) {
     ...step,
   }));
 
-  const { children } = await createSampleFamily(standIn, [{ firstName: 'ليلى', nickname: 'Falcon' }]);
+  const { session, children } = await createSampleFamily(standIn, [
+    { firstName: 'ليلى', nickname: 'Falcon' },
+  ]);
   const [child] = children;
 
   const disk = createDisk();
-  const network = createNetwork(standIn, standIn.handleRequest);
+  const network = createNetwork(standIn, async (request) =>
+    request.url.endsWith('/dashboard')
+      ? { status: 200, bodyText: JSON.stringify({ data: DASHBOARD }) }
+      : standIn.handleRequest(request),
+  );
   const runOperation = async (operation) => operation();
   const services = createServices({
     apiUrl: 'http://localhost',
@@ -44,5 +58,11 @@ export async function createAppScenario(steps: object[]) {
     fileCache: createMemoryFileCache(disk, runOperation, network.fetchMedia),
     httpAdapter: network.createHttpAdapter(runOperation),
   });
-  return { ...content, services, child, childRecord: standIn.state.children.get(child.id) };
+  return {
+    ...content,
+    services,
+    family: standIn.state.sessions.get(session.token).family,
+    child,
+    childRecord: standIn.state.children.get(child.id),
+  };
 }

@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import { hash } from 'bcryptjs';
-import type { TestFamily } from './api-client';
+import { buildAnswer, type TestFamily } from './api-client';
+import { CORRECT_ANSWER, INCORRECT_ANSWER } from './lessons';
+import { insertBankLesson } from './practice';
 
 export const TEST_PIN = '0427';
 
@@ -37,4 +39,16 @@ export async function leaveResult(page: Page): Promise<void> {
   await page.getByTestId('result-summary').getByTestId('back-button').tap();
   await expect(page.getByTestId('result-summary')).toHaveCount(0);
   await tapVisible(page, 'back-button');
+}
+
+/** Leaves `child` at 53% in a completed lesson whose last question was missed, and with a test result. */
+export async function createStuckLesson(fixtures, { id: childId, grade }) {
+  const lesson = await insertBankLesson(fixtures, { grade, title: 'الجمع ضمن ٩' });
+  const nextLesson = await fixtures.insertLesson({ grade });
+  const attempt = await fixtures.family.startAttempt(childId, lesson.id);
+  const answers = [CORRECT_ANSWER, CORRECT_ANSWER, INCORRECT_ANSWER];
+  await attempt.sendAnswers(answers.map((answer, index) => buildAnswer(lesson.steps[index].id, answer)));
+  await attempt.complete({ minutes: 9 });
+  await (await fixtures.family.startAttempt(childId, lesson.id, { kind: 'test' })).complete();
+  return { lesson, nextLesson, attempt };
 }

@@ -1,4 +1,13 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { solveSimulation } from './simulations';
+import {
+  createGlyphModel,
+  findEntrySeparator,
+  layOutColumns,
+  listModelStrokes,
+  compactStrokes,
+} from '@sunbula/core';
+import { touchPath } from './touch';
 
 export function getStep(page: Page, step: { id: string }): Locator {
   return page.getByTestId(`step-${step.id}`);
@@ -15,48 +24,53 @@ export async function tapItems(stepView: Locator, itemIds: Iterable<string>): Pr
   for (const itemId of itemIds) await stepView.getByTestId(`option-${itemId}`).tap();
 }
 
-async function tapRepeatedly(control: Locator, tapCount: number): Promise<void> {
-  for (let index = 0; index < tapCount; index++) await control.tap();
+export async function tapKeys(stepView: Locator, keyIds: Iterable<string>): Promise<void> {
+  for (const keyId of keyIds) await stepView.getByTestId(`key-${keyId}`).tap();
 }
 
-/** Enters the expected answer of a question, or reaches the goal of a simulation, by touch. */
+/** Draws `strokes`, in hundredths of the tracing board. */
+export async function drawStrokes(stepView: Locator, strokes: number[][][]): Promise<void> {
+  const surface = stepView.getByTestId('tracing-surface');
+  for (const stroke of compactStrokes(strokes, 6)) {
+    await surface.scrollIntoViewIfNeeded();
+    const { x, y, width } = await surface.boundingBox();
+    await touchPath(
+      stepView.page(),
+      stroke.map((point) => ({ x: x + (point[0] * width) / 100, y: y + (point[1] * width) / 100 })),
+    );
+  }
+}
+
+/** Enters the expected answer of a question by touch. */
 const SOLVERS = {
   numericInput: (view, { correctValue }) => view.getByTestId('numeric-input').fill(correctValue),
-  tapMatch: (view, { correctPairs }) => tapItems(view, correctPairs.flat()),
+  tapMatch: (view, { correctPairs, layout }) =>
+    tapItems(
+      view,
+      correctPairs.flatMap((pair) => (layout === 'diagram' ? pair.toReversed() : pair)),
+    ),
+  fillBlanks: (view, { correctTileIds }) => tapItems(view, correctTileIds),
+  tapTargets: (view, { correctTargetIds }) => tapItems(view, correctTargetIds),
+  async columnArithmetic(view, question) {
+    const layout = layOutColumns(question);
+    await tapKeys(
+      view,
+      layout.entryCells.map(({ text }) => text),
+    );
+    const separator = findEntrySeparator(layout);
+    if (separator) await tapKeys(view, Array(layout.columnCount - 2 - separator.column).fill('separator'));
+  },
+  async tracing(view, { glyph }) {
+    const strokes = listModelStrokes(createGlyphModel(glyph));
+    await drawStrokes(view, strokes);
+    await expect(view.getByTestId('tracing-phase-write')).toBeVisible();
+    await drawStrokes(view, strokes);
+  },
   async dragOrder(view, { correctOrder }) {
     for (const [index, expectedId] of correctOrder.entries()) {
       const actualId = (await readItemIds(view))[index];
       if (actualId !== expectedId) await tapItems(view, [actualId, expectedId]);
     }
-  },
-  async microscope(view, { config }) {
-    for (const control of ['slide', 'light', `objective-${config.targetObjective}`])
-      await view.getByTestId(`microscope-${control}`).tap();
-    while (await view.getByTestId('simulation-goal').isHidden())
-      await view.getByTestId('microscope-focus-increase').tap();
-  },
-  async plantWater(view, { config }) {
-    await tapRepeatedly(view.getByTestId('plant-sunlight-increase'), 2);
-    await tapRepeatedly(view.getByTestId('plant-water'), config.targetDropCount);
-  },
-  async barChart(view, { config: { categories, tickInterval = 1 } }) {
-    for (const [index, { value }] of categories.entries())
-      await tapRepeatedly(view.getByTestId(`bar-${index}-increase`), value / tickInterval);
-  },
-  numberLine(
-    view,
-    {
-      config: {
-        start,
-        target,
-        jumpSizes: [size],
-      },
-    },
-  ) {
-    return tapRepeatedly(
-      view.getByTestId(`jump-${target > start ? 'forward' : 'back'}-${size}`),
-      Math.abs(target - start) / size,
-    );
   },
 };
 
@@ -68,10 +82,14 @@ export async function completeStep(
 ): Promise<void> {
   const view = getStep(page, step);
   await expect(view).toBeVisible();
-  const buttonId = { narration: 'transcript-button', listening: 'listening-play', homeTask: 'home-task-add' }[
-    step.kind
-  ];
+  const buttonId = { narration: 'transcript-button', homeTask: 'home-task-add' }[step.kind];
   if (buttonId) await view.getByTestId(buttonId).tap();
+  // A text of grade 1 starts by itself, and a tap would then pause it.
+  if (step.kind === 'listening')
+    await view
+      .getByTestId('listening-play')
+      .evaluate((button) => /إيقاف|Pause/.test(button.ariaLabel) || button.click());
+  if (step.kind === 'simulation') await solveSimulation(view, step.payload);
   await SOLVERS[step.payload.type]?.(view, step.payload);
   const { correctOptionId } = step.payload;
   if (step.kind === 'question')

@@ -28,3 +28,71 @@ export function buildMatchStep(overrides = {}) {
     ...overrides,
   });
 }
+
+export function buildFillStep(overrides = {}) {
+  return buildStep({
+    type: 'fillBlanks',
+    prompt: 'نُكْمِلُ الْكَلِمَةَ.',
+    text: 'قَ☐☐',
+    tiles: [...toItems({ a: 'لَ', b: 'مٌ' }), { id: 'c', text: 'دَ', feedback: 'هَذَا صَوْتُ الدَّالِ.' }],
+    correctTileIds: [...'ab'],
+    ...overrides,
+  });
+}
+
+export function buildTapStep(overrides = {}) {
+  return buildStep({
+    type: 'tapTargets',
+    prompt: 'أَيْنَ الْأَسْمَاءُ؟',
+    layout: 'words',
+    targets: [
+      { id: 'a', text: 'ذَهَبَ', feedback: 'هَذَا فِعْلٌ.' },
+      ...toItems({ b: 'الْوَلَدُ', c: 'إِلَى', d: 'الْمَدْرَسَةِ.' }),
+    ],
+    correctTargetIds: [...'bd'],
+    ...overrides,
+  });
+}
+
+const SOLIDS_PICTURE = { source: 'solid cube & solid sphere color red' };
+
+export function buildRegionStep() {
+  const targets = toItems({ 1: 'مكعب', 2: 'كرة' });
+  return buildTapStep({
+    prompt: 'أَيْنَ الْكُرَةُ؟',
+    layout: 'regions',
+    picture: SOLIDS_PICTURE,
+    targets,
+    correctTargetIds: ['2'],
+  });
+}
+
+export function buildLabelStep() {
+  return buildMatchStep({
+    prompt: 'نُسَمِّي كُلَّ مُجَسَّمٍ.',
+    layout: 'diagram',
+    picture: SOLIDS_PICTURE,
+    sourceItems: toItems({ a: 'مُكَعَّبٌ', b: 'كُرَةٌ', c: 'مَخْرُوطٌ' }),
+    targetItems: toItems({ 1: 'مكعب', 2: 'كرة' }),
+    correctPairs: [[...'a1'], [...'b2']],
+  });
+}
+
+export function buildSortStep(overrides = {}) {
+  return buildMatchStep({
+    prompt: 'نُصَنِّفُ الْكَلِمَاتِ.',
+    layout: 'groups',
+    sourceItems: toItems({ a: 'قَلَمٌ', b: 'شَجَرَةٌ', c: 'يَلْعَبُ' }),
+    targetItems: toItems({ x: 'اسْمٌ', y: 'فِعْلٌ' }),
+    correctPairs: [[...'ax'], [...'bx'], [...'cy']],
+    ...overrides,
+  });
+}
+
+export function buildColumnStep(operation = 'addition', operands = ['357', '128']) {
+  return buildStep({ type: 'columnArithmetic', prompt: 'نَجِدُ النَّاتِجَ.', operation, operands });
+}
+
+export function buildTracingStep(glyph = 'ب') {
+  return buildStep({ type: 'tracing', prompt: 'نَكْتُبُ الْحَرْفَ.', glyph });
+}

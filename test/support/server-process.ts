@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createInterface } from 'node:readline';
-import { PROJECT_DIRECTORY } from '../../server/src/config/paths';
+import { PROJECT_DIRECTORY } from '@sunbula/runtime';
 
 export const SERVER_SOURCE_ARGUMENTS = ['--import', 'tsx', 'server/src/server.ts'];
 

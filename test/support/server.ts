@@ -1,10 +1,11 @@
 import { mkdir, mkdtemp, readdir, rm, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { STARTER_MEDIA_DIRECTORY } from '@sunbula/runtime';
 import { loadStarterContent } from '../../dev/content';
-import { DEFAULT_MEDIA_DIRECTORY, WEB_APP_DIRECTORY } from '../../server/src/config/paths';
-import { createLogger } from '../../server/src/lib/logger';
-import { createSmtpMailer } from '../../server/src/lib/mailer';
+import { WEB_APP_DIRECTORY } from '../../server/src/config/paths';
+import { createLogger } from '../../server/src/logger';
+import { createSmtpMailer } from '../../server/src/mail/mailer';
 import { startServer, type ServerOptions } from '../../server/src/start-server';
 import { createApiClient, createFamily } from './api-client';
 import { createTemporaryDatabase } from './database';
@@ -14,11 +15,11 @@ export const MAIL_FROM = 'no-reply@example.test';
 
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-/** Links the committed media. Imported books are left out, so that a test's import stays temporary. */
+/** Links the committed media. Imported files are left out, so that a test's import stays temporary. */
 async function linkStarterMedia(mediaDirectory: string): Promise<void> {
-  for (const name of await readdir(DEFAULT_MEDIA_DIRECTORY)) {
-    if (name !== 'textbooks')
-      await symlink(path.join(DEFAULT_MEDIA_DIRECTORY, name), path.join(mediaDirectory, name));
+  for (const name of await readdir(STARTER_MEDIA_DIRECTORY)) {
+    if (!['textbooks', 'recordings', 'recitations'].includes(name))
+      await symlink(path.join(STARTER_MEDIA_DIRECTORY, name), path.join(mediaDirectory, name));
   }
 }
 
@@ -33,6 +34,7 @@ export async function startTestServer({
 } = {}) {
   const database = await createDatabase();
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'sunbula-media-'));
+  await mkdir(path.join(mediaDirectory, 'test'));
   const smtp = await startSmtpServer();
   const releaseResources = () =>
     Promise.all([database.drop(), smtp.close(), rm(mediaDirectory, { recursive: true })]);
@@ -40,7 +42,7 @@ export async function startTestServer({
   let server;
   try {
     if (hasStarterContent) {
-      await loadStarterContent(database.url, DEFAULT_MEDIA_DIRECTORY);
+      await loadStarterContent(database.url, STARTER_MEDIA_DIRECTORY);
       await linkStarterMedia(mediaDirectory);
     }
     server = await startServer({

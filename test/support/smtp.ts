@@ -12,7 +12,7 @@ export interface ReceivedMail {
   text: string;
 }
 
-export async function startSmtpServer() {
+export async function startSmtpServer(options = {}) {
   const messages: ReceivedMail[] = [];
   const emitter = new EventEmitter();
   const server = new SMTPServer({
@@ -26,7 +26,10 @@ export async function startSmtpServer() {
       emitter.emit('message');
       callback();
     },
+    ...options,
   });
+  // A client that rejects the certificate resets the connection.
+  server.on('error', () => {});
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
   return {

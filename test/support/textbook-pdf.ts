@@ -19,7 +19,7 @@ interface BookOptions {
   isScanned?: boolean;
   /** PDFKit's document options, such as `userPassword`. */
   documentOptions?: object;
-  getPageOptions?(pageIndex: number): { size?: string | number[]; rotation?: number };
+  getPageOptions?(pageIndex: number): { size?: string | number[]; rotation?: number; isBlank?: boolean };
 }
 
 function createScan() {
@@ -35,10 +35,11 @@ export async function writeTextbookPdf(filePath: string, options: BookOptions): 
   const document = new PDFDocument({ autoFirstPage: false, ...documentOptions });
   const scan = isScanned && (await createScan());
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex++) {
-    const { size = 'A4', rotation = 0 } = getPageOptions?.(pageIndex) ?? {};
+    const { size = 'A4', rotation = 0, isBlank } = getPageOptions?.(pageIndex) ?? {};
     const { width, height, dictionary } = document.addPage({ size, margin: 0 }).page;
     dictionary.data.Rotate = rotation;
     if (scan) document.image(scan, 0, 0, { width, height });
+    if (isBlank) continue;
 
     const printedPage = Math.max(0, pageIndex + 1 - frontPageCount);
     const cellWidth = width / BARCODE_BIT_COUNT;

@@ -10,7 +10,10 @@ export async function walkEntryScreens({ page, family }, inspectScreen) {
   await tapVisible(page, 'sign-in-submit');
   await inspectScreen('sign-in error', 'form-error');
 
-  await tapVisible(page, 'reset-link');
+  await tapVisible(page, 'privacy-link');
+  await inspectScreen('privacy', 'privacy-screen');
+
+  await tapVisible(page, 'back-button', 'reset-link');
   await inspectScreen('reset request', 'reset-email');
   await tapVisible(page, 'reset-send');
   await inspectScreen('reset confirmation', 'reset-code');

@@ -1,6 +1,7 @@
 import { walkEntryScreens } from './entry';
 import { walkMediaSteps, walkQuestions, walkSimulations } from './lesson';
 import { walkParentScreens } from './parent';
+import { walkPracticeScreens } from './practice';
 import { walkGames, walkPupilScreens } from './pupil';
 
 /**
@@ -10,6 +11,7 @@ import { walkGames, walkPupilScreens } from './pupil';
 export const SCREEN_WALKS = {
   entry: walkEntryScreens,
   pupil: walkPupilScreens,
+  practice: walkPracticeScreens,
   question: walkQuestions,
   media: walkMediaSteps,
   simulation: walkSimulations,

@@ -102,7 +102,7 @@ export async function walkMediaSteps({ page, server, database, startLesson }, in
   await tapVisible(page, 'textbook-close', 'step-next');
   await inspectScreen('video error', 'video-retry');
 
-  await tapVisible(page, 'video-skip', 'step-next');
+  await tapVisible(page, 'video-skip');
   await inspectScreen('listening without text', 'listening-play');
   await tapVisible(page, 'transcript-button');
   await completeStep(page, steps[2]);

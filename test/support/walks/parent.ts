@@ -1,5 +1,6 @@
 import { signIn } from '../chromium';
-import { openDashboard, setPin, tapVisible } from '../parent';
+import { insertRow } from '../lessons';
+import { createStuckLesson, openDashboard, setPin, tapVisible } from '../parent';
 import { createActiveChild } from './pupil';
 
 /** The dashboard, Child and Account settings, and their dialogs. */
@@ -17,11 +18,24 @@ export async function walkParentScreens(fixtures, inspectScreen) {
      SELECT $1, id, 0.9 FROM skills WHERE subject_id = 'arabic' AND grade = 1 LIMIT 3`,
     [child.id],
   );
+  const { attempt } = await createStuckLesson(fixtures, child);
+  await insertRow(database, 'game_results', {
+    childId: child.id,
+    gameId: 'letters',
+    floor: 1,
+    stars: 3,
+    score: 50,
+  });
   await setPin(family);
   await signIn(page, family);
   await openDashboard(page);
+  await tapVisible(page, 'progress-mathematics');
   await inspectScreen('dashboard', 'dashboard-strengths');
-  await tapVisible(page, `child-tab-${sibling.id}`);
+  await tapVisible(page, `history-${attempt.id}`);
+  await inspectScreen('attempt', 'answer-given');
+  await tapVisible(page, 'report-question');
+  await inspectScreen('report a mistake', 'report-sheet');
+  await tapVisible(page, 'sheet-close', 'back-button', `child-tab-${sibling.id}`);
   await inspectScreen('dashboard without activity', 'dashboard-empty');
 
   await tapVisible(page, 'child-settings');
