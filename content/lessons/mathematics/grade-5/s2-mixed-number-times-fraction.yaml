@@ -4,6 +4,7 @@ unit: 6
 unitTitle: ضرب الأعداد الكسرية وقسمتها
 order: 2
 printedPage: 9
+syllabus: 6-2
 image: 🌾
 skills:
   - code: mixed-times-fraction
@@ -11,80 +12,118 @@ skills:
     prerequisite: 5/mixed-times-whole
     tip: ضعوا رغيفين ونصفًا على المائدة، وليحسب طفلكم نصف الكمّية بالضرب، ثم يقطّع الخبز أرباعًا ويقسمه ليتحقّق.
 steps:
-  - explain: لِعَمَّتِي دُونُمٌ وَنِصْفٌ مِنَ الْأَرْضِ. زَرَعَتْ نِصْفَ أَرْضِهَا قَمْحًا، وَهُوَ الْجُزْءُ الْأَخْضَرُ، أَيْ ثَلَاثَةُ أَرْبَاعِ الدُّونُمِ. لِإِيجَادِ كَسْرٍ مِنْ كَمِّيَّةٍ، نَضْرِبُ.
-    image: svg half-of-one-and-a-half
-    caption: ١ ١/٢ × ١/٢ = ٣/٤
-  - explain: نُحَوِّلُ الْعَدَدَ الْكَسْرِيَّ إِلَى كَسْرٍ غَيْرِ حَقِيقِيٍّ، فَالْوَاحِدُ وَالنِّصْفُ ثَلَاثَةُ أَنْصَافٍ. ثُمَّ نَضْرِبُ الْبَسْطَ فِي الْبَسْطِ، وَالْمَقَامَ فِي الْمَقَامِ.
-    image: fraction 3/2
-    caption: ٣/٢ × ١/٢ = ٣/٤
-  - example: نَضْرِبُ اثْنَيْنِ وَرُبْعًا، أَيْ تِسْعَةَ أَرْبَاعٍ، فِي ثُلُثَيْنِ. الْبَسْطُ ثَمَانِيَةَ عَشَرَ، وَالْمَقَامُ اثْنَا عَشَرَ. نَقْسِمُهُمَا عَلَى سِتَّةٍ، فَالنَّاتِجُ ثَلَاثَةُ أَنْصَافٍ.
-    image: fraction 9/4
-    caption: ٩/٤ × ٢/٣ = ١٨/١٢ = ٣/٢
-  - choose: أيّ عمليّة تساوي هذه العمليّة؟
-    caption: ١ ٣/٥ × ١/٣
-    correct: ٨/٥ × ١/٣
+  - explain: لِعَمَّتِي دُونُمٌ وَنِصْفٌ مِنَ الْأَرْضِ. ((+)) زَرَعَتْ نِصْفَ أَرْضِهَا قَمْحًا، ((+)) أَيْ ثَلَاثَةَ أَرْبَاعِ الدُّونُمِ. لِإِيجَادِ كَسْرٍ مِنْ كَمِّيَّةٍ، نَضْرِبُ. وَالنَّاتِجُ أَصْغَرُ مِنَ الْكَمِّيَّةِ، لِأَنَّنَا أَخَذْنَا جُزْءًا مِنْهَا.
+    heading: كَسْرٌ مِنْ كَمِّيَّةٍ
+    image: svg mathematics-5/mixed-number-field
+    caption: ١/٢ × ١ ١/٢ = ٣/٤
+  - example: نَضْرِبُ اثْنَيْنِ وَرُبْعًا فِي ثُلُثَيْنِ. ((+)) نُحَوِّلُ الْعَدَدَ الْكَسْرِيَّ إِلَى تِسْعَةِ أَرْبَاعٍ، وَنَضْرِبُ الْبَسْطَ فِي الْبَسْطِ، وَالْمَقَامَ فِي الْمَقَامِ. ((+)) ثُمَّ نَقْسِمُهُمَا عَلَى سِتَّةٍ، فَالنَّاتِجُ وَاحِدٌ وَنِصْفٌ.
+    heading: نُحَوِّلُ ثُمَّ نَضْرِبُ
+    image: text 2 1/4 × 2/3 | = 9/4 × 2/3 = 18/12 | = 3/2 = 1 1/2
+  - ask: equivalent-product
+  - ask: multiply
+    with: { whole: 1, den: 4, num: 1, factorDen: 2, factorNum: 1 }
+  - ask: compare
+  - example: فِي أَيِّ كَسْرٍ نَضْرِبُ وَاحِدًا وَثُلُثَيْنِ، لِيَكُونَ النَّاتِجُ وَاحِدًا؟ ((+)) نُحَوِّلُهُ إِلَى خَمْسَةِ أَثْلَاثٍ، ((+)) ثُمَّ نَضْرِبُهُ فِي مَقْلُوبِهِ، وَهُوَ ثَلَاثَةُ أَخْمَاسٍ، فَيَتَسَاوَى الْبَسْطُ وَالْمَقَامُ.
+    heading: مَتَى يَكُونُ النَّاتِجُ وَاحِدًا؟
+    image: text 1 2/3 × ☐ = 1 | 1 2/3 = 5/3 | 5/3 × 3/5 = 15/15 = 1
+  - ask: missing-factor
+  - ask: used-amount
+  - ask: remaining-distance
+bank:
+  - template: equivalent-product
+    vars: &factors { whole: 1..4, den: 2..6, num: 1..den-1, factorDen: 2..7, factorNum: 1..factorDen-1, improper: whole * den + num, value: improper / den, factor: factorNum / factorDen }
+    where: gcd(num, den) == 1 && gcd(factorNum, factorDen) == 1
+    count: 7
+    choose: أَيُّ عَمَلِيَّةٍ لَهَا النَّاتِجُ نَفْسُهُ؟
+    caption: ${mixed(value)} × ${fraction(factor)}
+    correct: $improper/$den × ${fraction(factor)}
     incorrect:
-      - ٤/٥ × ١/٣ => جمعنا ١ مع البسط، والواحد الصحيح خمسة أخماس.
-      - ٣/٥ × ١/٣ => أهملنا الواحد الصحيح.
-      - ٨/٥ × ٣/١ => لا نقلب الكسر عند الضرب.
-    hint: كم خُمسًا في العدد الكسري كلّه؟
-    solution: ١ × ٥ + ٣ = ٨، فالعدد الكسري ٨/٥، ويبقى ١/٣ كما هو.
-    exercise: 1
-  - number: نجد الناتج في أبسط صورة.
-    caption: ١ ١/٤ × ١/٢
-    answer: 5/8
+      - ${whole + num}/$den × ${fraction(factor)} => نَضْرِبُ الْعَدَدَ الصَّحِيحَ فِي الْمَقَامِ قَبْلَ أَنْ نُضِيفَ الْبَسْطَ.
+      - $improper/$den × $factorDen/$factorNum => لَا نَقْلِبُ الْكَسْرَ عِنْدَ الضَّرْبِ.
+    hint: نُحَوِّلُ الْعَدَدَ الْكَسْرِيَّ إِلَى كَسْرٍ غَيْرِ حَقِيقِيٍّ.
+    solution: نُحَوِّلُ الْعَدَدَ الْكَسْرِيَّ، وَيَبْقَى الْكَسْرُ الْعَادِيُّ كَمَا هُوَ.
+    solutionImage: text $whole × $den + $num = $improper | ${mixed(value)} = $improper/$den | $improper/$den × ${fraction(factor)}
+  - template: multiply
+    vars: *factors
+    where: gcd(num, den) == 1 && gcd(factorNum, factorDen) == 1 && denominator(value * factor) > 1
+    count: 12
+    number: نَكْتُبُ النَّاتِجَ فِي أَبْسَطِ صُورَةٍ.
+    caption: ${mixed(value)} × ${fraction(factor)}
+    answer: ${mixed(value * factor)}
     format: reducedFraction
     errors:
-      - 9/8 => ضربنا الربع وحده في النصف، وتركنا الواحد كما هو.
-      - 5/6 => جمعنا المقامين، والصواب أن نضربهما.
-      - 7/4 => هذا ناتج الجمع، والمطلوب الضرب.
-      - 5/2 => ضربنا في ٢ بدل أن نضرب في النصف.
-    hint: نكتب العدد الكسري أرباعًا قبل أن نضرب.
-    solution: ١ ١/٤ = ٥/٤، ثم ٥/٤ × ١/٢ = ٥/٨.
-    exercise: 1
-  - choose: دون أن نحسب، كيف يكون الناتج؟
-    caption: ٤ ١/٢ × ٢/٣
-    correct: أصغر من ٤ ١/٢
+      - ${fraction(whole + num / den * factor)} => ضَرَبْنَا الْكَسْرَيْنِ، وَتَرَكْنَا الْجُزْءَ الصَّحِيحَ دُونَ ضَرْبٍ.
+      - ${fraction(value / factor)} => قَلَبْنَا الْكَسْرَ، وَفِي الضَّرْبِ يَبْقَى كَمَا هُوَ.
+    hint: نُحَوِّلُ أَوَّلًا، ثُمَّ نَضْرِبُ الْبَسْطَيْنِ، وَنَضْرِبُ الْمَقَامَيْنِ.
+    solution: النَّاتِجُ فِي أَبْسَطِ صُورَةٍ ${mixed(value * factor)}.
+    solutionImage: text ${mixed(value)} = $improper/$den | $improper/$den × ${fraction(factor)} = ${improper * factorNum}/${den * factorDen}
+  - template: compare
+    vars:
+      whole: 2..7
+      den: 2..5
+      value: whole + 1 / den
+      firstFactor: [1/4, 1/2, 3/4]
+      secondFactor: [1/4, 2/4, 3/4]
+      sign: if(firstFactor > secondFactor, '>', if(firstFactor < secondFactor, '<', '='))
+    count: 7
+    choose: نُقَارِنُ النَّاتِجَيْنِ دُونَ أَنْ نَضْرِبَ.
+    caption: ($firstFactor × ${mixed(value)}) ☐ ($secondFactor × ${mixed(value)})
+    correct: $sign
     incorrect:
-      - أكبر من ٤ ١/٢ => الضرب لا يكبّر العدد دائمًا. نقارن ٢/٣ بالواحد.
-      - يساوي ٤ ١/٢ => يبقى العدد كما هو إذا ضربناه في ١، والثلثان ليسا واحدًا.
-    hint: نتخيّل أنّنا نأخذ ثلثَي ما في كيس من الطحين.
-    solution: ٢/٣ أصغر من ١، فنأخذ جزءًا من الكمّية. نتحقّق فنجد ٩/٢ × ٢/٣ = ٣.
+      - ${if(sign == '>', '<', '>')} => الْكَمِّيَّةُ نَفْسُهَا فِي الطَّرَفَيْنِ، فَنُقَارِنُ الْكَسْرَيْنِ الْمَأْخُوذَيْنِ مِنْهَا.
+      - ${if(sign == '=', '<', '=')} => يَتَسَاوَى النَّاتِجَانِ إِذَا تَكَافَأَ الْكَسْرَانِ. هَلْ هُمَا مُتَكَافِئَانِ؟
+    hint: كَمْ رُبْعًا نَأْخُذُ مِنَ الْكَمِّيَّةِ فِي كُلِّ طَرَفٍ؟
+    solution: الْكَمِّيَّةُ وَاحِدَةٌ، فَتَكْفِي مُقَارَنَةُ الْكَسْرَيْنِ، وَنَجِدُ $firstFactor $sign $secondFactor.
+    solutionImage: fraction $firstFactor ; fraction $secondFactor
     exercise: 2
-  - match: نصل كلّ عمليّة بناتجها.
-    pairs:
-      - ١ ١/٣ × ٣/٤ => ١
-      - ٢ ١/٢ × ٤/٥ => ٢
-      - ١ ١/٢ × ١/٣ => ١/٢
-    hint: بعد التحويل والضرب، نقسم البسط والمقام على عامل مشترك.
-    solution: ٤/٣ × ٣/٤ = ١، و٥/٢ × ٤/٥ = ٢، و٣/٢ × ١/٣ = ١/٢.
-    exercise: 1
-  - number: عند الحلوانيّ ٣ ١/٣ كيلوغرام من الجبن، استعمل ٣/٤ الكمّية للكنافة. كم كيلوغرامًا استعمل؟ نكتب الناتج في أبسط صورة.
-    image: fraction 10/3
-    answer: 5/2
-    format: reducedFraction
+  - template: missing-factor
+    vars: { whole: 1..6, den: 3..9, num: 2..den-1, improper: whole * den + num }
+    where: gcd(num, den) == 1 && improper > 5
+    count: 6
+    number: مَا الْكَسْرُ النَّاقِصُ؟
+    caption: $whole $num/$den × ☐ = ١
+    answer: $den/$improper
     errors:
-      - 13/4 => ضربنا الثلث وحده، وتركنا الكيلوغرامات الثلاثة.
-      - 31/12 => طرحنا ٣/٤ كيلوغرام، والمطلوب ٣/٤ الكمّية كلّها.
-      - 9/4 => ضربنا العدد الصحيح وحده، ونسينا الثلث.
-      - 5/6 => هذا ما بقي من الجبن، لا ما استعمله.
-    hint: نعدّ الأثلاث في الصورة، ثم نجد ثلاثة أرباعها بالضرب.
-    solution: ١٠/٣ × ٣/٤ = ٣٠/١٢، ونقسم البسط والمقام على ٦، فينتج ٥/٢ = ٢ ١/٢.
+      - $improper/$den => هَذَا هُوَ الْعَدَدُ بَعْدَ تَحْوِيلِهِ. بَقِيَ أَنْ نَقْلِبَهُ.
+      - $den/$num => قَلَبْنَا الْكَسْرَ وَحْدَهُ. نُحَوِّلُ الْعَدَدَ الْكَسْرِيَّ كُلَّهُ أَوَّلًا.
+    hint: حَاصِلُ ضَرْبِ الْعَدَدِ فِي مَقْلُوبِهِ يُسَاوِي وَاحِدًا.
+    solution: مَقْلُوبُ $improper/$den هُوَ $den/$improper.
+    solutionImage: text $whole $num/$den = $improper/$den | $improper/$den × $den/$improper = 1
+    exercise: 2
+  - template: used-amount
+    wordProblem: true
+    vars: { whole: 2..7, part: [1/2, 1/4, 3/4], factor: [1/3, 2/3, 2/5, 3/5], value: whole + part, product: value * factor }
+    where: denominator(product) > 1 && denominator(product) <= 4
+    count: 7
+    number: عِنْدَ الْحَلْوَانِيِّ ${mixed(value)} كغم مِنَ الْجُبْنِ. اسْتَعْمَلَ $factor الْكَمِّيَّةِ لِلْكُنَافَةِ. كَمْ كِيلُوغْرَامًا اسْتَعْمَلَ؟
+    answer: ${mixed(product)}
+    errors:
+      - ${fraction(value - factor)} => طَرَحْنَا، وَلِإِيجَادِ كَسْرٍ مِنْ كَمِّيَّةٍ نَضْرِبُ.
+      - ${fraction(value - product)} => هَذَا مَا بَقِيَ مِنَ الْجُبْنِ، لَا مَا اسْتَعْمَلَهُ.
+      - ${fraction(whole * factor)} => ضَرَبْنَا الْجُزْءَ الصَّحِيحَ وَحْدَهُ، وَنَسِينَا الْكَسْرَ.
+    hint: نَضْرِبُ الْكَسْرَ فِي كَمِّيَّةِ الْجُبْنِ كُلِّهَا.
+    solution: اسْتَعْمَلَ ${mixed(product)} كغم.
+    solutionImage: text $factor × ${fraction(value)} = ${numerator(factor) * numerator(value)}/${denominator(factor) * denominator(value)} | = ${mixed(product)}
     exercise: 3
-  - number: طول مسار في وادي القلط ٧ ١/٢ كيلومتر، قطعت الكشّافة ٢/٥ المسار. كم كيلومترًا بقي؟
-    image: 🥾 ⛰️
-    answer: 9/2
+  - template: remaining-distance
+    wordProblem: true
+    vars: { whole: 3..7, part: [1/2, 1/4, 1/5, 3/5], factor: [1/3, 2/3, 1/4, 3/4, 2/5], value: whole + part, remainder: value * (1 - factor) }
+    where: denominator(remainder) > 1 && denominator(remainder) <= 5
+    count: 6
+    number: طُولُ مَسَارٍ فِي وَادِي الْقِلْطِ ${mixed(value)} كم. قَطَعَتِ الْكَشَّافَةُ $factor الْمَسَارِ. كَمْ كِيلُومِتْرًا بَقِيَ؟
+    answer: ${mixed(remainder)}
     errors:
-      - 3 => هذه المسافة التي قطعوها، والسؤال عمّا بقي.
-      - 71/10 => طرحنا ٢/٥ كيلومتر، وهم قطعوا ٢/٥ المسار كلّه.
-      - 3/5 => هذا هو الكسر الباقي من المسار. كم يساوي بالكيلومترات؟
-    hint: كم خُمسًا من المسار بقي؟ نضرب هذا الكسر في الطول.
-    solution: بقي ٣/٥ المسار، أي ١٥/٢ × ٣/٥ = ٤٥/١٠ = ٤ ١/٢.
+      - ${fraction(value * factor)} => هَذِهِ الْمَسَافَةُ الْمَقْطُوعَةُ، وَالسُّؤَالُ عَمَّا بَقِيَ.
+      - ${fraction(value - factor)} => طَرَحْنَا $factor كم، وَهُمْ قَطَعُوا $factor الْمَسَارِ كُلِّهِ.
+      - ${fraction(1 - factor)} => هَذَا هُوَ الْكَسْرُ الْبَاقِي مِنَ الْمَسَارِ. كَمْ كِيلُومِتْرًا يُسَاوِي؟
+    hint: نَجِدُ الْكَسْرَ الْبَاقِيَ مِنَ الْمَسَارِ، ثُمَّ نَضْرِبُهُ فِي الطُّولِ.
+    solution: بَقِيَ ${fraction(1 - factor)} الْمَسَارِ، أَيْ ${mixed(remainder)} كم.
+    solutionImage: fraction ${denominator(factor)}/${denominator(factor)} - $factor ; text ${fraction(1 - factor)} × ${fraction(value)} = ${mixed(remainder)}
     exercise: 3
 page:
-  rule: أحوّل العدد الكسري إلى كسر غير حقيقي، ثم أضرب البسطين وأضرب المقامين، وأبسّط الناتج.
-  example: { text: ١ ١/٢ × ١/٢ = ٣/٢ × ١/٢ = ٣/٤, image: svg half-of-one-and-a-half }
+  rule: نُحَوِّلُ الْعَدَدَ الْكَسْرِيَّ إِلَى كَسْرٍ غَيْرِ حَقِيقِيٍّ، ثُمَّ نَضْرِبُ الْبَسْطَيْنِ وَنَضْرِبُ الْمَقَامَيْنِ، وَنُبَسِّطُ النَّاتِجَ.
+  example: { text: ١ ١/٢ × ١/٢ = ٣/٢ × ١/٢ = ٣/٤, image: svg mathematics-5/mixed-number-field }
   exercises:
-    - { text: أحوّل ثم أضرب, items: [٢ ١/٣ × ١/٤, ١ ١/٥ × ٥/٩] }
-    - { text: أقارن دون أن أحسب, items: [٥ ١/٤ × ٣/٧ ☐ ٥ ١/٤] }
-    - { text: كم كوبًا من الأرزّ يلزم لنصف الوصفة؟, items: [في الوصفة ٣ ١/٢ كوب] }
+    - { text: نُحَوِّلُ ثُمَّ نَضْرِبُ, items: [٢ ١/٣ × ١/٤, ١ ١/٥ × ٥/٩] }
+    - { text: نَضَعُ الْإِشَارَةَ أَوِ الْكَسْرَ الْمُنَاسِبَ, items: [٥ ١/٤ × ٣/٧ ☐ ٥ ١/٤, ٣ ٢/٥ × ☐ = ١] }
+    - { text: كَمْ كُوبًا مِنَ الْأَرُزِّ يَلْزَمُ لِنِصْفِ الْوَصْفَةِ؟, items: [فِي الْوَصْفَةِ ٣ ١/٢ كُوبٍ] }
