@@ -1,8 +1,12 @@
+import { rmSync, utimesSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
 import { CommandError, runWithConnection } from '@sunbula/runtime';
 import { renderUnicodeCompact } from 'uqr';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { assertDatabaseIsMigrated, migrateDatabase } from '../server/src/database/migrations';
-import { createEmptyDatabase } from '../test/support/database';
+import { createEmptyDatabase, createTemporaryDatabase } from '../test/support/database';
+import { createTemporaryDirectory } from '../test/support/lesson-files';
+import { loadIfChanged } from './content';
 import { createDatabaseIfMissing, replaceDatabaseName } from './database';
 import { findLanAddress } from './network';
 import { formatStartMessage } from './start-message';
@@ -26,6 +30,35 @@ test('the database, its tables and the test login are created once', async () =>
   }
 
   expect(await database.query('SELECT email FROM parent_users')).toEqual([{ email: TEST_LOGIN.email }]);
+});
+
+test('the lessons load again only after a change to a file or the curriculum, or a failed load', async () => {
+  const database = await createTemporaryDatabase();
+  onTestFinished(database.drop);
+  const inputDirectory = createTemporaryDirectory();
+  const filePath = path.join(inputDirectory, 'lesson.yaml');
+  const statePath = path.join(createTemporaryDirectory(), 'state');
+  const updateCurriculum = () => database.query('UPDATE lessons SET published = false');
+  const load = vi.fn(updateCurriculum);
+  const startDevelopment = () => loadIfChanged(database.url, [inputDirectory], load, statePath);
+
+  const changes = [
+    () => writeFileSync(filePath, ''),
+    () => utimesSync(filePath, 0, 0),
+    updateCurriculum,
+    async () => {
+      rmSync(filePath);
+      load.mockRejectedValueOnce(new Error('invalid lesson'));
+      await expect(startDevelopment()).rejects.toThrow('invalid lesson');
+    },
+  ];
+  for (const applyChange of changes) {
+    await applyChange();
+    load.mockClear();
+    await startDevelopment();
+    await startDevelopment();
+    expect(load).toHaveBeenCalledOnce();
+  }
 });
 
 test('the network address skips loopback and virtual interfaces, and falls back to localhost', () => {

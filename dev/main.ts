@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
-import { CommandError, runCommand, waitForTerminationSignal } from '@sunbula/runtime';
+import path from 'node:path';
+import { CommandError, PROJECT_DIRECTORY, runCommand, waitForTerminationSignal } from '@sunbula/runtime';
 import getPort, { portNumbers } from 'get-port';
 import { WEB_APP_DIRECTORY } from '../server/src/config/paths';
 import { createLogger } from '../server/src/logger';
@@ -8,7 +9,7 @@ import { createSmtpMailer } from '../server/src/mail/mailer';
 import { migrateDatabase } from '../server/src/database/migrations';
 import { startServer } from '../server/src/start-server';
 import { consoleMailer } from './console-mailer';
-import { loadStarterContent } from './content';
+import { loadIfChanged, loadStarterContent } from './content';
 import { createDatabaseIfMissing, readDevelopmentSettings } from './database';
 import { isExpoLoggedIn, startExpo } from './expo';
 import { findLanAddress } from './network';
@@ -21,8 +22,11 @@ await runCommand(async () => {
   const { DATABASE_URL: databaseUrl, SMTP_URL, MAIL_FROM } = settings;
   await createDatabaseIfMissing(databaseUrl);
   await migrateDatabase(databaseUrl);
-  console.log('Loading the starter lessons...');
-  console.log(await loadStarterContent(databaseUrl, settings.MEDIA_DIRECTORY));
+  const sourceDirectories = ['content', 'core'].map((name) => path.join(PROJECT_DIRECTORY, name));
+  await loadIfChanged(databaseUrl, [...sourceDirectories, settings.MEDIA_DIRECTORY], async () => {
+    console.log('Loading the starter lessons...');
+    console.log(await loadStarterContent(databaseUrl, settings.MEDIA_DIRECTORY));
+  });
   await createTestLoginIfMissing(databaseUrl);
 
   const server = await startServer({
