@@ -6,9 +6,8 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { checkDatabase } from '../../content/src/check/check-database';
 import { formatFinding } from '../../content/src/finding';
 import { loadContent } from '../../content/src/load/load-content';
-import { LESSON_DIRECTORY } from '../../content/src/paths';
 import { buildAnswer } from '../support/api-client';
-import { writeLessonDirectory } from '../support/lesson-files';
+import { buildLessonDocument, writeLessonDirectory } from '../support/lesson-files';
 import { startTestServer } from '../support/server';
 
 const LESSON_ID = 'b0000000-0000-4000-8000-000000000001';
@@ -179,9 +178,7 @@ test('bank questions are served, and the views count their reports, misses and u
 
 test('clearing the hash restores an edited starter lesson', async () => {
   const lessonPath = 'science/grade-3/s1-plant-parts.yaml';
-  const lessonDirectory = writeLessonDirectory({
-    [lessonPath]: readFileSync(path.join(LESSON_DIRECTORY, lessonPath)),
-  });
+  const lessonDirectory = writeLessonDirectory({ [lessonPath]: buildLessonDocument() });
   const loadLesson = () => loadContent(server.database.url, { lessonDirectory });
   await loadLesson();
   await server.database.query(`UPDATE lessons SET title = 'Edited' WHERE source_key = $1`, [lessonPath]);

@@ -3,6 +3,7 @@ import type { ClientBase } from 'pg';
 import type { Finding } from '../finding';
 import { readStoredLessons, readStoredSkills, type LessonRows } from '../load/stored-lessons';
 import { checkMediaFiles } from './check-media';
+import { checkPictures } from './check-pictures';
 import { checkSteps } from './check-steps';
 import { checkPrerequisiteCycles } from './prerequisites';
 import { listArabicWords } from './spoken-text';
@@ -52,16 +53,16 @@ function isMostlyUnvowelled(text: string): boolean {
   return words.filter((word) => word === stripTashkeel(word)).length > words.length / 2;
 }
 
+/** Only rows need the picture check: reading a lesson file already draws its pictures. */
 function checkPlayback({ steps }: LessonRows): LessonFinding[] {
   return steps.flatMap((row, index) => {
     const step = stepSchema.safeParse(row).data;
     if (!step) return [];
-    const findings = listSpokenTexts(step)
-      .filter(([, text]) => isMostlyUnvowelled(text))
-      .map(([field, text]) => ({
-        field: `payload.${field}`,
-        message: `spoken Arabic is not vowelled: ${text}`,
-      }));
+    const findings = checkPictures(step.payload);
+    for (const [field, text] of listSpokenTexts(step)) {
+      if (isMostlyUnvowelled(text))
+        findings.push({ field: `payload.${field}`, message: `spoken Arabic is not vowelled: ${text}` });
+    }
     if ((step.kind === 'video' || step.kind === 'listening') && !step.mediaUrl) {
       findings.push({ field: 'media_url', message: `missing media: a ${step.kind} step needs a file` });
     }

@@ -10,7 +10,7 @@ import {
 } from '@sunbula/core';
 import type { StepRow } from '../compile/compile-lesson';
 import type { FieldFinding } from '../finding';
-import { checkPictures, checkRegions } from './check-pictures';
+import { checkRegions } from './check-pictures';
 
 function checkAnswers(question: Question): FieldFinding[] {
   const findings = checkRegions(question);
@@ -74,7 +74,7 @@ export function checkSteps(rows: StepRow[]): (FieldFinding & { stepNumber: numbe
   return results.flatMap(({ data, error }, index) => {
     const findings = error
       ? error.issues.map(({ path, message }) => ({ field: path.join('.'), message }))
-      : [...checkStep(data), ...checkPictures(data.payload)];
+      : checkStep(data);
     return findings.map((finding) => ({ ...finding, stepNumber: index + 1 }));
   });
 }
