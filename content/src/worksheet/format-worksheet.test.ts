@@ -24,3 +24,12 @@ test("a worksheet has each template's extreme variants and nothing that reveals 
     expect(worksheet).not.toContain(hiddenText);
   expect(formatWorksheet(lesson, { hasKeys: true }).match(/: \w+/g)).toEqual([': cat', ': 6', ': 9']);
 });
+
+test('the key of a question on a picture names the region without its outline', () => {
+  const { hint, solution } = SOURCE_STEPS.choose;
+  const tap = { tap: 'أَيْنَ الْمَرْكَزُ؟', image: 'circle radius center', regions: 'center', hint, solution };
+  const lesson = parseLesson(buildLessonDocument({ steps: [tap] }));
+  const [, key] = formatWorksheet(lesson, { hasKeys: true }).split('\n');
+  expect(key).toContain('المركز');
+  expect(key).not.toMatch(/polygons|\bx:/);
+});

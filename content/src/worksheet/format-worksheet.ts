@@ -6,7 +6,7 @@ import { listSampleIndices } from '../templates/sample-variants';
 
 /** The payload keys that hold or reveal an answer. */
 const ANSWER_KEY_PATTERN = /^(correct|solution|feedback|hint|commonErrors)/;
-const TECHNICAL_KEY_PATTERN = /^(id|textbook|language|emoji|diagram|stepId|.*[aA]udio)$/;
+const TECHNICAL_KEY_PATTERN = /^(id|textbook|language|emoji|diagrams?|polygons|x|y|stepId|.*[aA]udio)$/;
 
 /** Returns `value` as one line, without the keys that `isOmitted` selects. */
 function formatValue(value: unknown, isOmitted: (key: string) => boolean): string {
