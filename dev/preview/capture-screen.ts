@@ -18,10 +18,10 @@ export async function captureScreen(
   await view.evaluate(async (root) => {
     // A picture is drawn in the frame after its width is measured.
     for (let frameIndex = 0; frameIndex < 3; frameIndex++) await new Promise(requestAnimationFrame);
-    await Promise.allSettled([
-      document.fonts.ready,
-      ...[...root.querySelectorAll('img')].map((image) => image.decode()),
-    ]);
+    const images = [...root.querySelectorAll('img')];
+    // decode() of a lazy image outside the viewport never settles.
+    for (const image of images) image.loading = 'eager';
+    await Promise.allSettled([document.fonts.ready, ...images.map((image) => image.decode())]);
   });
 
   const defects = await listTextDefects(view);
