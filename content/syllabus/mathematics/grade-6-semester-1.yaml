@@ -187,6 +187,7 @@ rows:
     vocabulary: [شبه منحرف متساوي الساقين, شبه منحرف قائم الزاوية, زاويتا القاعدة, القطران, محور التماثل]
     facts:
       - An isosceles trapezoid has equal legs, equal base angles and equal diagonals, and one line of symmetry.
+      - One activity also calls a parallelogram an isosceles trapezoid, although its base angles and diagonals can differ.
       - A right trapezoid has a base angle of 90°. Unknown angles are found from the total of 360°.
       - Contexts are tiling patterns, cut card and a wall round a plot.
   - id: 2-7
