@@ -36,3 +36,14 @@ test.each([
   const tokens = listTokens({ text, tiles: [{ id: 'a', text: '٣' }] }, []);
   expect(tokens.map(({ layout }) => layout)).toEqual(expectedLayouts);
 });
+
+test.each([
+  ['٢٩٧ ☐ ٥٠٣', ['<', '>'], ['٢٩٧', '[]', '٥٠٣']],
+  ['١٢ ٥٠٠ ☐ ١٢٥ ٠٠٠', ['<', '>'], ['١٢ ٥٠٠', '[]', '١٢٥ ٠٠٠']],
+  ['☐ ٥٠٣', ['٢', '٣'], ['[]| ٥٠٣']],
+])(
+  'the blank of %j is part of a number only if the tiles %j are digits',
+  (text, tileTexts, expectedTokens) => {
+    expect(formatTokens(text, tileTexts, [null])).toEqual(expectedTokens);
+  },
+);

@@ -25,16 +25,21 @@ export interface Token {
 const OPERAND = String.raw`(?:\p{Nd}+|${BLANK})`;
 const FRACTION = `(?:${OPERAND} )?${OPERAND}/${OPERAND}`;
 const POWER = String.raw`${OPERAND}\^${OPERAND}`;
-const GROUPED_NUMBER = String.raw`[\p{Nd}${BLANK}]{1,3}(?:[ \u00A0][\p{Nd}${BLANK}]{3}(?![\p{Nd}${BLANK}]))+`;
-const TOKEN_PATTERN = new RegExp(
-  String.raw`${FRACTION}|${POWER}|${GROUPED_NUMBER}|\n|(?:(?!${FRACTION}|${POWER})\S)+`,
-  'gu',
-);
 const LAYOUT_PATTERNS = [
   ['fraction', new RegExp(`^${FRACTION}$`, 'u')],
   ['power', new RegExp(`^${POWER}$`, 'u')],
   ['number', new RegExp(String.raw`^(?=.*[\p{Nd}:٫])[\p{Nd}\s${BLANK}.,٫:]*[\p{Nd}${BLANK}]$`, 'u')],
 ] as const;
+
+/** A blank belongs to a grouped number only if the tiles are digits. In `297 ☐ 503` it is otherwise a sign. */
+function createTokenPattern(areTilesDigits: boolean): RegExp {
+  const digit = String.raw`[\p{Nd}${areTilesDigits ? BLANK : ''}]`;
+  const groupedNumber = String.raw`${digit}{1,3}(?:[ \u00A0]${digit}{3}(?!${digit}))+`;
+  return new RegExp(
+    String.raw`${FRACTION}|${POWER}|${groupedNumber}|\n|(?:(?!${FRACTION}|${POWER})\S)+`,
+    'gu',
+  );
+}
 
 /** A vowel mark, or the alif of a lam-alif ligature, must share a `Text` with the letter before it. */
 function findSharedLetter(before: string, after: string): string | undefined {
@@ -93,7 +98,8 @@ export function listTokens({ text, tiles }: FillBlanksQuestion, tileIds: (string
       blankIndexes: [blankIndex],
     };
   }
-  return (separateSignBlanks(text).match(TOKEN_PATTERN) ?? []).map((source): Token => {
+  const tokenSources = separateSignBlanks(text).match(createTokenPattern(areTilesDigits)) ?? [];
+  return tokenSources.map((source): Token => {
     if (source === '\n') return { layout: 'lineBreak', segments: [] };
     if (!source.includes(BLANK)) return { layout: 'word', segments: [createSegment(source)] };
     const isBlankNumber = areTilesDigits && source.replaceAll(BLANK, '').trim() === '';
