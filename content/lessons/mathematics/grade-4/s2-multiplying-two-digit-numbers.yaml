@@ -9,7 +9,7 @@ image: 🌳
 skills:
   - code: multiply-2-digit-by-2-digit
     title: ضرب عدد من منزلتين في عدد من منزلتين
-    prerequisite: 3/multiply-tens-and-hundreds
+    prerequisite: 4/multiply-2-digit-by-1-digit
     tip: احسبوا مع طفلكم عدد الساعات في ١٤ يومًا. ليضرب ٢٤ في ٤ ثم في ١٠ ويجمع، واسألوه لماذا يبدأ السطر الثاني بصفر.
 steps:
   - video:
