@@ -85,7 +85,7 @@ export function NarrationStep({ step, stepIndex }: StepViewProps<'narration'>) {
     if (picture && followsAudio)
       return <NarratedPicture {...{ picture, cuesMs, playback, maxHeightRatio }} />;
     if (picture) return <SteppedPicture {...{ picture, maxHeightRatio }} isActive={hasBeenActive} />;
-    if (image || keyWords || verseText) return <ContentPicture {...{ image, maxHeightRatio }} />;
+    if (image || keyWords || caption) return <ContentPicture {...{ image, maxHeightRatio }} />;
     return (
       <View className="items-center">
         <Illustration name="teacher" size={128} />
