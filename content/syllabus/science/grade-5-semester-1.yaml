@@ -34,6 +34,7 @@ rows:
     title: الخلية وأنواعها
     page: 9
     kind: lesson
+    parts: 2
     skills:
       - Label and compare animal, plant and bacterial cells
       - Match each component to its function
@@ -70,6 +71,7 @@ rows:
     title: أنواع المواد وخصائصها
     page: 26
     kind: lesson
+    parts: 2
     skills:
       - Tell pure from impure materials
       - Classify mixtures by state and as homogeneous or not
@@ -100,6 +102,7 @@ rows:
     title: طرائق فصل المواد
     page: 39
     kind: lesson
+    parts: 2
     skills:
       - Choose the method that separates a mixture
       - Name the property that each method uses
@@ -131,6 +134,7 @@ rows:
     title: التغيرات الفيزيائية والكيميائية
     page: 51
     kind: lesson
+    parts: 2
     skills:
       - Compare the three states by shape, volume and particles
       - Classify a change as physical or chemical and say why

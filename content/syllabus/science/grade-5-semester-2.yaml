@@ -7,6 +7,7 @@ rows:
     title: الجهاز الهيكلي
     page: 4
     kind: lesson
+    parts: 2
     skills:
       - Label the axial and appendicular skeleton
       - Say what each part protects
@@ -40,7 +41,7 @@ rows:
         فيتامين د,
       ]
     facts:
-      - The skeleton is the linked bones that support and shape the body and protect organs, like a building's frame. The book's bone shapes are flat (skull), long (thigh) and short (fingers and toes).
+      - The skeleton is the linked bones that support and shape the body and protect organs, like a building's frame. The book's bone shapes are flat (skull), long (thigh) and short (fingers and toes, which anatomy counts as long bones; the lesson's example is the wrist).
       - The axial skeleton is the skull, backbone and rib cage. The skull guards the brain and sense organs; only its lower jaw moves. Cartilage discs between the vertebrae give flexibility and bear pressure.
       - The rib cage guards the heart and lungs. It has 12 pairs of ribs; 10 pairs join the breastbone and 2 are free.
       - The appendicular skeleton is the upper limbs (upper-arm bone, two forearm bones, hand) and lower limbs (thigh bone, two shin bones, foot), attached at the shoulder and pelvis.
@@ -188,6 +189,7 @@ rows:
     title: ثروات بلادي
     page: 59
     kind: lesson
+    parts: 3
     skills:
       - Classify resources as living, non-living or industrial
       - Decide whether a material is a mineral
@@ -229,6 +231,7 @@ rows:
     title: المياه في فلسطين
     page: 72
     kind: lesson
+    parts: 2
     skills:
       - Tell surface water from groundwater, and fresh from salt
       - Name ways of harvesting water
@@ -257,7 +260,7 @@ rows:
       - Groundwater is rain that seeps through permeable layers and collects above an impermeable one. Porosity is the spaces in soil or rock; permeability is its ability to let water and air through. Pupils model it in a bottle with gravel, sand and plaster.
       - A basin holds one or more connected water layers; a map shows six, whose names are not to be memorized. An artesian well gushes from water trapped between two impermeable layers.
       - The book attributes the shortage to the occupation's control of most water. Other problems, worst in Gaza, are overpumping, sewage and seawater seeping in.
-      - Salt comes from rock salt and from evaporating Dead Sea water; Jericho has a salt factory.
+      - Salt comes from rock salt, dissolved underground and pumped up, and from evaporating Dead Sea water; Jericho has a salt factory.
   - id: 6-3
     unit: 6
     unitTitle: الثروات في فلسطين
