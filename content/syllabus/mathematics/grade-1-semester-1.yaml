@@ -150,6 +150,7 @@ rows:
     title: المقارنة بين عددين
     page: 33
     kind: lesson
+    parts: 2
     skills:
       - Compare two sets by counting
       - Write and read the signs for greater, less and equal
@@ -329,6 +330,7 @@ rows:
     title: الطرح ضمن العدد ٩
     page: 75
     kind: lesson
+    parts: 2
     skills:
       - Take away with objects or fingers and write the subtraction
       - Name its parts
@@ -352,6 +354,7 @@ rows:
     facts:
       - The sign − is read ناقص. It is introduced with full and empty glasses and with sweets eaten.
       - Two methods are shown, removing objects from a plate and folding down raised fingers.
+      - Pupils also compare a difference with a number by a sign.
       - Subtracting zero leaves a number unchanged, and giving everything away leaves zero.
       - Comparison problems use cubes of two colours and the storeys of two buildings.
   - id: 4-2
@@ -384,6 +387,7 @@ rows:
     title: العدد ١٠ ومكوناته
     page: 89
     kind: lesson
+    parts: 2
     skills:
       - Count, read and write 10
       - Show 10 on an abacus and in a place-value chart
@@ -470,6 +474,7 @@ rows:
     title: قياس الزمن
     page: 107
     kind: lesson
+    parts: 2
     skills:
       - Say the days of the week in order
       - Name yesterday, tomorrow and the day before or after

@@ -9,7 +9,7 @@ image: 🧮
 skills:
   - code: place-value-to-20
     title: منزلة الرقم وقيمته في الأعداد حتى ٢٠
-    prerequisite: 1/next-number
+    prerequisite: 1/read-write-11-to-19
     tip: أعطوا طفلكم ١٦ عودًا ليربط عشرة منها. اكتبوا ١٦، وأشيروا إلى كلّ رقم ليعطيكم العيدان التي يدلّ عليها.
 steps:
   - video:
