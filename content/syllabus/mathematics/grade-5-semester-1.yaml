@@ -83,7 +83,7 @@ rows:
       - Multiply a whole number by a fraction and simplify
       - Find a fraction of a number
       - Read and show the product on a number line
-    range: Proper fractions with denominators up to 9; whole numbers mostly up to 35
+    range: Proper fractions with denominators up to 9; whole numbers mostly up to 35, once 3200
     vocabulary: [عدد صحيح, كسر عادي, البسط, المقام, جمع متكرر, خاصية التبديل]
     facts:
       - Multiply the numerator by the whole number and keep the denominator; the rule comes from repeated addition.
@@ -183,6 +183,7 @@ rows:
     title: قسمة الكسور العشرية
     page: 61
     kind: lesson
+    parts: 2
     skills:
       - Divide a decimal by 10, 100 and 1000
       - Divide a decimal by a whole number
@@ -190,6 +191,7 @@ rows:
     range: Decimals below 1 with one to three places, once four; whole divisors of 1 or 2 digits; quotients terminate
     vocabulary: [المقسوم, المقسوم عليه, القسمة الطويلة, الفاصلة العشرية]
     facts:
+      - The book has three sections, a decimal by a whole number (p. 61), a whole number by a decimal (p. 64) and a decimal by a decimal (p. 66).
       - For a power of ten, move the comma left one place for each zero.
       - With a whole divisor, lift the comma into the quotient at the start and divide from the highest place.
       - With a decimal divisor, multiply both numbers by 10, 100 or 1000 until the divisor is whole, shown as a fraction or with arrows.
