@@ -75,7 +75,7 @@ rows:
   - id: 2-1
     unit: 2
     unitTitle: جمع الأعداد ضمن ٩٩٩٩ وطرحها
-    title: جمع عددين دون حمل
+    title: جمع عددين ضمن ٩٩٩٩ دون حمل
     page: 26
     kind: lesson
     skills:
@@ -92,7 +92,7 @@ rows:
   - id: 2-2
     unit: 2
     unitTitle: جمع الأعداد ضمن ٩٩٩٩ وطرحها
-    title: جمع عددين مع الحمل
+    title: جمع عددين ضمن ٩٩٩٩ مع الحمل
     page: 31
     kind: lesson
     skills:
@@ -109,7 +109,7 @@ rows:
   - id: 2-3
     unit: 2
     unitTitle: جمع الأعداد ضمن ٩٩٩٩ وطرحها
-    title: طرح عددين دون استلاف
+    title: طرح عددين ضمن ٩٩٩٩ دون استلاف
     page: 36
     kind: lesson
     skills:
@@ -124,7 +124,7 @@ rows:
   - id: 2-4
     unit: 2
     unitTitle: جمع الأعداد ضمن ٩٩٩٩ وطرحها
-    title: طرح عددين مع الاستلاف
+    title: طرح عددين ضمن ٩٩٩٩ مع الاستلاف
     page: 40
     kind: lesson
     skills:
@@ -215,6 +215,7 @@ rows:
       - Extending a segment at one end gives a ray, and at both ends a line.
       - A ray's name begins with its start point, so the order of its letters matters; for a segment or line it does not.
       - Any number of rays can leave one point.
+    inferred: The marks over the names are lost. A bar for a segment, an arrow for a ray and a double arrow for a line are assumed.
   - id: 4-2
     unit: 4
     unitTitle: الهندسة والقياس

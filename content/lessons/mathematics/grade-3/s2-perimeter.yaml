@@ -9,7 +9,7 @@ image: 🖼️
 skills:
   - code: count-perimeter-units
     title: إيجاد المحيط بعدّ الوحدات وجمع الأضلاع
-    prerequisite: 2/measure-metres-centimetres
+    prerequisite: 3/rectangle-and-square-properties
     tip: حدّدوا مستطيلًا على بلاط الغرفة، وليمشِ طفلكم على حدوده ويعدّ أضلاع البلاطات حتى يرجع إلى البداية.
 steps:
   - video:
