@@ -95,6 +95,7 @@ rows:
     title: الجمع دون حمل ضمن ٩٩
     page: 24
     kind: lesson
+    parts: 2
     skills:
       - Add whole tens
       - Add two-digit numbers in a row and in columns

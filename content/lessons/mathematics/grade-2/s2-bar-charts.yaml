@@ -9,7 +9,7 @@ image: 📊
 skills:
   - code: interpret-and-build-pictograph
     title: قراءة التمثيل بالصور ومقارنة صفوفه
-    prerequisite: 2/collect-and-tabulate-counts
+    prerequisite: 2/complete-and-read-pictograph
     tip: ليرسم طفلكم صفًّا للأعمام وآخر للعمّات وثالثًا للأخوال، بدائرة لكلّ شخص، ثم اسألوه أيّ صفّ أكثر وما المجموع.
   - code: read-bar-chart
     title: تمثيل البيانات بالأعمدة وقراءتها
