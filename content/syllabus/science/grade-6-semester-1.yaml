@@ -40,6 +40,7 @@ rows:
     title: تَصْنيفُ الكائِناتِ الحَيَّةِ الدَّقيقَةِ
     page: 8
     kind: lesson
+    parts: 3
     skills:
       - Define microorganisms and say what they need to grow
       - Describe viruses and why they are the threshold of life
@@ -85,6 +86,7 @@ rows:
     title: أثَرُ الكائِناتِ الحَيَّةِ الدَّقيقَةِ في الحَياةِ
     page: 21
     kind: lesson
+    parts: 2
     skills:
       - Explain disease, immunity and vaccination
       - Sort each group's effects into useful and harmful
@@ -115,13 +117,14 @@ rows:
       - Malaria comes from Plasmodium, carried to the blood by the female Anopheles, with chills, fever, sweating and anaemia. Amoebic dysentery comes from Entamoeba in dirty produce or water, with diarrhoea and pain. Sea protozoa feed other organisms and form limestone.
       - Algae are producers and give food, medicines and culture media, but foul water tanks and can poison fish.
       - Useful fungi are yeast, whose gas raises dough, Penicillium and edible mushrooms. Harmful ones cause wheat rust and athlete's foot, and wild ones may be poisonous.
-    inferred: The closing yeast experiment is known only from the notes.
+    inferred: The closing yeast experiment is known only from the notes. The book places Entamoeba in the small intestine; it lives in the large one.
   - id: 2-1
     unit: 2
     unitTitle: تَرْكيبُ المادَّةِ وَخَصائِصُها
     title: تَرْكيبُ المادَّةِ
     page: 41
     kind: lesson
+    parts: 2
     skills:
       - Tell an atom, a molecule, an element and a compound apart in models
       - Read and write the symbols of 14 elements
@@ -140,6 +143,7 @@ rows:
     title: بَعْضُ الخَصائِصِ الفيزيائِيَّةِ وَالكيميائِيَّةِ لِلْعَناصِرِ
     page: 51
     kind: lesson
+    parts: 3
     skills:
       - Name the physical properties of elements and the test for each
       - Compare iron, copper, aluminium, carbon and sulphur
@@ -167,13 +171,14 @@ rows:
       - Seeds stuck with wax to rods in hot water show that elements differ in conducting heat. In a circuit, iron, copper, aluminium and graphite conduct; sulphur does not.
       - The melting point is the temperature at which a solid becomes liquid. Sulphur melts first, then aluminium, copper, iron and carbon. Of the elements tested only iron can be magnetized.
       - Chemical properties show when new materials form. Iron unites with oxygen in damp air to make rust, which a magnet does not attract; pupils compare nails in three tubes. Salt and vinegar brighten a dull copper coin, and vinegar reacts with baking soda.
-    inferred: The vinegar and baking soda activity is known only by its heading.
+    inferred: The vinegar and baking soda activity is known only by its heading and its figures, a balloon on a bottle.
   - id: 2-3
     unit: 2
     unitTitle: تَرْكيبُ المادَّةِ وَخَصائِصُها
     title: الفِلِزّاتُ وَاللّافِلِزّاتُ
     page: 64
     kind: lesson
+    parts: 2
     skills:
       - Classify an element as a metal, non-metal or metalloid from its properties
       - Find the three classes in the periodic table
@@ -191,6 +196,7 @@ rows:
     title: الحَرَكَةُ
     page: 76
     kind: lesson
+    parts: 2
     skills:
       - Describe a position from a reference point
       - Tell rest from motion
@@ -248,6 +254,7 @@ rows:
     title: القُوَّةُ وَأثَرُها في الحَرَكَةِ
     page: 93
     kind: lesson
+    parts: 2
     skills:
       - Tell a push from a pull
       - Name the three elements of a force

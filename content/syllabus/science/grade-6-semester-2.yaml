@@ -8,6 +8,7 @@ rows:
     title: جِهازُ الدَّوَرانِ
     page: 4
     kind: lesson
+    parts: 2
     skills:
       - Name the parts of the circulatory system
       - Label the heart's chambers and valves
@@ -162,6 +163,7 @@ rows:
     title: طُرُقُ التَّوْصيلِ في الدّاراتِ الكَهْرَبائِيَّةِ
     page: 40
     kind: lesson
+    parts: 2
     skills:
       - Draw a simple circuit in symbols and give each part's role
       - Mark the electron and conventional directions
@@ -232,6 +234,7 @@ rows:
     title: عَمَلِيَّةُ البِناءِ الضَّوْئِيِّ
     page: 64
     kind: lesson
+    parts: 2
     skills:
       - Label a leaf's section and give each part's role
       - Name the inputs, conditions and products of photosynthesis
@@ -298,12 +301,14 @@ rows:
       - Tectonic plates are vast solid slabs of crust and part of the mantle, continental or oceanic, which carry land and water.
       - 'Model: peel an orange in irregular pieces, pin them back and slide them about.'
       - Pupils find Palestine on a map of plates, whose names are not to be memorized.
+    inferred: The mantle is mostly hot solid rock that flows slowly, so it should not be described as all magma.
   - id: 7-2
     unit: 7
     unitTitle: جيولوجيا وَعُلومُ الأرْضِ
     title: العَوامِلُ المُؤَثِّرَةُ في سَطْحِ الأرْضِ
     page: 81
     kind: lesson
+    parts: 4
     skills:
       - Name the three plate motions and explain earthquakes
       - Judge an earthquake's strength from its effects and choose safe behaviour
@@ -342,7 +347,7 @@ rows:
       - Volcanoes are active, dormant (may erupt again) or extinct (as near Jalbun, Jenin). They give fertile soil, hot springs, building stone and minerals, but kill, destroy, pollute and alter the climate.
       - A fold is a bend in soft layers under sideways pressure. A fault is a break and slip in brittle layers under tension or pressure.
       - 'External factors: weathering breaks rock up (temperature changes, freezing water, roots), erosion carries the fragments off (water, wind), and deposition piles them elsewhere. Pupils pour water over a tray of sand.'
-    inferred: The extracted text stops at page 92. Folds, faults and external factors come from the notes, figures and unit questions, and the Richter bands from a unit question's options.
+    inferred: The extracted text stops at page 92. Folds, faults and external factors come from the notes, figures and unit questions, and the Richter bands from a unit question's options. The book credits the seismograph to Richter, who devised only the scale.
   - id: 7-3
     unit: 7
     unitTitle: جيولوجيا وَعُلومُ الأرْضِ
