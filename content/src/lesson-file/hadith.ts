@@ -32,7 +32,8 @@ export function formatHadithQuotation(reference: string, { hasCitation = true } 
   const [firstNumber, lastNumber] = [Number(first ?? 1), Number(last ?? words.length)];
   if (firstNumber < 1 || firstNumber > lastNumber || lastNumber > words.length)
     throw new CommandError(`hadith ${key} has words 1-${words.length}, got ${first}-${last}`);
-  const text = words.slice(firstNumber - 1, lastNumber).join(' ');
-  if (!hasCitation) return { display: text, speech: text };
-  return { display: first ? `«${text}»` : `«${text}» (${hadith.collection})`, speech: text };
+  const speech = words.slice(firstNumber - 1, lastNumber).join(' ');
+  const text = speech.replace(/[،؛]$/, '');
+  if (!hasCitation) return { display: text, speech };
+  return { display: first ? `«${text}»` : `«${text}» (${hadith.collection})`, speech };
 }
