@@ -33,14 +33,13 @@ steps:
   - ask: order-four
     row: 2
   - ask: complete-comparison
-# An en space (\u2002) follows each sign's blank: with a plain space, the blank and the 3 digits are laid out as one number.
 bank:
   - template: compare-hundreds
     vars: { a: 85..899, b: 101..899, sign: "if(a > b, '>', '<')" }
     where: (digit(a, 100) - digit(b, 100)) * (a % 100 - b % 100) < 0 && abs(a - b) < 300
     count: 8
     fill: نَخْتَارُ الْإِشَارَةَ الْمُنَاسِبَةَ.
-    answer: "$a _${sign}_\u2002$b"
+    answer: "$a _${sign}_ $b"
     incorrect:
       - ${if(a > b, '<', '>')} => نَفْتَحُ الْإِشَارَةَ نَحْوَ الْمِئَاتِ الْأَكْثَرِ.
       - = => الْعَدَدَانِ مُخْتَلِفَانِ، فَأَحَدُهُمَا أَكْبَرُ.
@@ -62,7 +61,7 @@ bank:
     where: a != b
     count: 8
     fill: نَخْتَارُ الْإِشَارَةَ الْمُنَاسِبَةَ.
-    answer: "$a _${sign}_\u2002$b"
+    answer: "$a _${sign}_ $b"
     incorrect:
       - ${if(a > b, '<', '>')} => فَتْحَةُ الْإِشَارَةِ تَكُونُ نَحْوَ الْعَدَدِ الْأَكْبَرِ.
       - = => الْعَدَدَانِ مُخْتَلِفَانِ، فَأَحَدُهُمَا أَكْبَرُ.
@@ -86,7 +85,7 @@ bank:
     where: distinct(hundreds, tens, ones)
     count: 8
     fill: نَخْتَارُ الْإِشَارَةَ الْمُنَاسِبَةَ.
-    answer: "$expression _${sign}_\u2002$b"
+    answer: "$expression _${sign}_ $b"
     incorrect:
       - ${if(a > b, '<', '>')} => نَكْتُبُ الْعَدَدَ الْأَوَّلَ بِالرُّمُوزِ، ثُمَّ نُقَارِنُ.
       - ${if(a == b, '<', '=')} => نَكْتُبُ الْعَدَدَ الْأَوَّلَ بِالرُّمُوزِ، ثُمَّ نُقَارِنُ.

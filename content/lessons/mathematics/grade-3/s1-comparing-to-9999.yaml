@@ -9,7 +9,7 @@ image: ⚖️
 skills:
   - code: compare-to-9999
     title: مقارنة عددين ضمن ٩٩٩٩
-    prerequisite: 3/place-value
+    prerequisite: 2/compare-to-999
     tip: يسحب كلّ منكم أربع قصاصات أرقام ويكوّن منها عددًا. يقول طفلكم من الفائز، وعند أيّ منزلة عرف ذلك.
   - code: order-to-9999
     title: ترتيب الأعداد ضمن ٩٩٩٩
@@ -47,8 +47,7 @@ bank:
     vars: { shorter: 612..989, longer: 1010..4590, longerIndex: 1..2, a: 'if(longerIndex == 1, longer, shorter)', b: shorter + longer - a }
     count: 6
     fill: نَضَعُ إِشَارَةَ الْمُقَارَنَةِ الْمُنَاسِبَةَ.
-    # U+2002 keeps the blank and a three-digit `b` from being laid out as one grouped number.
-    answer: "$a _${if(a > b, '>', '<')}_\u2002$b"
+    answer: "$a _${if(a > b, '>', '<')}_ $b"
     incorrect:
       - ${if(a > b, '<', '>')} => لَا يَخْدَعْنَا الرَّقْمُ الْكَبِيرُ فِي $shorter، فَهُوَ مِئَاتٌ. نَفْتَحُ الْإِشَارَةَ نَحْوَ الْعَدَدِ الْأَكْبَرِ.
       - = => لَا يَتَسَاوَى عَدَدَانِ إِذَا اخْتَلَفَ عَدَدُ مَنَازِلِهِمَا.

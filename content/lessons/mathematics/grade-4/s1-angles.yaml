@@ -9,7 +9,7 @@ image: 📐
 skills:
   - code: measure-and-classify-angles
     title: قياس الزوايا بالمنقلة وتصنيفها ورسمها
-    prerequisite: 4/parallel-and-perpendicular
+    prerequisite: 3/classify-angles
     tip: افتحوا مقصًّا أو كتابًا، وليقل طفلكم أوّلًا هل الزاوية حادّة أم منفرجة، ثم يقيسها بالمنقلة. هذا السؤال يحميه من قراءة التدريج الخطأ.
 steps:
   - video:

@@ -9,11 +9,11 @@ image: 📋
 skills:
   - code: read-and-fill-tally-tables
     title: قراءة إشارات العدّ وجداول الإشارات وإكمالها
-    prerequisite: 2/collect-and-tabulate-counts
+    prerequisite: 3/organize-and-read-tables
     tip: ليسجّل طفلكم من الشبّاك ألوان السيّارات المارّة بإشارات العدّ، ثم يعدّ الحزم خمسةً خمسة، ويخبركم أيّ لون تكرّر أكثر.
   - code: use-pictograph-key
     title: قراءة التمثيل بالصور وإيجاد مفتاحه
-    prerequisite: 2/interpret-and-build-pictograph
+    prerequisite: 3/read-scaled-pictograph
     tip: اتّفقوا أنّ كلّ نجمة تعني ٣ صفحات مقروءة. ليرسم طفلكم نجوم الأسبوع، ثم يحسب منها عدد الصفحات.
 steps:
   - explain: جَمَعْنَا بَيَانَاتٍ عَنِ الْقِصَصِ الَّتِي قَرَأَهَا ((+)) ثَلَاثَةُ ((+)) أَصْدِقَاءَ، ((+)) وَمَثَّلْنَاهَا بِالصُّوَرِ. الْمِفْتَاحُ يَقُولُ إِنَّ الصُّورَةَ ثَلَاثُ قِصَصٍ. لِسَلْمَى أَرْبَعُ صُوَرٍ، أَيِ اثْنَتَا عَشْرَةَ قِصَّةً.

@@ -9,7 +9,7 @@ image: 📐
 skills:
   - code: construct-triangle
     title: رسم مثلث بالمسطرة والفرجار والمنقلة
-    prerequisite: 3/measure-millimetres
+    prerequisite: 4/measure-and-classify-angles
     tip: أعطوا طفلكم طول ضلع وقياسَي الزاويتين على طرفيه، وارسموا أنتم المثلث نفسه على ورقة أخرى. قصّوا المثلثين، وانظروا هل يتطابقان.
 steps:
   - video:

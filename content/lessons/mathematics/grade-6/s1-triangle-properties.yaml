@@ -9,7 +9,7 @@ image: 🔺
 skills:
   - code: triangle-angles-by-sides
     title: إيجاد زوايا المثلث من نوعه بحسب أضلاعه
-    prerequisite: 6/construct-triangle
+    prerequisite: 5/classify-triangles
     tip: قصّوا مثلثًا فيه ضلعان متساويان. ليقس طفلكم زاوية واحدة، ويحسب الأخريين دون قياس، ثم يتحقّق بالمنقلة.
   - code: triangle-inequality
     title: تمييز الأطوال التي تصنع مثلثًا
