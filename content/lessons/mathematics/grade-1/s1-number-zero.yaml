@@ -38,6 +38,19 @@ steps:
   - ask: count-fruit
     row: 2
     with: { pearCount: 3 }
+  - video:
+      - explain: عَلَى الشَّجَرَةِ ثَلَاثُ بُرْتُقَالَاتٍ.
+        image: groups 1 3 🍊
+        caption: ٣
+      - explain: قَطَفَتْ سَلْمَى بُرْتُقَالَةً، فَبَقِيَتِ اثْنَتَانِ.
+        image: groups 1 2 🍊
+        caption: ٢
+      - explain: وَقَطَفَتْ أُخْرَى، فَبَقِيَتْ وَاحِدَةٌ.
+        image: groups 1 1 🍊
+        caption: ١
+      - explain: ثُمَّ قَطَفَتِ الْأَخِيرَةَ. لَمْ يَبْقَ شَيْءٌ، وَالْعَدَدُ صِفْرٌ.
+        image: groups 1 0
+        caption: ٠
   - ask: count-remaining-birds
     row: 1
     with: { total: 6 }

@@ -43,6 +43,16 @@ steps:
     row: 3
     with: { n: 6514 }
   - ask: orange-harvest
+  - video:
+      - explain: عَدَدٌ وَاحِدٌ، وَثَلَاثَةُ تَقْرِيبَاتٍ. لِأَقْرَبِ عَشَرَةٍ، نَقْفِزُ إِلَى الْعَشَرَةِ الْأَقْرَبِ.
+        image: line 1360 1370 labels 1360 1370 mark 1362 jump 1362 1360
+        caption: ١٣٦٢ ≈ ١٣٦٠
+      - explain: وَلِأَقْرَبِ مِئَةٍ، تَجَاوَزْنَا الْمُنْتَصَفَ، فَنَقْفِزُ إِلَى الْأَمَامِ.
+        image: line 1300 1400 by 10 labels 1300 1350 1400 mark 1362 jump 1362 1400
+        caption: ١٣٦٢ ≈ ١٤٠٠
+      - explain: وَلِأَقْرَبِ أَلْفٍ، لَمْ نَبْلُغِ الْمُنْتَصَفَ، فَنَعُودُ إِلَى الْأَلْفِ.
+        image: line 1000 2000 by 100 labels 1000 1500 2000 mark 1362 jump 1362 1000
+        caption: ١٣٦٢ ≈ ١٠٠٠
   - ask: match-roundings
 bank:
   - template: nearest-ten
