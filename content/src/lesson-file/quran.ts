@@ -22,6 +22,20 @@ const STANDARD_MARKS: Record<string, string> = {
   '\u0652': '\u06DF',
 };
 
+/** quran-json spells the hamza of these surah names differently from the textbooks. */
+const STANDARD_SURAH_NAMES = new Map([
+  ['ابراهيم', 'إبراهيم'],
+  ['سبإ', 'سبأ'],
+  ['الانسان', 'الإنسان'],
+  ['النبإ', 'النبأ'],
+  ['الإنفطار', 'الانفطار'],
+  ['الإنشقاق', 'الانشقاق'],
+]);
+
+function toStandardName(surahName: string): string {
+  return STANDARD_SURAH_NAMES.get(surahName) ?? surahName;
+}
+
 function loadSurahs(): Surah[] {
   return loadPackageJson<Surah[]>('quran-json/dist/quran.json');
 }
@@ -61,7 +75,7 @@ export function formatQuranQuotation(reference: string, { hasCitation }: { hasCi
   const quotation = `﴿${words.join(' ')}﴾`;
   if (!hasCitation || (firstWord && words.length < MIN_CITED_WORD_COUNT)) return quotation;
   const verseRange = verses.length > 1 ? `${firstVerse}–${lastVerse}` : `${firstVerse}`;
-  return `${quotation} [${surah.name}:\u00A0${toArabicIndicDigits(verseRange)}]`;
+  return `${quotation} [${toStandardName(surah.name)}:\u00A0${toArabicIndicDigits(verseRange)}]`;
 }
 
 /** Three digits each for the surah and the verse, such as `112001`; undefined if there is no such verse. */
@@ -80,9 +94,12 @@ function listVerseKeys(isMatch: (surah: Surah, verse: Surah['verses'][number]) =
 
 /** The keys of the verses in a citation such as `الإخلاص: ١–٤`. */
 export function findCitedVerses(citation: string): string[] {
-  const [, surahName, first, last = first] =
+  const [, surahName = '', first, last = first] =
     /^(.+?)\s*:\s*(\d+)(?:\s*[-–]\s*(\d+))?$/.exec(toWesternDigits(citation)) ?? [];
-  return listVerseKeys(({ name }, { id }) => name === surahName && id >= Number(first) && id <= Number(last));
+  return listVerseKeys(
+    ({ name }, { id }) =>
+      toStandardName(name) === toStandardName(surahName) && id >= Number(first) && id <= Number(last),
+  );
 }
 
 /** The keys of the verses whose whole text is the uncited `quotation`. Some verses occur more than once. */

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { loadPackageJson } from '../package-files';
 import { parseItem } from './fields';
+import { findCitedVerses } from './quran';
 import { parseRichText } from './rich-text';
 
 const getVerse = (surah, verse) =>
@@ -65,4 +66,9 @@ test('a whole hadith names its collection, and an excerpt shows no trailing comm
   const excerpt = parseRichText(`((hadith bukhari-8 words 1-${wordCount}))`);
   expect(excerpt.display).toBe(`«${excerpt.speech.replace(/،$/, '')}»`);
   expect(() => parseRichText('((hadith bukhari-8 words 1-99))')).toThrow('has words 1-');
+});
+
+test('a citation spells the hamza of a surah name as the books do, and either spelling finds the verse', () => {
+  expect(parseRichText('((quran 78:1))').display).toContain('[النبأ:');
+  expect(['النبأ: ١', 'النبإ: ١'].map(findCitedVerses)).toEqual([['078001'], ['078001']]);
 });
