@@ -85,7 +85,7 @@ rows:
       - 'لا إله غيرك: لا معبود سواك'
     facts:
       - It is said silently, straight after the opening takbir.
-      - Hadith with its wording, «سبحانك اللهم وبحمدك، وتبارك اسمك» (مسلم).
+      - Hadith with its wording, «سبحانك اللهم وبحمدك، وتبارك اسمك» (مسلم). Muslim 399 has it as Umar's words and without the و of وتبارك; the book's wording is Abu Dawud 775.
   - id: 2-3
     unit: 2
     unitTitle: ندعو ربّنا ونعبده
@@ -102,7 +102,7 @@ rows:
     facts:
       - Both belong to every prayer and come last before the taslim.
       - Hadith of the tashahhud, «التحيات لله والصلوات والطيبات», ending with عبده ورسوله (البخاري).
-      - Hadith of the Ibrahimi prayer, «اللهم صل على محمد وعلى آل محمد» (البخاري، ومسلم). Each of its two halves ends with إنك حميد مجيد.
+      - Hadith of the Ibrahimi prayer, «اللهم صل على محمد وعلى آل محمد» (البخاري، ومسلم). Each of its two halves ends with إنك حميد مجيد. The book's second half has وآل إبراهيم where al-Bukhari 3370 has وعلى آل إبراهيم.
   - id: 2-4
     unit: 2
     unitTitle: ندعو ربّنا ونعبده
@@ -284,7 +284,7 @@ rows:
     facts:
       - Ring gently, greet, sit quietly, listen without interrupting, keep the visit short, ask leave before going and keep the house's secrets. Do not visit late at night.
       - For the sick, choose a good time, pray for recovery, recall the reward of patience and stay briefly. Aunts and uncles have a right to be visited.
-      - Hadith on visiting for God's sake, «حقت محبتي على المتزاورين في» (ابن حبان).
+      - Hadith on visiting for God's sake, «حقت محبتي على المتزاورين في» (ابن حبان). It is a hadith qudsi; only one public copy was found, so the lesson teaches its point without quoting it.
       - Hadith on kinship, «من كان يؤمن بالله واليوم الآخر فليصل رحمه» (البخاري).
   - id: 4-5
     unit: 4
@@ -299,7 +299,7 @@ rows:
       - 'يرحم: يعطف'
       - 'يوقر: يحترم'
     facts:
-      - Hadith on young and old, «ليس منا من لم يرحم صغيرنا» (الترمذي).
+      - Hadith on young and old, «ليس منا من لم يرحم صغيرنا» (الترمذي). The book has ولم يوقر where al-Tirmidhi 1919 has ويوقر.
       - The cases are giving an old man a bus seat, minding a little brother, helping with homework and not sitting down to eat before elders.
   - id: 5-1
     unit: 5
