@@ -174,7 +174,7 @@ rows:
       - العلم الدنيوي
       - أبو الدرداء
     facts:
-      - Hadith to memorize, on seeking knowledge, «من سلك طريقا يلتمس فيه علما», as far as the angels lowering their wings (أبو داود، والترمذي، وابن ماجه).
+      - Hadith to memorize, on seeking knowledge, «من سلك طريقا يلتمس فيه علما», as far as the angels lowering their wings (أبو داود، والترمذي، وابن ماجه). The printed wording joins several reports; its first sentence is that of مسلم 2699.
       - Its narrator Abu ad-Darda, Uwaymir ibn Zayd of the Khazraj, accepted Islam on the day of Badr and died in Damascus in 32 AH.
       - Religious and worldly knowledge are both needed. Adam was honoured by knowledge (البقرة 31; also الزمر 9).
       - It leads to Paradise and raises rank (المجادلة 11); the Prophet ﷺ was told to ask for more (طه 114); scholars' testimony is joined to God's (آل عمران 18); angels honour its seeker.
@@ -269,7 +269,7 @@ rows:
       - الوثيقة
     facts:
       - Earlier emigrants had spread Islam to every house. People watched for him daily until the heat grew, and welcomed him with طلع البدر علينا.
-      - To all who invited him he said of his camel «دعوها فإنها مأمورة» (no collection named). It knelt in the date-drying yard of two orphans of Banu an-Najjar.
+      - To all who invited him he said of his camel «دعوها فإنها مأمورة» (no collection named, and not found in the public copies). It knelt in the date-drying yard of two orphans of Banu an-Najjar.
       - He lodged on Abu Ayyub's ground floor, for his visitors' ease; his hosts mopped spilled water with their only cover so that none would drip on him.
       - He built the mosque, made emigrants and helpers brothers and issued the charter.
       - Hadith on Quba, «صلاة في مسجد قباء كعمرة» (أحمد، وحسنه الترمذي).
