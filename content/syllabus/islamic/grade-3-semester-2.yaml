@@ -186,7 +186,7 @@ rows:
     facts:
       - Jerusalem is the destination of the Prophet's ﷺ night journey (الإسراء 1) and Palestine's capital; we are keen to visit it.
       - The lesson has no reading text. Pupils look up al-Aqsa's area and gates, and discuss obstacles on the way there and their duty to the city.
-    inferred: The verse numbers of الإسراء 1, identified from context.
+    inferred: The verse numbers of الإسراء 1, identified from context. Al-Aqsa's area (about 144 dunams) and gate count (15), which the book asks for but does not print.
   - id: 2-6
     unit: 2
     unitTitle: رسولنا قدوتنا
