@@ -7,6 +7,7 @@ rows:
     unitTitle: النباتات
     title: أجزاء النبات ووظائفها
     page: 4
+    parts: 2
     kind: lesson
     skills:
       - Label a plant's parts
@@ -53,6 +54,7 @@ rows:
     unitTitle: النباتات
     title: الإنبات وشروطه
     page: 34
+    parts: 2
     kind: lesson
     skills:
       - Label a seed's parts
