@@ -123,7 +123,7 @@ rows:
       - The book describes the Canaanites as Arab tribes from Arabia, named for an ancestor or for a word meaning low land. Their cities ran from Ras Shamra (Ugarit) to Gaza and Rafah; Tell es-Sultan and Megiddo are pictured.
       - The Jebusites, a Canaanite tribe, had Jerusalem (أورو سالم) as capital. The name Palestine comes from the Philistines of the southern coast.
       - The objectives add achievements, relations with neighbours, borders and the occupation's practices. The grade 5 books credit the Canaanites with the alphabet and early money.
-    inferred: The source stops at the section on cities, so the book's content for five of its six objectives is unknown.
+    inferred: The source stops at the section on cities, so the book's content for five of its six objectives is unknown. The lesson's cities, achievements, trade with Egypt and borders are general knowledge; it omits the objective on the occupation's practices.
   - id: 2-4
     unit: 2
     unitTitle: الوطن العربي مهد الحضارات القديمة
