@@ -78,6 +78,11 @@ bukhari-9:
   number: '9'
   text: الْإِيمَانُ بِضْعٌ وَسِتُّونَ شُعْبَةً، وَالْحَيَاءُ شُعْبَةٌ مِنَ الْإِيمَانِ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-10:
+  collection: البخاري
+  number: '10'
+  text: الْمُسْلِمُ مَنْ سَلِمَ الْمُسْلِمُونَ مِنْ لِسَانِهِ وَيَدِهِ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-13:
   collection: البخاري
   number: '13'
@@ -148,6 +153,11 @@ bukhari-2020:
   number: '2020'
   text: تَحَرَّوْا لَيْلَةَ الْقَدْرِ فِي الْعَشْرِ الْأَوَاخِرِ مِنْ رَمَضَانَ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-2262:
+  collection: البخاري
+  number: '2262'
+  text: مَا بَعَثَ اللَّهُ نَبِيًّا إِلَّا رَعَى الْغَنَمَ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-2442:
   collection: البخاري
   number: '2442'
@@ -177,6 +187,11 @@ bukhari-4779:
   collection: البخاري
   number: '4779'
   text: 'قَالَ اللَّهُ تَبَارَكَ وَتَعَالَى: أَعْدَدْتُ لِعِبَادِي الصَّالِحِينَ مَا لَا عَيْنٌ رَأَتْ، وَلَا أُذُنٌ سَمِعَتْ، وَلَا خَطَرَ عَلَى قَلْبِ بَشَرٍ'
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-4953:
+  collection: البخاري
+  number: '4953'
+  text: مَا أَنَا بِقَارِئٍ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-6018:
   collection: البخاري
@@ -257,6 +272,11 @@ muslim-105:
   collection: مسلم
   number: '105'
   text: لَا يَدْخُلُ الْجَنَّةَ نَمَّامٌ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+muslim-223:
+  collection: مسلم
+  number: '223'
+  text: الطُّهُورُ شَطْرُ الْإِيمَانِ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 muslim-650:
   collection: مسلم

@@ -52,7 +52,7 @@ rows:
   - id: 2-1
     unit: 2
     unitTitle: حياة الرّسول ﷺ
-    title: اعتماد الرّسول على نفسه
+    title: اعتماد الرّسول ﷺ على نفسه
     page: 16
     kind: lesson
     skills:
@@ -70,7 +70,7 @@ rows:
   - id: 2-2
     unit: 2
     unitTitle: حياة الرّسول ﷺ
-    title: زواج الرّسول من خديجة رضي الله عنها
+    title: زواج الرّسول ﷺ من خديجة رضي الله عنها
     page: 19
     kind: lesson
     skills:
