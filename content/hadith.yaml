@@ -3,6 +3,11 @@ abudawud-30:
   number: '30'
   text: غُفْرَانَكَ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+abudawud-495:
+  collection: أبو داود
+  number: '495'
+  text: مُرُوا أَوْلَادَكُمْ بِالصَّلَاةِ وَهُمْ أَبْنَاءُ سَبْعِ سِنِينَ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 abudawud-775:
   collection: أبو داود
   number: '775'
@@ -52,6 +57,11 @@ abudawud-5124:
   collection: أبو داود
   number: '5124'
   text: إِذَا أَحَبَّ الرَّجُلُ أَخَاهُ فَلْيُخْبِرْهُ أَنَّهُ يُحِبُّهُ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+abudawud-5150:
+  collection: أبو داود
+  number: '5150'
+  text: أَنَا وَكَافِلُ الْيَتِيمِ كَهَاتَيْنِ فِي الْجَنَّةِ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 adab-594:
   collection: البخاري في الأدب المفرد
@@ -108,10 +118,20 @@ bukhari-50:
   number: '50'
   text: أَنْ تَعْبُدَ اللَّهَ كَأَنَّكَ تَرَاهُ، فَإِنْ لَمْ تَكُنْ تَرَاهُ فَإِنَّهُ يَرَاكَ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-69:
+  collection: البخاري
+  number: '69'
+  text: يَسِّرُوا وَلَا تُعَسِّرُوا، وَبَشِّرُوا وَلَا تُنَفِّرُوا
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-142:
   collection: البخاري
   number: '142'
   text: اللَّهُمَّ إِنِّي أَعُوذُ بِكَ مِنَ الْخُبُثِ وَالْخَبَائِثِ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-206:
+  collection: البخاري
+  number: '206'
+  text: دَعْهُمَا، فَإِنِّي أَدْخَلْتُهُمَا طَاهِرَتَيْنِ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-335:
   collection: البخاري
@@ -127,6 +147,11 @@ bukhari-660:
   collection: البخاري
   number: '660'
   text: وَرَجُلَانِ تَحَابَّا فِي اللَّهِ، اجْتَمَعَا عَلَيْهِ وَتَفَرَّقَا عَلَيْهِ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-1189:
+  collection: البخاري
+  number: '1189'
+  text: لَا تُشَدُّ الرِّحَالُ إِلَّا إِلَى ثَلَاثَةِ مَسَاجِدَ، الْمَسْجِدِ الْحَرَامِ، وَمَسْجِدِ الرَّسُولِ صَلَّى اللَّهُ عَلَيْهِ وَسَلَّمَ، وَمَسْجِدِ الْأَقْصَى
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-1202:
   collection: البخاري
@@ -183,6 +208,11 @@ bukhari-3673:
   number: '3673'
   text: لَا تَسُبُّوا أَصْحَابِي، فَلَوْ أَنَّ أَحَدَكُمْ أَنْفَقَ مِثْلَ أُحُدٍ ذَهَبًا مَا بَلَغَ مُدَّ أَحَدِهِمْ وَلَا نَصِيفَهُ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-4082:
+  collection: البخاري
+  number: '4082'
+  text: غَطُّوا بِهَا رَأْسَهُ، وَاجْعَلُوا عَلَى رِجْلَيْهِ الْإِذْخِرَ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-4779:
   collection: البخاري
   number: '4779'
@@ -192,6 +222,16 @@ bukhari-4953:
   collection: البخاري
   number: '4953'
   text: مَا أَنَا بِقَارِئٍ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-5027:
+  collection: البخاري
+  number: '5027'
+  text: خَيْرُكُمْ مَنْ تَعَلَّمَ الْقُرْآنَ وَعَلَّمَهُ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-5997:
+  collection: البخاري
+  number: '5997'
+  text: مَنْ لَا يَرْحَمُ لَا يُرْحَمُ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-6018:
   collection: البخاري
@@ -248,6 +288,11 @@ ibnmajah-3850:
   number: '3850'
   text: اللَّهُمَّ إِنَّكَ عَفُوٌّ تُحِبُّ الْعَفْوَ فَاعْفُ عَنِّي
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+muslim-8:
+  collection: مسلم
+  number: '8'
+  text: أَنْ تُؤْمِنَ بِاللَّهِ، وَمَلَائِكَتِهِ، وَكُتُبِهِ، وَرُسُلِهِ، وَالْيَوْمِ الْآخِرِ، وَتُؤْمِنَ بِالْقَدَرِ خَيْرِهِ وَشَرِّهِ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 muslim-44:
   collection: مسلم
   number: '44'
@@ -278,6 +323,11 @@ muslim-223:
   number: '223'
   text: الطُّهُورُ شَطْرُ الْإِيمَانِ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+muslim-533:
+  collection: مسلم
+  number: '533'
+  text: مَنْ بَنَى مَسْجِدًا لِلَّهِ بَنَى اللَّهُ لَهُ فِي الْجَنَّةِ مِثْلَهُ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 muslim-650:
   collection: مسلم
   number: '650'
@@ -307,6 +357,11 @@ muslim-804:
   collection: مسلم
   number: '804'
   text: اقْرَءُوا الْقُرْآنَ، فَإِنَّهُ يَأْتِي يَوْمَ الْقِيَامَةِ شَفِيعًا لِأَصْحَابِهِ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+muslim-857:
+  collection: مسلم
+  number: '857'
+  text: مَنْ تَوَضَّأَ فَأَحْسَنَ الْوُضُوءَ، ثُمَّ أَتَى الْجُمُعَةَ، فَاسْتَمَعَ وَأَنْصَتَ، غُفِرَ لَهُ مَا بَيْنَهُ وَبَيْنَ الْجُمُعَةِ، وَزِيَادَةُ ثَلَاثَةِ أَيَّامٍ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 muslim-1009:
   collection: مسلم
@@ -368,6 +423,11 @@ muslim-2630:
   number: '2630'
   text: إِنَّ اللَّهَ قَدْ أَوْجَبَ لَهَا بِهَا الْجَنَّةَ، أَوْ أَعْتَقَهَا بِهَا مِنَ النَّارِ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+muslim-2664:
+  collection: مسلم
+  number: '2664'
+  text: الْمُؤْمِنُ الْقَوِيُّ خَيْرٌ وَأَحَبُّ إِلَى اللَّهِ مِنَ الْمُؤْمِنِ الضَّعِيفِ، وَفِي كُلٍّ خَيْرٌ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 muslim-2699:
   collection: مسلم
   number: '2699'
@@ -403,10 +463,20 @@ tirmidhi-324:
   number: '324'
   text: الصَّلَاةُ فِي مَسْجِدِ قُبَاءٍ كَعُمْرَةٍ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0300AH]
+tirmidhi-500:
+  collection: الترمذي
+  number: '500'
+  text: مَنْ تَرَكَ الْجُمُعَةَ ثَلَاثَ مَرَّاتٍ تَهَاوُنًا بِهَا طَبَعَ اللَّهُ عَلَى قَلْبِهِ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0300AH]
 tirmidhi-1919:
   collection: الترمذي
   number: '1919'
   text: لَيْسَ مِنَّا مَنْ لَمْ يَرْحَمْ صَغِيرَنَا وَيُوَقِّرْ كَبِيرَنَا
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0300AH]
+tirmidhi-1924:
+  collection: الترمذي
+  number: '1924'
+  text: الرَّاحِمُونَ يَرْحَمُهُمُ الرَّحْمَنُ، ارْحَمُوا مَنْ فِي الْأَرْضِ يَرْحَمْكُمْ مَنْ فِي السَّمَاءِ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0300AH]
 tirmidhi-1956:
   collection: الترمذي
@@ -433,6 +503,11 @@ tirmidhi-2910:
   number: '2910'
   text: مَنْ قَرَأَ حَرْفًا مِنْ كِتَابِ اللَّهِ فَلَهُ بِهِ حَسَنَةٌ، وَالْحَسَنَةُ بِعَشْرِ أَمْثَالِهَا، لَا أَقُولُ الم حَرْفٌ، وَلَكِنْ أَلِفٌ حَرْفٌ، وَلَامٌ حَرْفٌ، وَمِيمٌ حَرْفٌ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0300AH]
+tirmidhi-3235:
+  collection: الترمذي
+  number: '3235'
+  text: أَسْأَلُكَ حُبَّكَ، وَحُبَّ مَنْ يُحِبُّكَ، وَحُبَّ عَمَلٍ يُقَرِّبُ إِلَى حُبِّكَ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon]
 tirmidhi-3247:
   collection: الترمذي
   number: '3247'
@@ -443,3 +518,8 @@ tirmidhi-3682:
   number: '3682'
   text: إِنَّ اللَّهَ جَعَلَ الْحَقَّ عَلَى لِسَانِ عُمَرَ وَقَلْبِهِ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0300AH]
+tirmidhi-3925:
+  collection: الترمذي
+  number: '3925'
+  text: وَاللَّهِ إِنَّكِ لَخَيْرُ أَرْضِ اللَّهِ، وَأَحَبُّ أَرْضِ اللَّهِ إِلَى اللَّهِ، وَلَوْلَا أَنِّي أُخْرِجْتُ مِنْكِ مَا خَرَجْتُ
+  copies: [AhmedBaset/hadith-json, OpenITI/0300AH]
