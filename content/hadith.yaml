@@ -73,6 +73,11 @@ adab-686:
   number: '686'
   text: اللَّهُمَّ صَيِّبًا نَافِعًا
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon]
+ahmad-654:
+  collection: أحمد
+  number: '654'
+  text: لَقَدْ رَأَيْتُنَا يَوْمَ بَدْرٍ وَنَحْنُ نَلُوذُ بِرَسُولِ اللَّهِ صَلَّى اللَّهُ عَلَيْهِ وَسَلَّمَ، وَهُوَ أَقْرَبُنَا إِلَى الْعَدُوِّ وَكَانَ مِنْ أَشَدِّ النَّاسِ يَوْمَئِذٍ بَأْسًا
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon]
 bukhari-1:
   collection: البخاري
   number: '1'
@@ -158,6 +163,11 @@ bukhari-1202:
   number: '1202'
   text: التَّحِيَّاتُ لِلَّهِ وَالصَّلَوَاتُ وَالطَّيِّبَاتُ، السَّلَامُ عَلَيْكَ أَيُّهَا النَّبِيُّ وَرَحْمَةُ اللَّهِ وَبَرَكَاتُهُ، السَّلَامُ عَلَيْنَا وَعَلَى عِبَادِ اللَّهِ الصَّالِحِينَ، أَشْهَدُ أَنْ لَا إِلَهَ إِلَّا اللَّهُ وَأَشْهَدُ أَنَّ مُحَمَّدًا عَبْدُهُ وَرَسُولُهُ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-1427:
+  collection: البخاري
+  number: '1427'
+  text: الْيَدُ الْعُلْيَا خَيْرٌ مِنَ الْيَدِ السُّفْلَى، وَابْدَأْ بِمَنْ تَعُولُ، وَخَيْرُ الصَّدَقَةِ عَنْ ظَهْرِ غِنًى
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-1901:
   collection: البخاري
   number: '1901'
@@ -187,6 +197,11 @@ bukhari-2442:
   collection: البخاري
   number: '2442'
   text: الْمُسْلِمُ أَخُو الْمُسْلِمِ، لَا يَظْلِمُهُ وَلَا يُسْلِمُهُ، وَمَنْ كَانَ فِي حَاجَةِ أَخِيهِ كَانَ اللَّهُ فِي حَاجَتِهِ، وَمَنْ فَرَّجَ عَنْ مُسْلِمٍ كُرْبَةً فَرَّجَ اللَّهُ عَنْهُ كُرْبَةً مِنْ كُرُبَاتِ يَوْمِ الْقِيَامَةِ، وَمَنْ سَتَرَ مُسْلِمًا سَتَرَهُ اللَّهُ يَوْمَ الْقِيَامَةِ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-2850:
+  collection: البخاري
+  number: '2850'
+  text: الْخَيْلُ مَعْقُودٌ فِي نَوَاصِيهَا الْخَيْرُ إِلَى يَوْمِ الْقِيَامَةِ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-2989:
   collection: البخاري
@@ -228,6 +243,11 @@ bukhari-5027:
   number: '5027'
   text: خَيْرُكُمْ مَنْ تَعَلَّمَ الْقُرْآنَ وَعَلَّمَهُ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-5534:
+  collection: البخاري
+  number: '5534'
+  text: مَثَلُ الْجَلِيسِ الصَّالِحِ وَالسَّوْءِ كَحَامِلِ الْمِسْكِ وَنَافِخِ الْكِيرِ، فَحَامِلُ الْمِسْكِ إِمَّا أَنْ يُحْذِيَكَ، وَإِمَّا أَنْ تَبْتَاعَ مِنْهُ، وَإِمَّا أَنْ تَجِدَ مِنْهُ رِيحًا طَيِّبَةً، وَنَافِخُ الْكِيرِ إِمَّا أَنْ يُحْرِقَ ثِيَابَكَ، وَإِمَّا أَنْ تَجِدَ رِيحًا خَبِيثَةً
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-5997:
   collection: البخاري
   number: '5997'
@@ -268,6 +288,11 @@ bukhari-6138:
   number: '6138'
   text: مَنْ كَانَ يُؤْمِنُ بِاللَّهِ وَالْيَوْمِ الْآخِرِ فَلْيَصِلْ رَحِمَهُ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-6168:
+  collection: البخاري
+  number: '6168'
+  text: الْمَرْءُ مَعَ مَنْ أَحَبَّ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-6294:
   collection: البخاري
   number: '6294'
@@ -282,6 +307,11 @@ bukhari-6502:
   collection: البخاري
   number: '6502'
   text: وَمَا يَزَالُ عَبْدِي يَتَقَرَّبُ إِلَيَّ بِالنَّوَافِلِ حَتَّى أُحِبَّهُ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-7392:
+  collection: البخاري
+  number: '7392'
+  text: إِنَّ لِلَّهِ تِسْعَةً وَتِسْعِينَ اسْمًا، مِائَةً إِلَّا وَاحِدًا، مَنْ أَحْصَاهَا دَخَلَ الْجَنَّةَ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 ibnmajah-3850:
   collection: ابن ماجه
@@ -322,6 +352,11 @@ muslim-223:
   collection: مسلم
   number: '223'
   text: الطُّهُورُ شَطْرُ الْإِيمَانِ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+muslim-234:
+  collection: مسلم
+  number: '234'
+  text: أَشْهَدُ أَنْ لَا إِلَهَ إِلَّا اللَّهُ وَحْدَهُ لَا شَرِيكَ لَهُ، وَأَشْهَدُ أَنَّ مُحَمَّدًا عَبْدُهُ وَرَسُولُهُ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 muslim-533:
   collection: مسلم
@@ -393,6 +428,11 @@ muslim-2405:
   number: '2405'
   text: لَأُعْطِيَنَّ هَذِهِ الرَّايَةَ رَجُلًا يُحِبُّ اللَّهَ وَرَسُولَهُ، يَفْتَحُ اللَّهُ عَلَى يَدَيْهِ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+muslim-2435:
+  collection: مسلم
+  number: '2435'
+  text: إِنِّي قَدْ رُزِقْتُ حُبَّهَا
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 muslim-2548:
   collection: مسلم
   number: '2548'
@@ -417,6 +457,11 @@ muslim-2588:
   collection: مسلم
   number: '2588'
   text: مَا نَقَصَتْ صَدَقَةٌ مِنْ مَالٍ، وَمَا زَادَ اللَّهُ عَبْدًا بِعَفْوٍ إِلَّا عِزًّا، وَمَا تَوَاضَعَ أَحَدٌ لِلَّهِ إِلَّا رَفَعَهُ اللَّهُ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+muslim-2607:
+  collection: مسلم
+  number: '2607'
+  text: عَلَيْكُمْ بِالصِّدْقِ، فَإِنَّ الصِّدْقَ يَهْدِي إِلَى الْبِرِّ، وَإِنَّ الْبِرَّ يَهْدِي إِلَى الْجَنَّةِ، وَمَا يَزَالُ الرَّجُلُ يَصْدُقُ وَيَتَحَرَّى الصِّدْقَ حَتَّى يُكْتَبَ عِنْدَ اللَّهِ صِدِّيقًا، وَإِيَّاكُمْ وَالْكَذِبَ، فَإِنَّ الْكَذِبَ يَهْدِي إِلَى الْفُجُورِ، وَإِنَّ الْفُجُورَ يَهْدِي إِلَى النَّارِ، وَمَا يَزَالُ الرَّجُلُ يَكْذِبُ وَيَتَحَرَّى الْكَذِبَ حَتَّى يُكْتَبَ عِنْدَ اللَّهِ كَذَّابًا
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 muslim-2630:
   collection: مسلم
@@ -452,6 +497,11 @@ muslim-2832:
   collection: مسلم
   number: '2832'
   text: مِنْ أَشَدِّ أُمَّتِي لِي حُبًّا نَاسٌ يَكُونُونَ بَعْدِي، يَوَدُّ أَحَدُهُمْ لَوْ رَآنِي بِأَهْلِهِ وَمَالِهِ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+muslim-3005:
+  collection: مسلم
+  number: '3005'
+  text: يَا أُمَّهْ، اصْبِرِي، فَإِنَّكِ عَلَى الْحَقِّ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 nasai-2334:
   collection: النسائي
