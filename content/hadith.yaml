@@ -153,6 +153,16 @@ bukhari-660:
   number: '660'
   text: وَرَجُلَانِ تَحَابَّا فِي اللَّهِ، اجْتَمَعَا عَلَيْهِ وَتَفَرَّقَا عَلَيْهِ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-757:
+  collection: البخاري
+  number: '757'
+  text: اِرْجِعْ فَصَلِّ، فَإِنَّكَ لَمْ تُصَلِّ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-1149:
+  collection: البخاري
+  number: '1149'
+  text: سَمِعْتُ دَفَّ نَعْلَيْكَ بَيْنَ يَدَيَّ فِي الْجَنَّةِ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-1189:
   collection: البخاري
   number: '1189'
@@ -198,6 +208,11 @@ bukhari-2442:
   number: '2442'
   text: الْمُسْلِمُ أَخُو الْمُسْلِمِ، لَا يَظْلِمُهُ وَلَا يُسْلِمُهُ، وَمَنْ كَانَ فِي حَاجَةِ أَخِيهِ كَانَ اللَّهُ فِي حَاجَتِهِ، وَمَنْ فَرَّجَ عَنْ مُسْلِمٍ كُرْبَةً فَرَّجَ اللَّهُ عَنْهُ كُرْبَةً مِنْ كُرُبَاتِ يَوْمِ الْقِيَامَةِ، وَمَنْ سَتَرَ مُسْلِمًا سَتَرَهُ اللَّهُ يَوْمَ الْقِيَامَةِ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-2679:
+  collection: البخاري
+  number: '2679'
+  text: مَنْ كَانَ حَالِفًا فَلْيَحْلِفْ بِاللَّهِ أَوْ لِيَصْمُتْ
+  copies: [HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-2850:
   collection: البخاري
   number: '2850'
@@ -207,6 +222,11 @@ bukhari-2989:
   collection: البخاري
   number: '2989'
   text: وَالْكَلِمَةُ الطَّيِّبَةُ صَدَقَةٌ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-3231:
+  collection: البخاري
+  number: '3231'
+  text: بَلْ أَرْجُو أَنْ يُخْرِجَ اللَّهُ مِنْ أَصْلَابِهِمْ مَنْ يَعْبُدُ اللَّهَ وَحْدَهُ، لَا يُشْرِكُ بِهِ شَيْئًا
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-3370:
   collection: البخاري
@@ -233,6 +253,11 @@ bukhari-4779:
   number: '4779'
   text: 'قَالَ اللَّهُ تَبَارَكَ وَتَعَالَى: أَعْدَدْتُ لِعِبَادِي الصَّالِحِينَ مَا لَا عَيْنٌ رَأَتْ، وَلَا أُذُنٌ سَمِعَتْ، وَلَا خَطَرَ عَلَى قَلْبِ بَشَرٍ'
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-4905:
+  collection: البخاري
+  number: '4905'
+  text: دَعُوهَا، فَإِنَّهَا مُنْتِنَةٌ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-4953:
   collection: البخاري
   number: '4953'
@@ -252,6 +277,11 @@ bukhari-5997:
   collection: البخاري
   number: '5997'
   text: مَنْ لَا يَرْحَمُ لَا يُرْحَمُ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+bukhari-6008:
+  collection: البخاري
+  number: '6008'
+  text: وَصَلُّوا كَمَا رَأَيْتُمُونِي أُصَلِّي
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 bukhari-6018:
   collection: البخاري
@@ -312,6 +342,11 @@ bukhari-7392:
   collection: البخاري
   number: '7392'
   text: إِنَّ لِلَّهِ تِسْعَةً وَتِسْعِينَ اسْمًا، مِائَةً إِلَّا وَاحِدًا، مَنْ أَحْصَاهَا دَخَلَ الْجَنَّةَ
+  copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+ibnmajah-3062:
+  collection: ابن ماجه
+  number: '3062'
+  text: مَاءُ زَمْزَمَ لِمَا شُرِبَ لَهُ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
 ibnmajah-3850:
   collection: ابن ماجه
@@ -393,6 +428,11 @@ muslim-804:
   number: '804'
   text: اقْرَءُوا الْقُرْآنَ، فَإِنَّهُ يَأْتِي يَوْمَ الْقِيَامَةِ شَفِيعًا لِأَصْحَابِهِ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+muslim-817:
+  collection: مسلم
+  number: '817'
+  text: إِنَّ اللَّهَ يَرْفَعُ بِهَذَا الْكِتَابِ أَقْوَامًا، وَيَضَعُ بِهِ آخَرِينَ
+  copies: [AhmedBaset/hadith-json, OpenITI/0275AH]
 muslim-857:
   collection: مسلم
   number: '857'
@@ -443,6 +483,11 @@ muslim-2560:
   number: '2560'
   text: لَا يَحِلُّ لِمُسْلِمٍ أَنْ يَهْجُرَ أَخَاهُ فَوْقَ ثَلَاثِ لَيَالٍ، يَلْتَقِيَانِ فَيُعْرِضُ هَذَا وَيُعْرِضُ هَذَا، وَخَيْرُهُمَا الَّذِي يَبْدَأُ بِالسَّلَامِ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+muslim-2564:
+  collection: مسلم
+  number: '2564'
+  text: إِنَّ اللَّهَ لَا يَنْظُرُ إِلَى صُوَرِكُمْ وَأَمْوَالِكُمْ، وَلَكِنْ يَنْظُرُ إِلَى قُلُوبِكُمْ وَأَعْمَالِكُمْ
+  copies: [AhmedBaset/hadith-json, OpenITI/0275AH]
 muslim-2580:
   collection: مسلم
   number: '2580'
@@ -498,6 +543,11 @@ muslim-2832:
   number: '2832'
   text: مِنْ أَشَدِّ أُمَّتِي لِي حُبًّا نَاسٌ يَكُونُونَ بَعْدِي، يَوَدُّ أَحَدُهُمْ لَوْ رَآنِي بِأَهْلِهِ وَمَالِهِ
   copies: [AhmedBaset/hadith-json, HsnSaboor/hadith-api-toon, OpenITI/0275AH]
+muslim-2996:
+  collection: مسلم
+  number: '2996'
+  text: خُلِقَتِ الْمَلَائِكَةُ مِنْ نُورٍ
+  copies: [AhmedBaset/hadith-json, OpenITI/0275AH]
 muslim-3005:
   collection: مسلم
   number: '3005'
