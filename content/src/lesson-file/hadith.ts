@@ -2,6 +2,7 @@ import { splitWords, toWesternDigits } from '@sunbula/core';
 import { CommandError } from '@sunbula/runtime';
 import { z } from 'zod';
 import { HADITH_FILE_PATH } from '../paths';
+import { MIN_CITED_WORD_COUNT } from './quran';
 import { parseYamlFile } from './read-yaml-file';
 
 const hadithFileSchema = z.record(
@@ -35,5 +36,6 @@ export function formatHadithQuotation(reference: string, { hasCitation = true } 
   const speech = words.slice(firstNumber - 1, lastNumber).join(' ');
   const text = speech.replace(/[،؛]$/, '');
   if (!hasCitation) return { display: text, speech };
-  return { display: first ? `«${text}»` : `«${text}» (${hadith.collection})`, speech };
+  const isShortExcerpt = first && lastNumber - firstNumber + 1 < MIN_CITED_WORD_COUNT;
+  return { display: isShortExcerpt ? `«${text}»` : `«${text}» (${hadith.collection})`, speech };
 }

@@ -9,7 +9,8 @@ interface Surah {
 }
 
 const REFERENCE_PATTERN = /^(\d+):(\d+)(?:-(\d+)|\s+words\s+(\d+)(?:-(\d+))?)?$/;
-const MIN_CITED_WORD_COUNT = 4;
+/** A shorter excerpt is a term under discussion, and names no source. */
+export const MIN_CITED_WORD_COUNT = 4;
 
 /**
  * quran-json follows the King Fahd Complex font, which draws four code points as other marks. A

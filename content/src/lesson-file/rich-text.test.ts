@@ -59,12 +59,13 @@ test.each(['115:1', '112:5', '112:3-2', '112:2 words 2-3', 'ikhlas'])('quran %s 
   expect(() => parseRichText(`((quran ${reference}))`)).toThrow(`quran "${reference}"`);
 });
 
-test('a whole hadith names its collection, and an excerpt shows no trailing comma', () => {
+test('a hadith names its collection unless it is a short excerpt, and shows no trailing comma', () => {
   const { display, speech } = parseRichText('((hadith bukhari-8))');
   expect(display).toBe(`«${speech}» (البخاري)`);
   const wordCount = splitWords(speech).findIndex((word) => word.endsWith('،')) + 1;
   const excerpt = parseRichText(`((hadith bukhari-8 words 1-${wordCount}))`);
-  expect(excerpt.display).toBe(`«${excerpt.speech.replace(/،$/, '')}»`);
+  expect(excerpt.display).toBe(`«${excerpt.speech.replace(/،$/, '')}» (البخاري)`);
+  expect(parseRichText('((hadith bukhari-8 words 1-3))').display).toMatch(/»$/);
   expect(() => parseRichText('((hadith bukhari-8 words 1-99))')).toThrow('has words 1-');
 });
 
