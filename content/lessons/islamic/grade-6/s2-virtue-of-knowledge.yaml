@@ -12,7 +12,7 @@ skills:
 steps:
   - explain: "قَالَ رَسُولُ اللَّهِ صَلَّى اللَّهُ عَلَيْهِ وَسَلَّمَ: ((hadith muslim-2699 words 45-57)) وَيَلْتَمِسُ مَعْنَاهَا يَطْلُبُ."
     heading: طريق إلى الجنّة
-    caption: ((hadith muslim-2699 words 45-57)) رواه مسلم بهذا اللفظ
+    caption: ((hadith muslim-2699 words 45-57))
   - fill: أكمل الحديث الشريف.
     answer: ((hadith muslim-2699 words 45-45)) _((hadith muslim-2699 words 46-46))_ ((hadith muslim-2699 words 47-47)) _((hadith muslim-2699 words 48-48))_ ((hadith muslim-2699 words 49-50)) _((hadith muslim-2699 words 51-51))_ ((hadith muslim-2699 words 52-57))
     hint: فعلان لطالب العلم، ثمّ فعل فيه جزاؤه.
@@ -20,7 +20,7 @@ steps:
   - explain: "وَفِي حَدِيثِ أَبِي الدَّرْدَاءِ رَضِيَ اللَّهُ عَنْهُ: ((hadith abudawud-3641 words 14-20))، أَيْ تَتَوَاضَعُ لَهُ وَتُكْرِمُهُ."
     heading: الحديث وراويه
     image: table الراوي | أبو الدرداء، عُوَيْمِر بن زيد الأنصاريّ / إسلامه | يوم بدر / وفاته | في دمشق، سنة ٣٢ للهجرة header column
-    caption: ((hadith abudawud-3641 words 14-20)) رواه أبو داود
+    caption: ((hadith abudawud-3641 words 14-20))
   - choose: ماذا نفهم من وضع الملائكة أجنحتها لطالب العلم؟
     correct: أنّها توقّره وتكرمه
     incorrect:
