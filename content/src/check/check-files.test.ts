@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { expect, test } from 'vitest';
 import {
   buildLessonDocument,
@@ -8,15 +9,16 @@ import {
 } from '../../../test/support/lesson-files';
 import { formatFinding } from '../finding';
 import { readValidLessonFiles } from '../lesson-file/read-lesson-files';
+import { readRelatedLessons } from '../lesson-file/select-lesson-files';
 import { readSyllabus } from '../syllabus/read-syllabus';
 import { checkAuthoringRules } from './authoring-rules';
 import { checkBookRules } from './book-rules';
 import { checkLessonIntegrity } from './check-files';
 import { checkGeneratedMedia } from './check-media';
 
-const checkLessons = (lessons, books = []) =>
+const checkLessons = (lessons, books = [], relatedLessons = []) =>
   [
-    ...checkLessonIntegrity(lessons),
+    ...checkLessonIntegrity(lessons, relatedLessons),
     ...lessons.flatMap((lesson) => checkAuthoringRules(lesson, books)),
     ...books.flatMap((book) => checkBookRules(book, lessons)),
   ].map(formatFinding);
@@ -33,6 +35,11 @@ test('the starter lessons have no findings, and each subject and grade has a vid
     const matchingLessons = lessons.filter(({ steps }) => steps.some((step) => step.kind === kind));
     expect(new Set(matchingLessons.map(({ subjectId, grade }) => subjectId + grade)).size).toBe(30);
   }
+});
+
+test('the drafts have no findings', () => {
+  const drafts = readValidLessonFiles(fileURLToPath(new URL('../../drafts', import.meta.url)));
+  expect(checkLessons(drafts, readSyllabus(), readRelatedLessons(drafts))).toEqual([]);
 });
 
 test('options that differ only in vowel marks are not duplicates', () => {
