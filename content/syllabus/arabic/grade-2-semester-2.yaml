@@ -118,7 +118,7 @@ rows:
         الرعاية الصحية,
       ]
     facts:
-      - Reading. On Palestinian Child's Day, 5 نيسان, Samir speaks on the school radio about children's rights to a good name, a healthy home, care, food, education, kind treatment, freedom and safety.
+      - Reading. On Palestinian Child's Day, 5 نيسان, Samer speaks on the school radio about children's rights to a good name, a healthy home, care, food, education, kind treatment, freedom and safety.
       - Listening من حقي أن أتعلم; handwriting م; composition describes pictures of rights; song أنا الطفل الفلسطيني.
   - id: 9-1
     unit: 9
