@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 import { toArabicIndicDigits } from '@sunbula/core';
 import { loadContent } from '../../content/src/load/load-content';
-import { expect, openLesson, signIn, test } from '../support/browser';
+import { CONTENT_LOAD_TIMEOUT_MS, expect, openLesson, signIn, test } from '../support/browser';
 import { buildQuestionStep } from '../support/lessons';
 import { openTextbook, readPageImageBytes, REGION } from '../support/textbook';
 import { readPageBarcode, writeTextbookPdf } from '../support/textbook-pdf';
@@ -79,6 +79,7 @@ test("an imported page replaces a starter lesson's sample and its regions, also 
   database,
   family,
 }) => {
+  test.setTimeout(CONTENT_LOAD_TIMEOUT_MS);
   await importBook(server, starterLessons[0].printed_page + 2);
   // Without its hash, content:load writes a starter lesson again, as it does after an edit.
   await database.query('UPDATE lessons SET source_hash = NULL WHERE id = $1', [starterLessons[0].id]);

@@ -184,7 +184,7 @@ test('a directory of recordings is imported, each unusable file is named, and le
     expect(stderr).toMatch(message);
   const { url, byteSize } = (await family.api.get('/recordings'))['letters/baaFatha'];
   expect((await (await fetch(server.url + url)).arrayBuffer()).byteLength).toBe(byteSize);
-}, 180_000);
+});
 
 test.each([MARK_UNEDITED, EDIT_LESSON])(
   'after %s, a passage gets its recitation once every verse has a file',

@@ -7,6 +7,9 @@ import { startTestServer, type TestServer } from './server';
 
 export { expect, openLesson, signIn };
 
+/** Loading every starter lesson takes minutes on a slow machine. */
+export const CONTENT_LOAD_TIMEOUT_MS = 600_000;
+
 interface TestFixtures {
   /** A new family without children. */
   family: TestFamily;
@@ -30,7 +33,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       await use(server);
       await server.close();
     },
-    { scope: 'worker', timeout: 240_000 },
+    { scope: 'worker', timeout: CONTENT_LOAD_TIMEOUT_MS },
   ],
   database: [({ server }, use) => use(server.database), { scope: 'worker' }],
   baseURL: ({ server }, use) => use(server.url),
