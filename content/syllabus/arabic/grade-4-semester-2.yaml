@@ -228,7 +228,7 @@ rows:
       ]
     facts:
       - Reading. At an airport an old woman fumes at a young one who keeps eating from the bag of sweets between them. On the plane she finds her own bag untouched; the young woman had been sharing hers.
-      - Composition drops the sentence that does not belong to a story.
+      - Composition orders a story and drops the sentence that does not belong.
   - id: 13-1
     unit: 13
     unitTitle: موسيقا الطبيعة
