@@ -43,5 +43,5 @@ export function detectTextDirection(text: string, fallback: TextDirection): Text
  * its punctuation stays at its end. A final `.` or `!` belongs to the Arabic sentence; `?` cannot.
  */
 export function isolateLatinPhrases(text: string): string {
-  return text.replace(/[a-z](?:[\w ,.!?'’-]*\w)?(?:\?|[.!](?=[»"]))/gi, '\u2066$&\u2069');
+  return text.replace(/[a-z](?:[\w \u00A0,.!?'’-]*\w)?(?:\?|[.!](?=[»"]))/gi, '\u2066$&\u2069');
 }

@@ -65,6 +65,7 @@ test.each([
   ["نسأل: What's your name?", "نسأل: <What's your name?>"],
   ['خصم 25% على Apple!', 'خصم 25% على Apple!'],
   ['نقول «Hello, Lina!» ثم Bye', 'نقول «<Hello, Lina!>» ثم Bye'],
+  ['نسأل: What’s\u00A0this?', 'نسأل: <What’s\u00A0this?>'],
 ])('English phrases in %s are isolated with their own punctuation', (text, expectedText) => {
   expect(isolateLatinPhrases(text).replaceAll('\u2066', '<').replaceAll('\u2069', '>')).toBe(expectedText);
 });
