@@ -182,3 +182,13 @@ test('a picture whose labels would be too small on a phone is a finding', () => 
     { stepNumber: 2, field: 'words' },
   ]);
 });
+
+test("a cell's second emoji, which would be drawn as text, is a finding", () => {
+  const lesson = parseSteps(
+    { explain: 'شَجَرَةٌ.', image: 'flow 🌱 نبتة | 🌳 شجرة' },
+    { explain: 'أَشْجَارٌ.', image: 'flow 🌱 نبتة | 🌳🌳 أشجار' },
+  );
+  expect(checkPictureLegibility(lesson)).toMatchObject([
+    { stepNumber: 2, message: expect.stringContaining('has an emoji') },
+  ]);
+});
