@@ -17,9 +17,9 @@ test.use({ viewport: { width: 360, height: 640 }, contextOptions: { reducedMotio
 
 /** Lists the pictures that a step shows without a tap. */
 function listImageUrls({ payload }) {
-  const { keyWords = [], options = [], items = [], sourceItems = [], targetItems = [] } = payload;
-  return [payload, ...keyWords, ...options, ...items, ...sourceItems, ...targetItems].flatMap(
-    ({ picture, image }) => (picture ? drawPicture(picture).images.map(({ url }) => url) : (image ?? [])),
+  const itemKeys = ['keyWords', 'options', 'items', 'sourceItems', 'targetItems', 'targets'];
+  return [payload, ...itemKeys.flatMap((key) => payload[key] ?? [])].flatMap(({ picture, image }) =>
+    picture ? drawPicture(picture).images.map(({ url }) => url) : (image ?? []),
   );
 }
 
