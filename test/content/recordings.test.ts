@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
@@ -61,11 +61,16 @@ function importSource(request, source) {
   importRecording(filePath, request, { mediaDirectory, store: readClipStore(mediaDirectory) });
 }
 
+/** Blocking the event loop beyond the server's keep-alive timeout would reset the next request's connection. */
 function runImportCommand(name, directory) {
-  return spawnSync(process.execPath, ['--import', 'tsx', `content/src/cli/${name}.ts`, directory], {
-    env: { ...process.env, MEDIA_DIRECTORY: server.mediaDirectory },
-    encoding: 'utf8',
-  });
+  return new Promise((resolve) =>
+    execFile(
+      process.execPath,
+      ['--import', 'tsx', `content/src/cli/${name}.ts`, directory],
+      { env: { ...process.env, MEDIA_DIRECTORY: server.mediaDirectory } },
+      (error, stdout, stderr) => resolve({ status: error?.code ?? 0, stdout, stderr }),
+    ),
+  );
 }
 
 test('recordings reach a lesson that was corrected in SQL, and a deleted one gives way to the previous clip', async () => {
@@ -172,7 +177,7 @@ test('a directory of recordings is imported, each unusable file is named, and le
   for (const name of ['baaKasra.mp3', 'notes.txt', '._baaFatha.m4a'])
     writeFileSync(path.join(directory, name), 'text');
 
-  const { status, stdout, stderr } = runImportCommand('import-recording', directory);
+  const { status, stdout, stderr } = await runImportCommand('import-recording', directory);
   expect(status).toBe(1);
   expect(stdout).toContain('Imported 2 of 7 files');
   for (const message of [
@@ -200,7 +205,7 @@ test.each([MARK_UNEDITED, EDIT_LESSON])(
     const directory = createTemporaryDirectory();
     for (const name of ['112000.mp3', '112001.mp3', '١١٢٠٠٢.mp3', '112-3.wav', '112005.mp3'])
       writeAudioFile(directory, name);
-    const { stdout, stderr } = runImportCommand('import-recitation', directory);
+    const { stdout, stderr } = await runImportCommand('import-recitation', directory);
     expect(stdout).toContain('Imported 3 of 4 files');
     expect(stderr).toMatch(/112005\.mp3: the name must be a surah and one of its verses/);
 

@@ -44,11 +44,17 @@ export async function drawStrokes(stepView: Locator, strokes: number[][][]): Pro
 /** Enters the expected answer of a question by touch. */
 const SOLVERS = {
   numericInput: (view, { correctValue }) => view.getByTestId('numeric-input').fill(correctValue),
-  tapMatch: (view, { correctPairs, layout }) =>
-    tapItems(
-      view,
-      correctPairs.flatMap((pair) => (layout === 'diagram' ? pair.toReversed() : pair)),
-    ),
+  async tapMatch(view, { correctPairs, layout }) {
+    if (layout !== 'diagram') return tapItems(view, correctPairs.flat());
+    for (const [labelId, regionId] of correctPairs) {
+      // A pin stands beside its region's point, which another pin may cover.
+      await view
+        .getByTestId(`option-${regionId}`)
+        .getByText(/^\p{Nd}$/u)
+        .tap();
+      await tapItems(view, [labelId]);
+    }
+  },
   fillBlanks: (view, { correctTileIds }) => tapItems(view, correctTileIds),
   tapTargets: (view, { correctTargetIds }) => tapItems(view, correctTargetIds),
   async columnArithmetic(view, question) {
