@@ -56,3 +56,19 @@ test('Retry downloads the signed-in chunk again after a failure', async ({ page,
   await Promise.all([signIn(page, family), retryButton.tap()]);
   await expect(page.getByTestId('profile-parent')).toBeVisible();
 });
+
+test('a key pressed before the marks of an incorrect try render starts a new answer', async ({
+  page,
+  startLesson,
+}) => {
+  await startLesson({ steps: [buildNumericStep()] });
+  await page.getByTestId('key-1').tap();
+  await page.evaluate(async () => {
+    for (const testId of ['answer-submit', 'key-5']) {
+      document.querySelector(`[data-testid="${testId}"]`).click();
+      // React renders the urgent update in a microtask, and the deferred one in a later task.
+      await Promise.resolve();
+    }
+  });
+  await expect(page.getByTestId('numeric-input')).toHaveValue('٥');
+});

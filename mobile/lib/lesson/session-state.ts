@@ -98,6 +98,11 @@ export function selectStepState({ stepStates }: SessionState, stepIndex: number)
   return stepState;
 }
 
+/** True if the step's draft is its last try, unedited. */
+export function isDraftSubmitted({ feedback, isDraftEdited }: StepState): boolean {
+  return feedback?.answer !== undefined && !isDraftEdited;
+}
+
 /** The gate that Next and a forward swipe share. */
 export function selectLastReachableIndex({ furthestIndex, stepStates }: SessionState): number {
   return Math.min(stepStates.length - 1, furthestIndex + (stepStates[furthestIndex]?.isCompleted ? 1 : 0));

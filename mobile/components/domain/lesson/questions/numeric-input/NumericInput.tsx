@@ -10,6 +10,8 @@ import { View } from '@/components/ui/View';
 import { playHaptic } from '@/lib/haptics';
 import { useStableCallback } from '@/lib/hooks/use-stable-callback';
 import { useTranslation } from '@/lib/hooks/use-translation';
+import { useLessonSession } from '@/lib/lesson/hooks';
+import { isDraftSubmitted, selectStepState } from '@/lib/lesson/session-state';
 import { VerdictBadge } from '../../feedback/VerdictMark';
 import { AnswerCards } from '../AnswerCards';
 import { CARD_STATUS_CLASSES } from '../ItemCard';
@@ -74,14 +76,21 @@ function EntryFrame({ symbolKeys, isReadOnly, onAppend, onDelete, children }: En
   );
 }
 
+/** Reads the store when a key is pressed, because the `verdict` prop is deferred and a quick key precedes it. */
+function useSubmittedDraftCheck(stepIndex: number): () => boolean {
+  const { store } = useLessonSession();
+  return () => isDraftSubmitted(selectStepState(store.getState(), stepIndex));
+}
+
 function LineEntry(props: EntryProps) {
-  const { draft, verdict, onChange } = props;
+  const { stepIndex, draft, verdict, onChange } = props;
+  const isSubmitted = useSubmittedDraftCheck(stepIndex);
   return (
     <EntryFrame
       {...props}
       // After an incorrect try, the first key starts a new answer.
       onAppend={(character) =>
-        onChange({ value: `${verdict ? '' : draft.value}${character}`.slice(0, MAX_NUMBER_LENGTH) })
+        onChange({ value: `${isSubmitted() ? '' : draft.value}${character}`.slice(0, MAX_NUMBER_LENGTH) })
       }
       onDelete={() => onChange({ value: draft.value.slice(0, -1) })}
     >
@@ -99,7 +108,8 @@ function LineEntry(props: EntryProps) {
 }
 
 function StackedEntry(props: EntryProps) {
-  const { layout, draft, verdict, lastAnswer, isReadOnly, onChange } = props;
+  const { layout, stepIndex, draft, verdict, lastAnswer, isReadOnly, onChange } = props;
+  const isSubmitted = useSubmittedDraftCheck(stepIndex);
   const { t } = useTranslation();
   const parts = splitNumberParts(draft.value, layout === 'mixedNumber');
   const hasWholeBox = layout === 'mixedNumber' || parts.whole !== '';
@@ -115,12 +125,12 @@ function StackedEntry(props: EntryProps) {
 
   /** After an incorrect try, the first key starts a new answer, unless a box was chosen to be rewritten. */
   function appendCharacter(character: string) {
-    const keptParts = verdict ? splitNumberParts('', hasWholeBox) : parts;
+    const keptParts = isSubmitted() ? splitNumberParts('', hasWholeBox) : parts;
     setPart(activeName, keptParts[activeName] + character, keptParts);
   }
 
   function selectBox(name: NumberPartName | undefined) {
-    if (name && verdict) setPart(name, '');
+    if (name && isSubmitted()) setPart(name, '');
     else setActiveName(name);
   }
 

@@ -2,6 +2,7 @@ import { findSourceText, type Answer } from '@sunbula/core';
 import { useCallback, useDeferredValue, useMemo } from 'react';
 import { useLessonSession, useSessionSteps, useStepState } from '@/lib/lesson/hooks';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/lib/lesson/lesson-session';
+import { isDraftSubmitted } from '@/lib/lesson/session-state';
 import { TOUCH_TARGET_SIZE } from '@/lib/theme';
 import { ReopenTextButton } from '../listening/ReopenTextButton';
 import { PromptCard } from '../../content/PromptCard';
@@ -23,10 +24,10 @@ const NO_ITEM_IDS: string[] = [];
 
 function AnswerArea({ step, stepIndex }: StepViewProps<'question'>) {
   const session = useLessonSession();
-  const { draft, isDraftEdited, ...state } = useStepState(stepIndex);
+  const state = useStepState(stepIndex);
   // The marks on the answer follow the feedback panel by one frame, so that they do not delay it.
   const feedback = useDeferredValue(state.feedback);
-  const isDraftGraded = feedback === state.feedback && feedback?.answer !== undefined && !isDraftEdited;
+  const isDraftGraded = feedback === state.feedback && isDraftSubmitted(state);
   const question = step.payload;
   const seed = session.getShuffleSeed(step);
   const initialDraft = useMemo(() => createInitialDraft(question, seed), [question, seed]);
@@ -35,8 +36,8 @@ function AnswerArea({ step, stepIndex }: StepViewProps<'question'>) {
     question,
     stepIndex,
     seed,
-    draft: draft ?? initialDraft,
-    verdict: isDraftGraded ? feedback.verdict : undefined,
+    draft: state.draft ?? initialDraft,
+    verdict: isDraftGraded ? feedback?.verdict : undefined,
     lastAnswer: feedback?.answer,
     incorrectItemIds: feedback?.correction?.incorrectItemIds ?? NO_ITEM_IDS,
     isReadOnly: useDeferredValue(state.isCompleted),
