@@ -109,6 +109,8 @@ test('overlapping presses, a resting thumb, a slip and a drawn line each act onc
     await touchInSequence(page, { 0: { x, y } }, { 0: { x: x + 8, y } }, { 0: { x: x + 12, y } });
   }
   await expect.poll(() => readItemIds(getStep(page, steps[3]))).toEqual([secondId, firstId, thirdId]);
+  // The solver may start with the card that was tapped last, which within 350 ms would be a double tap.
+  await page.waitForTimeout(400);
   await passSteps(page, [steps[3]]);
 
   for (const [fromId, toId] of ['ay', 'ax', 'yb', 'cz'])
